@@ -1,0 +1,17 @@
+import type {UnitSystem} from './units';
+
+/** Any method may throw. `set` may also fail silently, so callers read back. */
+export interface KeyValueStorage {
+  get(key: string): string | undefined;
+  set(key: string, text: string): void;
+  delete(key: string): void;
+  keys(): Promise<readonly string[]>;
+}
+
+export interface Locale {
+  readonly unitSystem: UnitSystem;
+  readonly decimalSeparator: string;
+}
+
+/** Hands a PNG to the user. A cancel resolves; a failure rejects. */
+export type SharePng = (png: {dataUri: string; name: string}) => Promise<void>;

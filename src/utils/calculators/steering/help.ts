@@ -1,0 +1,108 @@
+import {topic} from '../../engine/definition';
+import {trackHelp, wheelbaseHelp} from '../commonFields';
+
+const IDEAL = 'cot(outer) − cot(ideal inner) = distance between steering axes ÷ wheelbase';
+const CIRCLE = 'Turning circle = 2 × (wheelbase ÷ sin(outer) + scrub radius)';
+const SPACING = 'Distance between steering axes = track − 2 × scrub radius';
+const LINKAGE = 'The inner angle is the one at which the arms and tie rods keep their lengths.';
+const INNER_ANGLES = '33–45° at full lock.';
+
+export const help = {
+  about: topic(
+    'Compares the angle that your linkage gives the inner wheel with the ideal one, at which both front tires roll around one center. The linkage is taken to be flat, so caster, kingpin lean and tire slip are left out. Beyond the angle at which it locks, it cannot be assembled.',
+    `${IDEAL}. ${CIRCLE}.`,
+    'Road cars have 40–80 % Ackermann by toe-out.',
+  ),
+  wheelbaseMm: wheelbaseHelp(IDEAL),
+  trackMm: trackHelp(SPACING),
+  scrubRadiusMm: topic(
+    'From where the steering axis meets the ground to the center of the tire. It is positive when the tire is outboard of the axis.',
+    SPACING,
+    '−20 to 50 mm (−0.8 to 2 in), and more with wide, offset wheels.',
+  ),
+  outerAngleDeg: topic(
+    'How far the wheel on the outside of the turn is steered from straight ahead. Read it from a turn plate. The sign is ignored.',
+    IDEAL,
+    '28–36° at full lock.',
+  ),
+  linkage: topic(
+    'Choose Rack for a rack with two tie rods, One tie rod where a single bar joins both arms as on a beam axle, or Measured to type an inner angle read from turn plates.',
+    LINKAGE,
+    'Most cars have a rack, and most solid axles one tie rod.',
+  ),
+  innerAngleDeg: topic(
+    'The angle of the wheel on the inside of the turn, read while the outer wheel is at the angle above. The sign is ignored.',
+    'Ackermann = inner ÷ ideal inner × 100',
+    INNER_ANGLES,
+  ),
+  armPosition: topic(
+    'Whether the tie rods run behind the axle line (rear steer) or ahead of it (front steer).',
+    LINKAGE,
+    'Front-drive cars mostly have them behind.',
+  ),
+  armLengthMm: topic(
+    'From the steering axis to the center of the tie rod end, seen from above.',
+    LINKAGE,
+    '100–180 mm (4–7 in).',
+  ),
+  armAngleDeg: topic(
+    'The angle between straight fore-aft and the line from the steering axis to the tie rod end, with the wheels straight. Positive adds Ackermann: tips inboard on arms that point behind, and outboard on arms that point ahead.',
+    'The old rule aims the arms at the middle of the rear axle: tan(angle) = half the distance between steering axes ÷ wheelbase.',
+    '5–20°.',
+  ),
+  rackLengthMm: topic(
+    'Between the centers of the two inner tie rod joints, which are inside the boots.',
+    LINKAGE,
+    '550–800 mm (22–31 in).',
+  ),
+  rackOffsetMm: topic(
+    'The fore-aft distance from the line between the steering axes to the rack. It is positive on the side that the arms point to. Moving the rack changes Ackermann as arm angle does.',
+    LINKAGE,
+    'Within 75 mm (3 in) of the arm length.',
+  ),
+  ackermannPct: topic(
+    'The actual inner angle as a share of the ideal one. On this scale parallel steering scores about 73 % at 30°, not 0 %. Most shops and books mean the toe-out figure instead.',
+    'inner ÷ ideal inner × 100',
+    '80–100 % near full lock.',
+  ),
+  ackermannToeOutPct: topic(
+    'Ackermann as the trade quotes it: 0 % is parallel steering, 100 % is ideal, and below 0 the outer wheel turns more than the inner.',
+    '(inner − outer) ÷ (ideal inner − outer) × 100',
+    '40–80 % on road cars. Race cars run from below 0 to above 100 %.',
+  ),
+  idealInnerAngleDeg: topic(
+    'The inner angle at which both front tires would roll around one center without scrubbing.',
+    IDEAL,
+    '8–14° more than the outer angle at full lock.',
+  ),
+  actualInnerAngleDeg: topic(
+    'The angle that the wheel on the inside of the turn really takes.',
+    LINKAGE,
+    INNER_ANGLES,
+  ),
+  toeOutOnTurnsDeg: topic(
+    'How much more the inner wheel turns than the outer.',
+    'inner − outer',
+    '1–3° with the outer wheel near 20°.',
+  ),
+  turningCircleMm: topic(
+    'The diameter of the path of the outer front tire’s center at low speed. Curb to curb is about a tire’s width more, and the body needs more again.',
+    CIRCLE,
+    '9.5–12 m (31–39 ft) for cars, and 12–16 m (39–52 ft) for pickups.',
+  ),
+  pivotSpacingMm: topic(
+    'The distance between the points at which the two steering axes meet the ground. The wheels turn about these.',
+    SPACING,
+    'Within 100 mm (4 in) of the track.',
+  ),
+  tieRodLengthMm: topic(
+    'The length between joint centers, seen from above, that gives zero toe with the wheels straight. With a rack it is the length of each of the two.',
+    'The distance from the tie rod end to the rack’s joint, or to the other tie rod end.',
+    '280–450 mm (11–18 in) with a rack.',
+  ),
+  rackTravelMm: topic(
+    'How far the rack moves from center to give this outer angle. Lock to lock is twice the figure at full lock.',
+    'Roughly arm length × sin(outer), and solved exactly here.',
+    '60–85 mm (2.4–3.3 in) at full lock.',
+  ),
+};

@@ -1,0 +1,110 @@
+import fc from 'fast-check';
+import {calculatorById, evaluate} from '..';
+import {around, between, holds, near, RADIANS, resultsOf} from '../../testing/support';
+
+/** Steers in small steps, each solved from the last; the inner angle, or undefined at a lock. */
+function creep(car, outerDeg) {
+  const aft = car.armPosition === 'behind' ? 1 : -1;
+  const tip = (side, steer) => {
+    const [x, y] = [
+      -side * aft * Math.sin(car.armAngleDeg * RADIANS),
+      -aft * Math.cos(car.armAngleDeg * RADIANS),
+    ];
+    return [
+      (side * car.trackMm) / 2 + car.armLengthMm * (x * Math.cos(steer) - y * Math.sin(steer)),
+      car.armLengthMm * (x * Math.sin(steer) + y * Math.cos(steer)),
+    ];
+  };
+  const apart = (a, b) => Math.hypot(a[0] - b[0], a[1] - b[1]);
+  const rackEnd = (side, shift) => [(side * car.rackLengthMm) / 2 + shift, -aft * car.rackOffsetMm];
+  const isRack = car.linkage === 'rack';
+  const rod = apart(tip(1, 0), isRack ? rackEnd(1, 0) : tip(-1, 0));
+  const root = (error, from) => {
+    let x = from;
+    for (let fix = 0; fix < 8; fix++) x -= (error(x) * 2e-7) / (error(x + 1e-7) - error(x - 1e-7));
+    return Math.abs(error(x)) < 1e-6 ? x : NaN;
+  };
+
+  const elbow = (at, end) =>
+    Math.sign((at[0] - car.trackMm / 2) * (end[1] - at[1]) - at[1] * (end[0] - at[0]));
+  const restElbow = elbow(tip(1, 0), isRack ? rackEnd(1, 0) : tip(-1, 0));
+
+  let [shift, inner] = [0, 0];
+  for (let step = 1; step <= 400; step++) {
+    const outerTip = tip(1, (outerDeg * RADIANS * step) / 400);
+    if (isRack) shift = root(by => apart(outerTip, rackEnd(1, by)) - rod, shift);
+    const end = isRack ? rackEnd(-1, shift) : outerTip;
+    const next = root(angle => apart(tip(-1, angle), end) - rod, inner);
+    const outerEnd = isRack ? rackEnd(1, shift) : tip(-1, next);
+    if (!(Math.abs(next - inner) < 0.3) || elbow(outerTip, outerEnd) !== restElbow)
+      return undefined;
+    inner = next;
+  }
+  return inner / RADIANS;
+}
+
+const anyCar = fc.record({
+  linkage: fc.constantFrom('rack', 'tieRod'),
+  armPosition: fc.constantFrom('behind', 'ahead'),
+  trackMm: between(900, 1800),
+  armLengthMm: between(60, 320),
+  armAngleDeg: around(0, 60),
+  rackLengthMm: between(200, 1300),
+  rackOffsetMm: around(100, 300),
+  outerAngleDeg: between(1, 88),
+});
+
+test('stays on the branch that many small steps from straight ahead follow, up to its lock', () => {
+  const seen = {ok: 0, cannotAssemble: 0, invalid: 0};
+  holds(
+    anyCar,
+    car => {
+      const {status, results} = evaluate('steering', car);
+      seen[status]++;
+      if (status === 'invalid') return;
+      const inner = creep(car, car.outerAngleDeg);
+      if ((inner !== undefined) !== (status === 'ok')) {
+        // Small steps find the lock only to within a step.
+        const nearby = [0.99, 1.01].map(
+          share => creep(car, share * car.outerAngleDeg) !== undefined,
+        );
+        expect(nearby).toContain(status === 'ok');
+      } else if (results) {
+        expect(results.actualInnerAngleDeg).toBeCloseTo(inner, 4);
+      }
+    },
+    300,
+  );
+  expect(Math.min(seen.ok, seen.cannotAssemble)).toBeGreaterThan(50);
+});
+
+test('the drawn tie rods and rack keep their lengths', () => {
+  holds(anyCar, car => {
+    const diagram = calculatorById('steering').geometry.draw(car);
+    if (!diagram) return;
+    const {points} = diagram.strokes.find(({role}) => role === 'link');
+    const lengths = points
+      .slice(1)
+      .map(({x, y}, at) => Math.hypot(x - points[at].x, y - points[at].y));
+    const rod = near(resultsOf('steering', car).tieRodLengthMm);
+    expect(lengths).toEqual(car.linkage === 'rack' ? [rod, near(car.rackLengthMm), rod] : [rod]);
+  });
+});
+
+// To second order, toe-out is tan(arm angle)·θ², and the ideal is (track / wheelbase)·θ².
+test('at the smallest angles, tan(arm angle) = track / wheelbase gives 100 % by toe-out', () => {
+  const armAngleDeg = Math.atan(1500 / 2600) / RADIANS;
+  const results = resultsOf('steering', {
+    linkage: 'tieRod',
+    armAngleDeg,
+    armLengthMm: 0.01,
+    outerAngleDeg: 1e-5,
+  });
+  expect(results.ackermannToeOutPct).toBeCloseTo(100, 1);
+});
+
+test('a rack longer than the gap between the arms is reported with that gap', () => {
+  expect(evaluate('steering', {armAngleDeg: 30, rackLengthMm: 1400}).issues).toMatchObject([
+    {key: 'rackLengthMm', limits: [near(1360)]},
+  ]);
+});

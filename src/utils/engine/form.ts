@@ -1,0 +1,56 @@
+import type {Form} from '../../types/calculator';
+import type {Field, FieldSpec, Inputs, InputValue, Issue, Limits, RowSet} from '../../types/field';
+import {shownRows} from './rows';
+
+export const toFields = (specs: Readonly<Record<string, FieldSpec>>): Field[] =>
+  Object.entries(specs).map(([key, spec]) => ({...spec, key, topic: key}));
+
+export const defaultOf = (field: Field, earlier: Inputs): InputValue =>
+  typeof field.default === 'function' ? field.default(earlier) : field.default;
+
+/** Fills in defaults. A hidden field holds its default, whatever was typed in it. */
+export function resolveForm(all: readonly Field[], inputs: Inputs, rowSet?: RowSet): Form {
+  const values: Record<string, InputValue> = {};
+  const fields: Field[] = [];
+  const resolve = (field: Field) => {
+    const isShown = field.shown?.(values) ?? true;
+    const given = isShown ? inputs[field.key] : undefined;
+    values[field.key] = given === undefined ? defaultOf(field, values) : given;
+    if (isShown) fields.push(field);
+  };
+  for (const field of all) {
+    resolve(field);
+    if (field.key !== rowSet?.after) continue;
+    for (const row of shownRows(rowSet, values)) row.forEach(resolve);
+  }
+  return {fields, values};
+}
+
+export const isWithin = (limits: Limits, value: number) =>
+  (limits.aboveMin ? value > limits.min : value >= limits.min) &&
+  value <= limits.max &&
+  (!limits.whole || Number.isInteger(value));
+
+function limitMessage({min, max, aboveMin, whole}: Limits, value: number): string {
+  if (whole) return 'Must be a whole number from {0} to {1}';
+  if (!aboveMin && max < Number.MAX_VALUE) return 'Must be from {0} to {1}';
+  if (value > min) return 'Must be at most {1}';
+  return aboveMin ? 'Must be more than {0}' : 'Must be at least {0}';
+}
+
+/** What is wrong with one value by itself. */
+export function fieldIssue(field: Field, value: InputValue | undefined): Issue | undefined {
+  const {key} = field;
+  if (field.kind === 'choice') {
+    if (field.options.some(option => option.value === value)) return undefined;
+    return {key, message: `Choose one of: ${field.options.map(({label}) => label).join(', ')}`};
+  }
+  if (typeof value === 'number' && Number.isFinite(value)) {
+    if (isWithin(field, value)) return undefined;
+    return {key, message: limitMessage(field, value), limits: [field.min, field.max]};
+  }
+  return value === '' && field.optional ? undefined : {key, message: 'Enter a number'};
+}
+
+export const fieldIssues = ({fields, values}: Form): Issue[] =>
+  fields.flatMap(field => fieldIssue(field, values[field.key]) ?? []);

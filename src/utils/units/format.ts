@@ -1,0 +1,58 @@
+import type {Issue} from '../../types/field';
+import type {Notation, Unit} from '../../types/units';
+
+const SMALLEST_PLAIN = 1e-6;
+const LARGEST_PLAIN = 1e12;
+const EXACT_DIGITS = 7;
+const ROUNDED_DIGITS = 4;
+
+const localized = (digits: string, {decimalSeparator}: Notation) =>
+  digits.replace('.', decimalSeparator);
+
+/** Without trailing zeros, and without an exponent unless the number is extreme. */
+function significant(value: number, digits: number): string {
+  const size = Math.abs(value);
+  const rounded = Number(value.toPrecision(digits));
+  const extreme = size >= LARGEST_PLAIN || (size > 0 && size < SMALLEST_PLAIN);
+  return extreme ? rounded.toExponential().replace('+', '') : String(rounded);
+}
+
+function roundedDigits(value: number): string {
+  const size = Math.abs(value);
+  if (size < 1000 || size >= LARGEST_PLAIN) return significant(value, ROUNDED_DIGITS);
+  return String(Number(value.toFixed(size < 10_000 ? 1 : 0)));
+}
+
+/** About four significant digits, but never fewer than the whole part has. */
+export const formatRounded = (base: number, unit: Unit, notation: Notation) =>
+  localized(roundedDigits(base / unit.factor), notation);
+
+/** An input: in full where it is short in this unit (15.875 mm), else rounded (0.4724 in). */
+export function formatInput(base: number, unit: Unit, notation: Notation): string {
+  const value = base / unit.factor;
+  const exact = significant(value, EXACT_DIGITS);
+  const isShort = Math.abs(Number(exact) - value) <= Math.abs(value) * 1e-12;
+  return localized(isShort ? exact : roundedDigits(value), notation);
+}
+
+/** A result, to the user's decimals. One that would read 0 shows two significant digits instead. */
+export function formatResult(base: number, unit: Unit, notation: Notation): string {
+  const value = base / unit.factor;
+  if (Math.abs(value) >= LARGEST_PLAIN) return formatRounded(base, unit, notation);
+  const fixed = value.toFixed(notation.decimals);
+  return localized(value !== 0 && Number(fixed) === 0 ? significant(value, 2) : fixed, notation);
+}
+
+/** What follows the digits: " mm", "°" or nothing. */
+export const unitSuffix = ({symbol}: Unit) =>
+  symbol === '' || symbol === '°' ? symbol : ` ${symbol}`;
+
+export const formatMeasure = (base: number, unit: Unit, notation: Notation) =>
+  formatRounded(base, unit, notation) + unitSuffix(unit);
+
+/** The message, with its limits in the user's unit. */
+export const formatIssue = ({message, limits = []}: Issue, unit: Unit, notation: Notation) =>
+  limits.reduce(
+    (text, limit, index) => text.replace(`{${index}}`, formatMeasure(limit, unit, notation)),
+    message,
+  );

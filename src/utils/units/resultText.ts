@@ -1,0 +1,78 @@
+import type {ResultField, ResultValue} from '../../types/calculator';
+import type {Notation, Quantity, Unit} from '../../types/units';
+import {formatResult, unitSuffix} from './format';
+import {QUANTITIES, UNITS} from './units';
+
+export const NO_RESULT = '—';
+export const CANNOT_ASSEMBLE = 'Geometry cannot be assembled at this position';
+const OUT_OF_RANGE = 'These inputs give a number too large to work with';
+
+/** Where a result can cross zero, anything under this is the rounding of the arithmetic. */
+const NOISE = 1e-8;
+
+/** Differences in these are already relative, so a percentage of one would mislead. */
+const RELATIVE: readonly Quantity[] = ['angle', 'percent', 'camberGain'];
+
+const crossesZero = (result: ResultField) => result.signed || RELATIVE.includes(result.quantity);
+
+export interface ResultText {
+  /** Digits, words such as "IC at infinity", or a dash. */
+  readonly figure: string;
+  readonly suffix: string;
+  readonly why?: string;
+}
+
+export function resultText(
+  result: ResultField,
+  value: ResultValue | undefined,
+  unit: Unit,
+  notation: Notation,
+): ResultText {
+  if (value === 'atInfinity') return {figure: result.infinity ?? 'At infinity', suffix: ''};
+  if (value === undefined) {
+    return {figure: NO_RESULT, suffix: '', why: result.missing ?? OUT_OF_RANGE};
+  }
+  if (!Number.isFinite(value / unit.factor)) {
+    return {figure: NO_RESULT, suffix: '', why: OUT_OF_RANGE};
+  }
+  const clean = crossesZero(result) && Math.abs(value) < NOISE ? 0 : value;
+  return {figure: formatResult(clean, unit, notation), suffix: unitSuffix(unit)};
+}
+
+/** The figure and its unit as one string. */
+export function resultLine(...args: Parameters<typeof resultText>): string {
+  const {figure, suffix} = resultText(...args);
+  return figure + suffix;
+}
+
+/** A spring rate in the other two rate units. */
+export function equivalents(...[result, value, unit, notation]: Parameters<typeof resultText>) {
+  if (result.quantity !== 'rate' || typeof value !== 'number') return undefined;
+  return QUANTITIES.rate.offered
+    .filter(other => other !== unit)
+    .map(other => resultLine(result, value, other, notation))
+    .join(' · ');
+}
+
+/** The change from a baseline, as in "−14.56 N/mm (−19.6 %)". */
+export function differenceText(
+  result: ResultField,
+  {value, baseline}: {value: ResultValue | undefined; baseline: ResultValue | undefined},
+  unit: Unit,
+  notation: Notation,
+): string | undefined {
+  if (value === undefined || baseline === undefined) return undefined;
+  if (value === baseline) return 'No change';
+  if (typeof value !== 'number' || typeof baseline !== 'number') {
+    return `Was ${resultLine(result, baseline, unit, notation)}`;
+  }
+  const change = value - baseline;
+  const noise = crossesZero(result) ? NOISE : Math.abs(baseline) * 1e-12;
+  if (Math.abs(change) < noise) return 'No change';
+
+  const sign = change < 0 ? '−' : '+';
+  const amount = sign + resultLine(result, Math.abs(change), unit, notation);
+  const percent = Math.abs((100 * change) / baseline);
+  if (crossesZero(result) || !Number.isFinite(percent)) return amount;
+  return `${amount} (${sign}${formatResult(percent, UNITS.percent, {...notation, decimals: 1})} %)`;
+}
