@@ -57,7 +57,7 @@ export interface HelpEntry {
   readonly range: string;
 }
 
-export interface GeometryView {
+interface GeometryView {
   /** The fields that move the linkage, with how far one tap moves each. */
   readonly controls: readonly {readonly key: string; readonly step: number}[];
   readonly readout: readonly string[];

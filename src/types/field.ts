@@ -1,4 +1,4 @@
-import type {Quantity} from './units';
+import type {Quantity, Unit} from './units';
 
 /** A number in base units, a choice, "" for an empty box, or text that is not a number. */
 export type InputValue = number | string;
@@ -78,4 +78,35 @@ export interface Issue {
   readonly key: string;
   readonly message: string;
   readonly limits?: readonly number[];
+}
+
+/** What a form shows of one field. */
+export interface FieldState {
+  readonly field: Field;
+  readonly value: InputValue;
+  readonly unit: Unit;
+  readonly error?: string;
+  /** The error is only that typing is not done, so it waits until the box loses focus. */
+  readonly isUnfinished?: boolean;
+  readonly note?: string;
+  /** The vehicle's value for this field, where it has one. */
+  readonly supplied?: InputValue;
+  readonly isOverridden?: boolean;
+}
+
+/** A field or a result, as far as choosing its unit goes. */
+export interface Measured {
+  readonly key: string;
+  readonly topic?: string;
+  readonly label: string;
+  readonly quantity?: Quantity;
+}
+
+export interface FieldActions {
+  /** A keystroke. Results follow once typing pauses. */
+  readonly type: (key: string, value: InputValue) => void;
+  /** A tap. Results follow at once. Undefined hands the field back to its vehicle. */
+  readonly choose: (key: string, value: InputValue | undefined) => void;
+  readonly pickUnit: (item: Measured) => void;
+  readonly help?: (topic: string) => void;
 }

@@ -2,7 +2,7 @@ import type {Inputs} from './field';
 import type {UnitSystem} from './units';
 
 export type VehicleType = 'car' | 'truck' | 'motorcycle' | 'boat';
-export type ThemeChoice = 'system' | 'light' | 'dark';
+type ThemeChoice = 'system' | 'light' | 'dark';
 
 export type MeasurementKey =
   'wheelbaseMm' | 'trackFrontMm' | 'trackRearMm' | 'massKg' | 'frontWeightPct' | 'cgHeightMm';

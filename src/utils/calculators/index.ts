@@ -11,14 +11,14 @@ import {steering} from './steering/definition';
 
 /** The registry, in the catalog's order. */
 export const CALCULATORS: readonly Calculator[] = [
+  antiDive,
+  antiLift,
+  antiSquat,
   coilSpring,
   leafSpring,
   torsionBar,
   antiRollBar,
   springFrequency,
-  antiDive,
-  antiLift,
-  antiSquat,
   steering,
   strut,
   wishbone,

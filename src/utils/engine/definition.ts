@@ -25,7 +25,7 @@ export type Values<Specs> = {readonly [Key in keyof Specs]: ValueOf<Specs[Key]>}
  * Returns a new object, from which the engine removes whatever is undefined or not finite,
  * or undefined if the geometry cannot be assembled.
  */
-export type Formula<Input, ResultKey extends string> = (
+type Formula<Input, ResultKey extends string> = (
   input: Input,
 ) => {[Key in ResultKey]?: ResultValue} | undefined;
 

@@ -1,5 +1,14 @@
 import type {Form} from '../../types/calculator';
-import type {Field, FieldSpec, Inputs, InputValue, Issue, Limits, RowSet} from '../../types/field';
+import type {
+  Field,
+  FieldSpec,
+  Inputs,
+  InputValue,
+  Issue,
+  Limits,
+  NumberField,
+  RowSet,
+} from '../../types/field';
 import {shownRows} from './rows';
 
 export const toFields = (specs: Readonly<Record<string, FieldSpec>>): Field[] =>
@@ -54,3 +63,6 @@ export function fieldIssue(field: Field, value: InputValue | undefined): Issue |
 
 export const fieldIssues = ({fields, values}: Form): Issue[] =>
   fields.flatMap(field => fieldIssue(field, values[field.key]) ?? []);
+
+export const numberFields = ({fields}: Form) =>
+  fields.filter((field): field is NumberField => field.kind === 'number');

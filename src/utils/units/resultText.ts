@@ -71,7 +71,9 @@ export function differenceText(
   if (Math.abs(change) < noise) return 'No change';
 
   const sign = change < 0 ? '−' : '+';
-  const amount = sign + resultLine(result, Math.abs(change), unit, notation);
+  const {figure, suffix} = resultText(result, Math.abs(change), unit, notation);
+  // From 20 % to 25 % is 5 points, and not 5 %.
+  const amount = sign + figure + (result.quantity === 'percent' ? ' points' : suffix);
   const percent = Math.abs((100 * change) / baseline);
   if (crossesZero(result) || !Number.isFinite(percent)) return amount;
   return `${amount} (${sign}${formatResult(percent, UNITS.percent, {...notation, decimals: 1})} %)`;

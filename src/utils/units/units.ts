@@ -76,3 +76,5 @@ export function displayUnit(quantity: Quantity, system: UnitSystem, chosenSymbol
   const choices = QUANTITIES[quantity];
   return choices.offered.find(({symbol}) => symbol === chosenSymbol) ?? choices[system];
 }
+
+export const hasOtherUnits = (quantity: Quantity) => QUANTITIES[quantity].offered.length > 1;

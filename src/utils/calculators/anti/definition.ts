@@ -101,7 +101,7 @@ export const antiLift = defineCalculator({
 export const antiSquat = defineCalculator({
   id: 'antiSquat',
   title: 'Anti-squat',
-  summary: 'The rear, under power: independent, solid axle or chain',
+  summary: 'The rear, under power, with shafts or a chain',
   group: 'Anti geometry',
   fields: {...driveFields, ...sideViewFields('ahead of', 400), ...chainFields},
   results: resultsOf('Anti-squat', 'ahead of'),

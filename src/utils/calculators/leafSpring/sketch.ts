@@ -78,7 +78,7 @@ export function sketchLeafSpring(spring: LeafSpring, rows: readonly Leaf[]): Dia
   const pinText = spring.clampLengthMm > 0 ? 'Pin and clamp' : 'Pin';
   const labels: Label[] = [
     {text: 'Length, along the leaf', at: at((left + right) / 2, -1.5 * gap), side: 'above'},
-    {text: 'Thickness of one', at: {...callout, x: at(right, 0).x}, side: 'below', align: 'end'},
+    {text: 'Thickness', at: {...callout, x: at(right, 0).x}, side: 'below', align: 'end'},
     {
       text: pinText,
       at: at(pin, packDepth + gap / 3),
@@ -87,7 +87,7 @@ export function sketchLeafSpring(spring: LeafSpring, rows: readonly Leaf[]): Dia
     },
   ];
   return {
-    caption: 'Side view, to scale but for the arch',
+    caption: 'Side view, to scale but for the arch. Thickness is of one leaf.',
     strokes,
     joints: (isSemi ? [left, right] : [right]).map(end => at(end, -gap / 4)),
     centers: [],

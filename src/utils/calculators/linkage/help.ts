@@ -141,7 +141,7 @@ export const strutHelp = {
   strutBottomYMm: across('base of the strut', BASE, '560–680 mm (22–27 in).'),
   strutBottomZMm: above('base of the strut', BASE, '300–480 mm (12–19 in).'),
   motionRatio: topic(
-    'How much the right strut shortens for each unit that its tire rises. Use it as the motion ratio in Spring rates and frequency, with no spring lean.',
+    'How much the right strut shortens for each unit that its tire rises. Use it as the motion ratio in Rates and frequency, with no spring lean.',
     'Strut shortening ÷ contact patch rise, at this position',
     '0.9–1.',
   ),

@@ -88,11 +88,13 @@ function between({settle}: Upright, from: Pose, to: Pose): Path {
 function leg(upright: Upright, rest: Pose, direction: 1 | -1): Path {
   const stretches: Stretch[] = [];
   let end = rest;
-  let length = FIRST_STRIDE * upright.shortestArm;
+  // A patch that starts out moving mostly sideways needs far shorter strides at first.
+  const scale = upright.shortestArm / (1 + rest.slideRate * rest.slideRate);
+  let length = FIRST_STRIDE * scale;
   let growth = 1;
 
   function extend(): Stretch | undefined {
-    while (length > LEAST_STRIDE * upright.shortestArm && stretches.length < MAX_STRIDES) {
+    while (length > LEAST_STRIDE * scale && stretches.length < MAX_STRIDES) {
       const next = stride(upright, end, direction * length);
       if (next) {
         const stretch = {end: next, poseAt: between(upright, end, next)};

@@ -19,7 +19,7 @@ function check(corner: SprungCorner) {
 
 export const springFrequency = defineCalculator({
   id: 'springFrequency',
-  title: 'Spring rates and frequency',
+  title: 'Rates and frequency',
   summary: 'Wheel rate, natural frequency and sag',
   group: 'Frequencies',
   fields: {

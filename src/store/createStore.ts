@@ -1,0 +1,98 @@
+import type {Reducer, ThunkAction, UnknownAction} from '@reduxjs/toolkit';
+import {configureStore} from '@reduxjs/toolkit';
+import {persistReducer, persistStore} from 'redux-persist';
+import type {KeyValueStorage, Locale} from '../types/device';
+import type {Vehicle} from '../types/records';
+import {health} from './health';
+import type {RecordRules} from './schemas';
+import {configurationRules, draftRules, settingsRules, sweepRules, vehicleRules} from './schemas';
+import type {TableState} from './tables';
+import {configurations, drafts, settings, sweeps, vehicles} from './tables';
+import {tableStorage} from './tableStorage';
+
+interface Services {
+  /** Writes all that is pending. It resolves even if a write fails: see `health.unwritten`. */
+  readonly flush: () => Promise<unknown>;
+}
+
+function persisted<Item extends {readonly id: string}>(
+  {name, reducer}: {name: string; reducer: Reducer<TableState<Item>>},
+  rules: RecordRules<Item>,
+  storage: KeyValueStorage,
+  report: (action: UnknownAction) => void,
+) {
+  const table = tableStorage(storage, name, rules);
+  const write = async ({records}: TableState<Item>) => table.write(records);
+  const config = {
+    key: name,
+    whitelist: ['records'],
+    // With a timeout, a slow read would count as an empty table and be written over.
+    timeout: 0,
+    // The table does its own JSON, so that one bad record cannot fail the rest.
+    serialize: false,
+    deserialize: false,
+    writeFailHandler: () => report(health.actions.writeFailed(name)),
+    storage: {
+      async getItem() {
+        const {records, finding} = await table.read();
+        if (finding) report(health.actions.found(finding));
+        return {records};
+      },
+      setItem: (_key: string, state: TableState<Item>) =>
+        write(state).then(() => report(health.actions.written(name))),
+      removeItem: () => write({records: {}}),
+    },
+  };
+  return {reducer: persistReducer(config, reducer), mayHold: table.mayHold};
+}
+
+/** Configurations stay reachable when their vehicle's record is lost. */
+function recoveredVehicles(state: State, mayBeStored: (id: string) => boolean): Vehicle[] {
+  const recovered = new Map<string, Vehicle>();
+  for (const {vehicleId: id, createdAt, updatedAt, fallbacks} of Object.values(
+    state.configurations.records,
+  )) {
+    if (id in state.vehicles.records || mayBeStored(id)) continue;
+    // The type decides a supplied value, so it must stay what the configurations last saw.
+    const isBike = fallbacks.wheelsOnAxle === 1 || recovered.get(id)?.type === 'motorcycle';
+    const type = isBike ? 'motorcycle' : 'car';
+    recovered.set(id, {id, name: 'Recovered vehicle', type, createdAt, updatedAt});
+  }
+  return [...recovered.values()];
+}
+
+function createStore(storage: KeyValueStorage, locale: Locale, services: Services) {
+  const report = (action: UnknownAction): void => void store.dispatch(action);
+  const storedVehicles = persisted(vehicles, vehicleRules, storage, report);
+  const store = configureStore({
+    reducer: {
+      vehicles: storedVehicles.reducer,
+      configurations: persisted(configurations, configurationRules, storage, report).reducer,
+      drafts: persisted(drafts, draftRules, storage, report).reducer,
+      sweeps: persisted(sweeps, sweepRules, storage, report).reducer,
+      settings: persisted(settings, settingsRules, storage, report).reducer,
+      health: health.reducer,
+      locale: () => locale,
+    },
+    // Both checks walk every record on every action.
+    middleware: defaults =>
+      defaults({thunk: {extraArgument: services}, immutableCheck: false, serializableCheck: false}),
+    devTools: false,
+  });
+  return {store, mayHoldVehicle: storedVehicles.mayHold};
+}
+
+export type Store = ReturnType<typeof createStore>['store'];
+export type State = ReturnType<Store['getState']>;
+export type Thunk<Result = void> = ThunkAction<Result, State, Services, UnknownAction>;
+
+/** Resolves once everything readable in `storage` is in the store. */
+export function openStore(storage: KeyValueStorage, locale: Locale): Promise<Store> {
+  return new Promise(resolve => {
+    const {store, mayHoldVehicle} = createStore(storage, locale, {flush: () => persistor.flush()});
+    const persistor = persistStore(store, null, () => {
+      store.dispatch(vehicles.put(...recoveredVehicles(store.getState(), mayHoldVehicle)));
+      resolve(store);
+    });
+  });
+}

@@ -1,0 +1,53 @@
+import {createSelector} from '@reduxjs/toolkit';
+import type {Settings} from '../types/records';
+import type {State} from './createStore';
+import type {Finding} from './tableStorage';
+
+export const SETTINGS_ID = 'app';
+const NO_UNITS = {};
+
+export const selectSettings = createSelector(
+  [(state: State) => state.settings.records[SETTINGS_ID], (state: State) => state.locale],
+  (stored, locale): Settings => ({
+    unitSystem: stored?.unitSystem ?? locale.unitSystem,
+    decimals: stored?.decimals ?? 2,
+    theme: stored?.theme ?? 'system',
+    units: stored?.units ?? NO_UNITS,
+  }),
+);
+
+export const selectNotation = createSelector(
+  [(state: State) => selectSettings(state).decimals, (state: State) => state.locale],
+  (decimals, {decimalSeparator}) => ({decimals, decimalSeparator}),
+);
+
+const ascending = (a: string, b: string) => (a < b ? -1 : Number(a > b));
+
+/** The most recently edited first. */
+export const selectVehicles = createSelector([(state: State) => state.vehicles.records], records =>
+  Object.values(records).sort((a, b) => ascending(b.updatedAt, a.updatedAt)),
+);
+
+/** The oldest first. */
+export const selectConfigurationsOf = createSelector(
+  [(state: State) => state.configurations.records, (_: State, vehicleId: string) => vehicleId],
+  (records, vehicleId) =>
+    Object.values(records)
+      .filter(configuration => configuration.vehicleId === vehicleId)
+      .sort((a, b) => ascending(a.createdAt, b.createdAt)),
+);
+
+export const selectVehicle = (state: State, id = '') => state.vehicles.records[id];
+export const selectConfiguration = (state: State, id = '') => state.configurations.records[id];
+
+/** The gravest first. */
+const NOTICES: readonly (readonly [Finding, string])[] = [
+  ['unreadable', 'Some saved data could not be read. It is left as it is: restart to try again.'],
+  ['damaged', 'Some saved data was damaged and skipped. Its text is kept as a backup.'],
+  ['foreign', 'Some saved data needs a newer version of this app. It is left as it is.'],
+];
+
+export const selectFinding = (state: State) =>
+  NOTICES.find(([finding]) => state.health.findings.includes(finding))?.[1];
+
+export const selectHasUnwritten = (state: State) => Object.keys(state.health.unwritten).length > 0;

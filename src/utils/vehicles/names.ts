@@ -1,0 +1,24 @@
+const MAX_NAME_LENGTH = 60;
+
+/** Counted in code points, so that an emoji or a rare Han character is not two. */
+const charactersOf = (name: string) => [...name.trim()];
+
+/** Why this cannot be a name, if it cannot. */
+export function nameProblem(name: string): string | undefined {
+  if (!/[^\s\u200b-\u200f\u2060]/.test(name)) return 'Enter a name';
+  const length = charactersOf(name).length;
+  return length > MAX_NAME_LENGTH
+    ? `A name can have ${MAX_NAME_LENGTH} characters at most. This has ${length}`
+    : undefined;
+}
+
+/** The name if it is free, or else its first free numbering: "Front 2", "Front 3". */
+export function freeName(name: string, taken: ReadonlySet<string>): string {
+  const stem = charactersOf(name.replace(/ \d{1,2}$/, ''));
+  let candidate = name;
+  for (let number = 2; taken.has(candidate); number++) {
+    const suffix = ` ${number}`;
+    candidate = stem.slice(0, MAX_NAME_LENGTH - suffix.length).join('') + suffix;
+  }
+  return candidate;
+}
