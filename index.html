@@ -1,0 +1,37 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>Suspension Calculator</title>
+    <link rel="icon" href="./assets/icon.svg" />
+    <style>
+      @font-face {
+        font-family: Barlow-Medium;
+        src: url('./assets/fonts/Barlow-Medium.ttf');
+      }
+      @font-face {
+        font-family: Barlow-Bold;
+        src: url('./assets/fonts/Barlow-Bold.ttf');
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      #root {
+        display: flex;
+        overflow: hidden;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./web/main.ts"></script>
+  </body>
+</html>

@@ -1,0 +1,96 @@
+import type {PropsWithChildren} from 'react';
+import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import type {InputValue, Option} from '../../types/field';
+import {themed} from '../theme';
+import {RADIUS, SPACE} from '../theme/tokens';
+import {Button} from './Button';
+import {ErrorText} from './ErrorText';
+import {Row, Stack} from './layout';
+import {ListRow} from './ListRow';
+import {Text} from './Text';
+
+interface Props {
+  readonly title: string;
+  readonly onCancel: () => void;
+  readonly confirm?: {label: string; kind: 'primary' | 'danger'; onPress: () => void};
+  readonly error?: string;
+}
+
+/** The app's one dialog. It is open for as long as it is rendered. */
+export function Dialog({title, onCancel, confirm, error, children}: PropsWithChildren<Props>) {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onCancel} />
+        <SafeAreaView style={styles.middle}>
+          <Stack style={styles.card}>
+            <ScrollView keyboardShouldPersistTaps="handled">
+              <Stack>
+                <Text role="heading" variant="title">
+                  {title}
+                </Text>
+                {children}
+                <ErrorText testID="error-dialog">{error}</ErrorText>
+              </Stack>
+            </ScrollView>
+            <Row>
+              <Button label="Cancel" testID="cancel" onPress={onCancel} />
+              {confirm && <Button {...confirm} testID="confirm" />}
+            </Row>
+          </Stack>
+        </SafeAreaView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+interface ListProps<Value extends InputValue> {
+  readonly options: readonly Option<Value>[];
+  readonly value?: Value;
+  readonly onChoose: (value: Value) => void;
+}
+
+export function OptionList<Value extends InputValue>({options, value, onChoose}: ListProps<Value>) {
+  return (
+    <View>
+      {options.map(option => (
+        <ListRow
+          key={option.value}
+          title={option.label}
+          icon={option.value === value ? 'check' : undefined}
+          aria-label={option.value === value ? `${option.label}, chosen` : undefined}
+          testID={`choose-${option.value}`}
+          onPress={() => onChoose(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themed(({colors}) => ({
+  scrim: {flex: 1, backgroundColor: colors.scrim},
+  middle: {
+    flex: 1,
+    padding: SPACE.edge,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  card: {
+    width: '100%',
+    maxWidth: 420,
+    flexShrink: 1,
+    padding: SPACE.edge,
+    borderRadius: RADIUS,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,39 @@
+import type {ReactNode} from 'react';
+import {View} from 'react-native';
+import {themed} from '../theme';
+import {SPACE} from '../theme/tokens';
+import type {IconName} from './Icon';
+import {Icon} from './Icon';
+import {Hint, Spread} from './layout';
+import type {TapProps} from './Tap';
+import {Tap} from './Tap';
+import {Text} from './Text';
+
+interface Props extends TapProps {
+  readonly title: string;
+  readonly detail?: string;
+  readonly icon?: IconName;
+  /** A control of its own, after the part that is tapped. */
+  readonly end?: ReactNode;
+}
+
+export function ListRow({title, detail, icon, end, ...props}: Props) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <Spread end={end}>
+        <Tap {...props} style={styles.tap}>
+          <Spread end={icon && <Icon name={icon} />}>
+            <Text variant="strong">{title}</Text>
+            <Hint>{detail}</Hint>
+          </Spread>
+        </Tap>
+      </Spread>
+    </View>
+  );
+}
+
+const useStyles = themed(({colors}) => ({
+  row: {borderBottomWidth: 1, borderColor: colors.rule},
+  tap: {minHeight: 52, paddingVertical: SPACE.small},
+}));

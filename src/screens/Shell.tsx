@@ -1,0 +1,59 @@
+import {useEffect, useMemo, useState} from 'react';
+import {
+  AppState,
+  KeyboardAvoidingView,
+  StatusBar,
+  useColorScheme,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import {appliedTextScale} from '../api/textScale';
+import type {Theme} from '../component/theme';
+import {NotationContext, ThemeContext} from '../component/theme';
+import {COLORS, COLUMN_WIDTH} from '../component/theme/tokens';
+import {flush} from '../store/garageActions';
+import {useAppDispatch, useAppSelector} from '../store/hooks';
+import {selectNotation, selectSettings} from '../store/selectors';
+import {Navigator} from './Navigator';
+import {StorageNotice} from './StorageNotice';
+
+function useUserTheme(): Theme {
+  const choice = useAppSelector(state => selectSettings(state).theme);
+  const system = useColorScheme();
+  const isDark = (choice === 'system' ? system : choice) === 'dark';
+  const [fontScale] = useState(appliedTextScale);
+  const layoutScale = Math.max(1, fontScale * useWindowDimensions().fontScale);
+  return useMemo(
+    () => ({isDark, colors: isDark ? COLORS.dark : COLORS.light, fontScale, layoutScale}),
+    [isDark, fontScale, layoutScale],
+  );
+}
+
+/** What surrounds every screen: the theme, a centered column, and room for the keyboard. */
+export function Shell() {
+  const dispatch = useAppDispatch();
+  const theme = useUserTheme();
+
+  // Writes wait on a timer, which a phone may never run once the app is out of sight.
+  useEffect(() => {
+    const listener = AppState.addEventListener('change', () => void dispatch(flush()));
+    return () => listener.remove();
+  }, [dispatch]);
+
+  return (
+    <ThemeContext value={theme}>
+      <NotationContext value={useAppSelector(selectNotation)}>
+        <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={{flex: 1, backgroundColor: theme.colors.ground}}
+        >
+          <View style={{flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center'}}>
+            <Navigator />
+            <StorageNotice />
+          </View>
+        </KeyboardAvoidingView>
+      </NotationContext>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,4 @@
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {Routes} from '../types/routes';
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;

@@ -1,0 +1,94 @@
+import {useCallback, useMemo, useState} from 'react';
+import {SectionList} from 'react-native';
+import {Button} from '../../component/controls/Button';
+import {Heading, Hint, Row, Stack, useScrolling} from '../../component/controls/layout';
+import {Text} from '../../component/controls/Text';
+import {SPACE} from '../../component/theme/tokens';
+import {useAppSelector} from '../../store/hooks';
+import {selectConfigurationsOf, selectVehicle} from '../../store/selectors';
+import type {Configuration} from '../../types/records';
+import {CALCULATORS} from '../../utils/calculators';
+import {typeLabel} from '../../utils/vehicles/vehicle';
+import type {ScreenProps} from '../routing';
+import {ConfigurationMenu} from './ConfigurationMenu';
+import {ConfigurationRow} from './ConfigurationRow';
+
+export function VehicleDetailScreen({navigation, route}: ScreenProps<'VehicleDetail'>) {
+  const {vehicleId} = route.params;
+  const vehicle = useAppSelector(state => selectVehicle(state, vehicleId));
+  const configurations = useAppSelector(state => selectConfigurationsOf(state, vehicleId));
+  const [menuFor, setMenuFor] = useState<Configuration>();
+  const scrolling = useScrolling();
+
+  const sections = useMemo(
+    () =>
+      CALCULATORS.map(({id, title}) => ({
+        key: id,
+        title,
+        data: configurations.filter(({calculator}) => calculator === id),
+      })).filter(({data}) => data.length > 0),
+    [configurations],
+  );
+  const open = useCallback(
+    ({id, calculator}: Configuration) =>
+      navigation.navigate('Calculator', {calculatorId: calculator, configurationId: id}),
+    [navigation],
+  );
+  if (!vehicle) return null;
+
+  const count = configurations.length;
+  return (
+    <>
+      <SectionList
+        {...scrolling}
+        sections={sections}
+        stickySectionHeadersEnabled={false}
+        ListHeaderComponent={
+          <Stack style={{marginBottom: SPACE.small}}>
+            <Text role="heading" aria-level={2} variant="title">
+              {vehicle.name}
+            </Text>
+            <Hint testID="configuration-count">
+              {typeLabel(vehicle.type)} · {count} {count === 1 ? 'configuration' : 'configurations'}
+            </Hint>
+            <Row>
+              <Button
+                kind="primary"
+                label="Add configuration"
+                testID="add-configuration"
+                onPress={() => navigation.navigate('Catalog', {vehicleId})}
+              />
+              <Button
+                label="Edit vehicle"
+                testID="edit-vehicle"
+                onPress={() => navigation.navigate('VehicleEditor', {vehicleId})}
+              />
+            </Row>
+            {count === 0 && (
+              <Text tone="muted">
+                A configuration is one calculator’s numbers, kept with this vehicle. Add one to
+                begin.
+              </Text>
+            )}
+          </Stack>
+        }
+        renderSectionHeader={({section}) => <Heading>{section.title}</Heading>}
+        renderItem={({item}) => (
+          <ConfigurationRow
+            vehicle={vehicle}
+            configuration={item}
+            onOpen={open}
+            onMenu={setMenuFor}
+          />
+        )}
+      />
+      {menuFor && (
+        <ConfigurationMenu
+          vehicle={vehicle}
+          configuration={menuFor}
+          onClose={() => setMenuFor(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,128 @@
+import type {NavigationAction} from '@react-navigation/native';
+import {usePreventRemove} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {shallowEqual} from 'react-redux';
+import {Button} from '../../component/controls/Button';
+import {Dialog} from '../../component/controls/Dialog';
+import {Heading, Hint, Page} from '../../component/controls/layout';
+import {MEND_FIRST, SaveError} from '../../component/controls/SaveError';
+import {Segments} from '../../component/controls/Segments';
+import {Text} from '../../component/controls/Text';
+import {Fields, keysOf} from '../../component/form/Fields';
+import {FocusChain} from '../../component/form/FocusChain';
+import {NameField} from '../../component/form/NameField';
+import {useNotation} from '../../component/theme';
+import {deleteVehicle, newStamp, saveVehicle} from '../../store/garageActions';
+import {useAppSelector} from '../../store/hooks';
+import {selectVehicle} from '../../store/selectors';
+import type {Vehicle} from '../../types/records';
+import {fieldStates} from '../../utils/engine/fieldState';
+import {fieldIssues} from '../../utils/engine/form';
+import {nameProblem} from '../../utils/vehicles/names';
+import {
+  measurementForm,
+  measurementsOf,
+  VEHICLE_TYPES,
+  withMeasurements,
+} from '../../utils/vehicles/vehicle';
+import {useHeaderSave} from '../hooks/useHeaderSave';
+import {useLiveInputs} from '../hooks/useLiveInputs';
+import {useUnits} from '../hooks/useUnits';
+import {useWrite} from '../hooks/useWrite';
+import type {ScreenProps} from '../routing';
+import {UnitSwitch} from '../UnitSwitch';
+
+export function VehicleEditorScreen({navigation, route}: ScreenProps<'VehicleEditor'>) {
+  const isNew = route.params.vehicleId === undefined;
+  const stored = useAppSelector(state => selectVehicle(state, route.params.vehicleId));
+  const [original] = useState((): Vehicle => stored ?? {...newStamp(), name: '', type: 'car'});
+  const [name, setName] = useState(original.name);
+  const [type, setType] = useState(original.type);
+  const {live, settled, edit} = useLiveInputs(measurementsOf(original));
+  const {unitOf, pickUnit, unitDialog} = useUnits('vehicle');
+  const {write, error} = useWrite();
+  const [hasTried, setTried] = useState(false);
+  const [isDeleting, setDeleting] = useState(false);
+
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  const [ending, setEnding] = useState<'saved' | 'deleted'>();
+  const isEdited =
+    name !== original.name ||
+    type !== original.type ||
+    !shallowEqual(live, measurementsOf(original));
+  usePreventRemove(isEdited && !ending, ({data}) => setLeaving(data.action));
+  useEffect(() => {
+    if (ending === 'deleted') navigation.popToTop();
+    if (ending === 'saved') navigation.popTo('VehicleDetail', {vehicleId: original.id});
+  }, [ending, navigation, original.id]);
+
+  const form = measurementForm(type, live);
+  const judged = measurementForm(type, settled);
+  const states = fieldStates(form, {...judged, issues: fieldIssues(judged)}, unitOf, useNotation());
+  const nameError = hasTried || name.trim() ? nameProblem(name) : undefined;
+  const isValid = !nameProblem(name) && fieldIssues(form).length === 0;
+
+  useHeaderSave(() => {
+    setTried(true);
+    const vehicle = withMeasurements({...original, name: name.trim(), type}, live);
+    if (isValid) void write(saveVehicle(vehicle), () => setEnding('saved'));
+  });
+
+  return (
+    <>
+      <SaveError>{hasTried && !isValid ? MEND_FIRST : error}</SaveError>
+      <Page>
+        <FocusChain order={['name', ...keysOf(states)]}>
+          <NameField label="Name" value={name} error={nameError} onChange={setName} />
+          <Segments
+            label="Type"
+            options={VEHICLE_TYPES}
+            value={type}
+            testID="option-type"
+            onChoose={setType}
+          />
+          <Heading>Measurements</Heading>
+          <Hint>
+            All optional. This vehicle’s configurations follow them until you type over one.
+          </Hint>
+          <UnitSwitch />
+          <Fields states={states} actions={{...edit, pickUnit}} />
+        </FocusChain>
+        {!isNew && (
+          <Button
+            kind="danger"
+            label="Delete vehicle"
+            testID="delete"
+            onPress={() => setDeleting(true)}
+          />
+        )}
+        {unitDialog}
+        {isDeleting && !ending && (
+          <Dialog
+            title={`Delete “${original.name}”?`}
+            error={error}
+            onCancel={() => setDeleting(false)}
+            confirm={{
+              label: 'Delete',
+              kind: 'danger',
+              onPress: () => write(deleteVehicle(original.id), () => setEnding('deleted')),
+            }}
+          >
+            <Text>All of its configurations go with it. This cannot be undone.</Text>
+          </Dialog>
+        )}
+        {leaving && (
+          <Dialog
+            title="Leave without saving?"
+            onCancel={() => setLeaving(undefined)}
+            confirm={{
+              label: 'Discard changes',
+              kind: 'danger',
+              onPress: () => navigation.dispatch(leaving),
+            }}
+          />
+        )}
+      </Page>
+    </>
+  );
+}
