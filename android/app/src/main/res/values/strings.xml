@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">SuspensionCalculator</string>
+    <string name="app_name">Suspension Calculator</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="icon_background">#15191C</color>
+</resources>
