@@ -13,6 +13,10 @@ const ES_MODULES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  testTimeout: 60_000,
   roots: ['<rootDir>/src'],
+  transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES.join('|')})/)`],
 };

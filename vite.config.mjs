@@ -21,7 +21,8 @@ export default defineConfig(({mode}) => ({
   oxc: {jsx: {runtime: 'automatic'}},
   optimizeDeps: {entries: ['index.html'], rolldownOptions: {resolve: {extensions}, moduleTypes}},
   build: {
-    // One script, so that nothing is left to fetch once the app has opened.
+    // One script, and the fonts inline, so that nothing is left to fetch once the app has opened.
+    assetsInlineLimit: 200_000,
     rolldownOptions: {
       moduleTypes,
       output: {codeSplitting: false},

@@ -15,6 +15,7 @@ import {fieldStates} from '../utils/engine/fieldState';
 import {FITTED, zoomed} from '../utils/geometry/viewport';
 import {formatMeasure} from '../utils/units/format';
 import {NO_RESULT, resultLine} from '../utils/units/resultText';
+import {useDiagram} from './hooks/useDiagram';
 import {useExport} from './hooks/useExport';
 import {useLiveInputs} from './hooks/useLiveInputs';
 import {useOutcome} from './hooks/useOutcome';
@@ -30,7 +31,7 @@ export function GeometryScreen({route}: ScreenProps<'Geometry'>) {
   const {controls = [], readout = []} = calculator.geometry ?? {};
   const {live, settled, edit} = useLiveInputs(route.params.inputs);
   const outcome = useOutcome(calculator, settled);
-  const diagram = useMemo(() => calculator.geometry?.draw(settled), [calculator, settled]);
+  const diagram = useDiagram(calculator.geometry?.draw, settled);
   const {unitOf, pickUnit, unitDialog} = useUnits(calculator.id);
   const actions = useMemo(() => ({...edit, pickUnit}), [edit, pickUnit]);
   const notation = useNotation();

@@ -30,49 +30,69 @@ export function tableStorage<Item extends {readonly id: string}>(
   rules: RecordRules<Item>,
 ) {
   const key = `suspension.${name}`;
-  const foreign = new Map<string, unknown>();
+  const foreignIds = new Set<string>();
   let isWritable = false;
-  let stored: Records<Item> | undefined;
+  let needsRepair = false;
+  /** As of the last read or write: the text, every record in it, and the store's own records. */
+  let last: {text?: string; all: Map<string, unknown>; own: Records<Item>} = {
+    all: new Map(),
+    own: {},
+  };
 
-  function write(records: Records<Item>) {
-    if (records === stored) return;
+  /** Another window of the browser build may have written since. Its changes are kept. */
+  function presentRecords() {
+    const text = storage.get(key);
+    if (text === last.text) return new Map(last.all);
+    const {entries, isWhole} = readTableText(text ?? '{}');
+    if (!isWhole) throw new Error(`"${key}" is damaged and has no backup yet`);
+    return new Map(entries);
+  }
+
+  function write(own: Records<Item>) {
+    if (own === last.own && !needsRepair) return;
     if (!isWritable) throw new Error(`"${key}" was not read, so it cannot be written`);
-    const own = Object.entries(records).filter(([id]) => !foreign.has(id));
-    const entries = own.map(([id, record]): [string, unknown] => [
-      id,
-      {...record, version: FORMAT_VERSION},
-    ]);
-    entries.push(...foreign);
-    writeChecked(storage, key, entries.length > 0 ? tableText(entries) : undefined);
-    stored = own.length === Object.keys(records).length ? records : undefined;
-    if (!stored) throw new Error(`A record in "${key}" belongs to a later release`);
+    const all = presentRecords();
+    const refused = Object.keys(own).some(id => foreignIds.has(id));
+    for (const id of Object.keys({...last.own, ...own})) {
+      if (foreignIds.has(id) || own[id] === last.own[id]) continue;
+      if (own[id]) all.set(id, {...own[id], version: FORMAT_VERSION});
+      else all.delete(id);
+    }
+    const text = all.size > 0 ? tableText([...all]) : undefined;
+    writeChecked(storage, key, text);
+    last = {text, all, own};
+    needsRepair = false;
+    if (refused) throw new Error(`A record in "${key}" belongs to a later release`);
   }
 
   async function read(): Promise<{records: Records<Item>; finding?: Finding}> {
-    const good: [string, Item][] = [];
-    let finding: Finding | undefined;
     try {
-      const text = storage.get(key) ?? '{}';
-      const {entries, isWhole} = readTableText(text);
+      const text = storage.get(key);
+      const {entries, isWhole} = readTableText(text ?? '{}');
+      const own: [string, Item][] = [];
       for (const [id, record] of entries) {
-        if (rules.isValid(record) && record.id === id) good.push([id, record]);
-        else if (rules.isForeign(record)) foreign.set(id, record);
+        if (rules.isValid(record) && record.id === id) own.push([id, record]);
+        else if (rules.isForeign(record)) foreignIds.add(id);
       }
-      const isDamaged = !isWhole || good.length + foreign.size < entries.length;
-      if (isDamaged) await backUp(storage, key, text);
-      finding = isDamaged ? 'damaged' : foreign.size > 0 ? 'foreign' : undefined;
+      const all = new Map([...own, ...entries.filter(([id]) => foreignIds.has(id))]);
+      last = {text, all, own: Object.fromEntries(own)};
+
+      // Once it is backed up, a damaged table is written again without what could not be read.
+      const isDamaged = !isWhole || all.size < entries.length;
+      if (isDamaged) await backUp(storage, key, text ?? '');
+      needsRepair = isDamaged;
       isWritable = true;
+      return {
+        records: last.own,
+        finding: isDamaged ? 'damaged' : foreignIds.size > 0 ? 'foreign' : undefined,
+      };
     } catch {
-      finding = 'unreadable';
+      return {records: last.own, finding: 'unreadable'};
     }
-    const records = Object.fromEntries(good);
-    // A damaged table is written again at once, now without what could not be read.
-    stored = finding === 'damaged' ? undefined : records;
-    return {records, finding};
   }
 
   /** A record may be stored under this id although it was not loaded. */
-  const mayHold = (id: string) => !isWritable || foreign.has(id);
+  const mayHold = (id: string) => !isWritable || foreignIds.has(id);
 
   return {read, write, mayHold};
 }

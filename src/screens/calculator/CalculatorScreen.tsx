@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {Button} from '../../component/controls/Button';
 import {Heading, Hint, Page, Row} from '../../component/controls/layout';
 import {SaveError} from '../../component/controls/SaveError';
@@ -8,6 +8,7 @@ import {Headline} from '../../component/results/Headline';
 import {ResultList} from '../../component/results/ResultList';
 import type {Results} from '../../types/calculator';
 import {calculatorById} from '../../utils/calculators';
+import {useDiagram} from '../hooks/useDiagram';
 import {useHelp} from '../hooks/useHelp';
 import {resultsOf, useOutcome} from '../hooks/useOutcome';
 import {useUnits} from '../hooks/useUnits';
@@ -25,7 +26,8 @@ function Workbench(props: ScreenProps<'Calculator'>) {
   const session = useSession(route.params);
   const {configuration, vehicle, inputs, settledInputs, isDirty, resolve, edit} = session;
   const outcome = useOutcome(calculator, settledInputs);
-  const sketch = useMemo(() => calculator.sketch?.(settledInputs), [calculator, settledInputs]);
+  // The sketch is drawn after the numbers, so that a large pack does not hold them up.
+  const sketch = useDiagram(calculator.sketch, useDeferredValue(settledInputs));
   const saving = useSaving(props, calculator, session);
   const units = useUnits(calculator.id);
   const onHelp = useHelp(calculator.id);

@@ -1,4 +1,11 @@
-import type {Calculator, Evaluation, Form, Results, ResultValue} from '../../types/calculator';
+import type {
+  Calculator,
+  Evaluation,
+  Form,
+  GraphPreset,
+  Results,
+  ResultValue,
+} from '../../types/calculator';
 import type {Inputs, InputValue} from '../../types/field';
 import type {Definition, FieldSpecs, Values} from './definition';
 import {fieldIssue, fieldIssues, isWithin, resolveForm, toFields} from './form';
@@ -69,6 +76,18 @@ export function defineCalculator<Specs extends FieldSpecs, ResultKey extends str
     };
   }
 
+  /** A preset is set around the present value, which may be near a limit. */
+  function withinLimits(preset: Omit<GraphPreset, 'steps'>): GraphPreset {
+    const field = fields.find(({key}) => key === preset.variable);
+    const {min, max} = field?.kind === 'number' ? field : preset;
+    return {
+      ...preset,
+      min: Math.max(min, preset.min),
+      max: Math.min(max, preset.max),
+      steps: DEFAULT_STEPS,
+    };
+  }
+
   const whenValid =
     <Output>(use: ((values: Values<Specs>) => Output) | undefined) =>
     (inputs: Inputs) => {
@@ -94,7 +113,6 @@ export function defineCalculator<Specs extends FieldSpecs, ResultKey extends str
     evaluate,
     vary,
     notes: inputs => whenValid(notes)(inputs) ?? [],
-    graphs: inputs =>
-      (whenValid(graphs)(inputs) ?? []).map(preset => ({...preset, steps: DEFAULT_STEPS})),
+    graphs: inputs => (whenValid(graphs)(inputs) ?? []).map(withinLimits),
   };
 }

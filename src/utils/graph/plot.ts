@@ -17,6 +17,8 @@ export interface Plot {
 }
 
 const PROBES = 10;
+/** Anything larger could overflow on its way to the screen. */
+const LARGEST = 1e300;
 /** Differences under this share of the value, or under this outright, are rounding. */
 const NOISE = 1e-8;
 /** Beside a pole, the view covers the middle of the values and this much again either side. */
@@ -71,7 +73,7 @@ export function plotOf(calculator: Calculator, inputs: Inputs, graph: Graph): Pl
     const valueAt = (x: number) => Number(resultsAt(x)?.[key]);
     const known = points
       .map(({x, results}) => ({x, y: Number(results[key])}))
-      .filter(({y}) => !Number.isNaN(y));
+      .filter(({y}) => Math.abs(y) < LARGEST);
     const runs: Point[][] = [];
     known.forEach((point, at) => {
       const previous = known[at - 1];

@@ -47,5 +47,9 @@ export function plainCharacters(text: string): string {
       .replace(/\s+/g, ' ')
       .trim()
       .toLowerCase()
+      // "Ø12", "2 and 1/2" and "5/16ths".
+      .replace(/^[ø⌀] ?/, '')
+      .replace(/(\d) ?(?:and|&|\+) ?(?=\d+\/)/, '$1 ')
+      .replace(/(\/\d+)(?:nd|th)s?\b/, '$1')
   );
 }

@@ -32,7 +32,7 @@ export type Reading =
 
 /** Sign, digits and unit. An "e" is the digits' own when it follows one and starts no word. */
 const PARTS = /^([-+]?) ?((?:[\d.,/ -]|'(?=\d{3})|e(?![a-z])\+?)*)(.*)$/;
-const FEET_AND_INCHES = /^([-+]?) ?(\d+) ?(?:'|ft\.?|foot|feet) ?-? ?(\d.*)$/;
+const FEET_AND_INCHES = /^([-+]?) ?(\d+) ?(?:'|ft\.?|foot|feet) ?-? ?(?!\d{3})(\d.*)$/;
 
 /** Endings that finish any unfinished digits: "5/", "1-", "1-3", "1-5/1", "1,234,5". */
 const ENDINGS = ['1', '00', '000', '1/2', '/9999999', '9999999'];

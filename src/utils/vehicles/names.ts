@@ -14,7 +14,9 @@ export function nameProblem(name: string): string | undefined {
 
 /** The name if it is free, or else its first free numbering: "Front 2", "Front 3". */
 export function freeName(name: string, taken: ReadonlySet<string>): string {
-  const stem = charactersOf(name.replace(/ \d{1,2}$/, ''));
+  // "Front 2" is a numbering only if there is a "Front". "Bar 22" may be a size.
+  const unnumbered = name.replace(/ \d+$/, '');
+  const stem = charactersOf(taken.has(unnumbered) ? unnumbered : name);
   let candidate = name;
   for (let number = 2; taken.has(candidate); number++) {
     const suffix = ` ${number}`;

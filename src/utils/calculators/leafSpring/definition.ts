@@ -49,7 +49,7 @@ export const leafSpring = defineCalculator({
     leaves: count(1, MAX_LEAVES)('Number of leaves', 5),
     lengthMm: size('Length along the leaf', 1200, {
       shown: notPack,
-      hint: 'Eye to eye, following the curve',
+      hint: 'Eye to eye, following the curve. For a quarter-elliptic, the whole leaf',
     }),
     widthMm: size('Leaf width', 60),
     thicknessMm: size('Thickness of one leaf', 8, {shown: notPack, hint: 'At the center'}),
