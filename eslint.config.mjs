@@ -67,7 +67,6 @@ export default defineConfig(
   {
     files: ['**/*.{js,mjs}'],
     languageOptions: {
-      parserOptions: {ecmaFeatures: {jsx: true}},
       globals: {...globals.node, ...globals.jest, ...globals.browser},
     },
   },

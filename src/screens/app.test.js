@@ -1,5 +1,6 @@
 // The whole app as a phone builds it, with its native modules replaced by stand-ins.
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {createElement} from 'react';
 import {AccessibilityInfo, AppState} from 'react-native';
 import {configureReanimatedLogger, ReanimatedLogLevel} from 'react-native-reanimated';
 import Share from 'react-native-share';
@@ -43,7 +44,7 @@ async function tap(...ids) {
 }
 
 async function open(calculatorId) {
-  render(<App />);
+  render(createElement(App));
   await pass(10);
   await tap('quick-calc', `calculator-${calculatorId}`);
 }

@@ -29,14 +29,26 @@ type Formula<Input, ResultKey extends string> = (
   input: Input,
 ) => {[Key in ResultKey]?: ResultValue} | undefined;
 
-/** A formula whose costly part serves a whole sweep of any of the `varying` fields. */
-interface StagedFormula<Specs, ResultKey extends string> {
-  /** Neither `check` nor `prepare` may depend on these. */
-  readonly varying: readonly (keyof Specs)[];
-  readonly prepare: (values: Values<Specs>) => Formula<Values<Specs>, ResultKey>;
+/** Rules between fields, each reported on the later field, and then the formula. */
+interface Plain<Specs, ResultKey extends string> {
+  readonly check: (values: Values<Specs>) => readonly Issue[];
+  readonly formula: Formula<Values<Specs>, ResultKey>;
 }
 
-export interface Definition<Specs extends FieldSpecs, ResultKey extends string> {
+/** For a costly calculator: one preparation serves a whole sweep of any of the `varying` fields. */
+interface Staged<Specs, ResultKey extends string> {
+  readonly varying: readonly (keyof Specs)[];
+  /** Gives the broken rules, or else the formula. It must not read the `varying` fields. */
+  readonly prepare: (values: Values<Specs>) => readonly Issue[] | Formula<Values<Specs>, ResultKey>;
+}
+
+export type Definition<Specs extends FieldSpecs, ResultKey extends string> = Description<
+  Specs,
+  ResultKey
+> &
+  NoInfer<Plain<Specs, ResultKey> | Staged<Specs, ResultKey>>;
+
+interface Description<Specs extends FieldSpecs, ResultKey extends string> {
   readonly id: string;
   readonly title: string;
   readonly summary: string;
@@ -45,10 +57,6 @@ export interface Definition<Specs extends FieldSpecs, ResultKey extends string> 
   readonly rowSet?: RowSet;
   /** The first is the headline. */
   readonly results: Readonly<Record<ResultKey, ResultSpec>>;
-  /** Rules between fields, each reported on the later field. */
-  readonly check: (values: Values<Specs>) => readonly Issue[];
-  readonly formula:
-    Formula<Values<Specs>, NoInfer<ResultKey>> | StagedFormula<Specs, NoInfer<ResultKey>>;
   readonly notes?: (values: Values<Specs>) => readonly Issue[];
   readonly cautions?: readonly string[];
   readonly graphs: (values: Values<Specs>) => readonly Omit<GraphPreset, 'steps'>[];
@@ -75,3 +83,7 @@ export const topic = (meaning: string, formula: string, range: string): HelpEntr
   formula,
   range,
 });
+
+/** The broken rules if there are any, or else what `make` gives. */
+export const unlessBroken = <Made>(issues: readonly Issue[], make: () => Made) =>
+  issues.length > 0 ? issues : make();

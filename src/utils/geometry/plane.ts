@@ -21,7 +21,8 @@ export const mirrored = (a: Point): Point => ({x: -a.x, y: a.y});
 export const dot = (a: Point, b: Point) => a.x * b.x + a.y * b.y;
 const cross = (a: Point, b: Point) => a.x * b.y - a.y * b.x;
 export const magnitude = (a: Point) => Math.sqrt(a.x * a.x + a.y * a.y);
-export const coincide = (a: Point, b: Point) => magnitude(minus(a, b)) < SAME_POINT_MM;
+export const coincide = (a: Point, b: Point) =>
+  Math.abs(a.x - b.x) < SAME_POINT_MM && Math.abs(a.y - b.y) < SAME_POINT_MM;
 
 /** Turns `a` counterclockwise about the origin. */
 export function rotated(a: Point, radians: number): Point {

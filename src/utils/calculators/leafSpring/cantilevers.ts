@@ -29,14 +29,12 @@ export const reachOf = (cantilever: Cantilever, leafLengthMm: number) =>
   cantilever.lengthShare * leafLengthMm - cantilever.clampedMm;
 
 /** 1/k = Σ w²·c, where c is each cantilever's tip compliance. */
-export function rateOf(
-  cantilevers: readonly Cantilever[],
-  complianceOf: (cantilever: Cantilever) => number,
+export function rateOf<Side extends Pick<Cantilever, 'loadShare'>>(
+  sides: readonly Side[],
+  complianceOf: (side: Side) => number,
 ): number {
   let compliance = 0;
-  for (const cantilever of cantilevers) {
-    compliance += cantilever.loadShare ** 2 * complianceOf(cantilever);
-  }
+  for (const side of sides) compliance += side.loadShare ** 2 * complianceOf(side);
   return 1 / compliance;
 }
 

@@ -1,8 +1,9 @@
-import type {Inputs, Issue} from '../../../types/field';
+import type {Issue} from '../../../types/field';
 import {broken, NO_ISSUES} from '../../engine/definition';
 import {SAME_POINT_MM} from '../../geometry/plane';
 import type {LeafSpring} from './formula';
-import {leavesOf, stageKey} from './leafRows';
+import {stageKey} from './leafRows';
+import type {Leaf} from './pack';
 
 function checkMounting(spring: LeafSpring, mainLengthMm: number): readonly Issue[] {
   const freeMm = mainLengthMm - spring.clampLengthMm;
@@ -19,8 +20,7 @@ function checkMounting(spring: LeafSpring, mainLengthMm: number): readonly Issue
     : NO_ISSUES;
 }
 
-function checkPack(spring: LeafSpring & Inputs): readonly Issue[] {
-  const leaves = leavesOf(spring);
+function checkPack(spring: LeafSpring, leaves: readonly Leaf[]): readonly Issue[] {
   let mainLengthMm = 0;
   for (const {isOverload, lengthMm} of leaves) {
     if (!isOverload && lengthMm > mainLengthMm) mainLengthMm = lengthMm;
@@ -51,7 +51,7 @@ function checkEqualLeaves(spring: LeafSpring): readonly Issue[] {
     : NO_ISSUES;
 }
 
-export const checkLeafSpring = (spring: LeafSpring & Inputs) =>
+export const checkLeafSpring = (spring: LeafSpring, rows: readonly Leaf[]) =>
   spring.method === 'pack'
-    ? checkPack(spring)
+    ? checkPack(spring, rows)
     : checkEqualLeaves(spring).concat(checkMounting(spring, spring.lengthMm));

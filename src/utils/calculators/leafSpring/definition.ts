@@ -1,6 +1,6 @@
 import type {Inputs} from '../../../types/field';
 import {defineCalculator} from '../../engine/defineCalculator';
-import {broken, NO_ISSUES} from '../../engine/definition';
+import {broken, NO_ISSUES, unlessBroken} from '../../engine/definition';
 import {choice, coordinate, count, mass, optional, size, sizeOrZero} from '../../engine/fields';
 import {GRAVITY} from '../../units/units';
 import {elasticModulus} from '../commonFields';
@@ -14,13 +14,15 @@ import {sketchLeafSpring} from './sketch';
 const isQuick = (values: Inputs) => values.method === 'quick';
 const notPack = (values: Inputs) => !isPack(values);
 const withLoad = (values: Inputs) => values.loadKg !== '';
-const prepare = (spring: LeafSpring & Inputs) => prepareLeafSpring(spring, leavesOf(spring));
 
 const GRAPHED_SAG_MM = 100;
 
 /** Sag by load, out to half again the present load or the overload's, or else a usual sag. */
 function graphs(spring: LeafSpring & Inputs & {loadKg: number | ''}) {
-  const {rateNPerMm, overloadLoadKg = 0} = prepare(spring)({loadKg: ''});
+  const {rateNPerMm, overloadLoadKg = 0} = prepareLeafSpring(
+    spring,
+    leavesOf(spring),
+  )({loadKg: ''});
   const knownKg = Math.max(spring.loadKg || 0, overloadLoadKg);
   const heaviestKg = 1.5 * knownKg || (rateNPerMm * GRAPHED_SAG_MM) / GRAVITY;
   const max = Number(heaviestKg.toPrecision(2));
@@ -98,8 +100,11 @@ export const leafSpring = defineCalculator({
     frequencyHz: {label: 'Natural frequency', quantity: 'frequency', shown: withLoad},
     stressMpa: {label: 'Peak bending stress', quantity: 'modulus', shown: withLoad},
   },
-  check: checkLeafSpring,
-  formula: {varying: ['loadKg'], prepare},
+  varying: ['loadKg'],
+  prepare: spring => {
+    const rows = leavesOf(spring);
+    return unlessBroken(checkLeafSpring(spring, rows), () => prepareLeafSpring(spring, rows));
+  },
   notes: spring =>
     isQuick(spring) && spring.leaves === 1
       ? broken('leaves', 'For a single leaf of constant thickness, read the upper bound')

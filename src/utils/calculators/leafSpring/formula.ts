@@ -4,7 +4,7 @@ import {naturalFrequencyHz} from '../oscillation';
 import type {Mounting} from './cantilevers';
 import {cantileversOf, rateOf, reachOf, secondMoment} from './cantilevers';
 import type {Leaf} from './pack';
-import {longestFirst, packRates, packStress} from './pack';
+import {longestFirst, mainLeavesOf, packRates, packStress, sideOf} from './pack';
 
 export interface LeafSpring extends Mounting {
   readonly method: 'quick' | 'pack' | 'parabolic';
@@ -53,19 +53,17 @@ function equalLeaves(spring: LeafSpring): Model {
 
 function leafByLeaf(spring: LeafSpring, rows: readonly Leaf[]): Model {
   const leaves = longestFirst(rows);
-  const mains = leaves.filter(leaf => !leaf.isOverload);
-  const {widthMm, elasticModulusMpa} = spring;
-  const cantilevers = cantileversOf(spring, mains[0]?.lengthMm ?? NaN);
-  const pack = {leaves, cantilevers, widthMm, elasticModulusMpa};
-  let stress: Model['stressMpa'] | undefined;
-  const stressMpa: Model['stressMpa'] = (first, second) =>
-    (stress ??= packStress(pack))(first, second);
+  const main = leaves.find(leaf => !leaf.isOverload);
+  const sides = cantileversOf(spring, main?.lengthMm ?? NaN).map(cantilever =>
+    sideOf(cantilever, leaves, spring.widthMm),
+  );
+  const stressMpa = packStress(sides);
 
-  const first = packRates({...pack, leaves: mains});
+  const first = packRates(sides.map(mainLeavesOf), spring.elasticModulusMpa);
   const rates = {rateNPerMm: first.rate, rateLowNPerMm: first.low};
-  if (mains.length === leaves.length) return {rates, stressMpa};
+  if (!leaves.some(leaf => leaf.isOverload)) return {rates, stressMpa};
 
-  const second = packRates(pack);
+  const second = packRates(sides, spring.elasticModulusMpa);
   return {
     rates: {
       ...rates,

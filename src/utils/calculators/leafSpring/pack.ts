@@ -8,13 +8,6 @@ export interface Leaf {
   readonly isOverload: boolean;
 }
 
-export interface Pack {
-  readonly leaves: readonly Leaf[];
-  readonly cantilevers: readonly Cantilever[];
-  readonly widthMm: number;
-  readonly elasticModulusMpa: number;
-}
-
 /** One leaf's part beyond the clamp, on one side. */
 interface Blade {
   readonly reach: number;
@@ -22,21 +15,32 @@ interface Blade {
   readonly leaf: Leaf;
 }
 
+/** A cantilever with its leaves. */
+interface Side {
+  readonly loadShare: number;
+  readonly blades: readonly Blade[];
+}
+
 /** Equal lengths keep their row order, top first. */
 export const longestFirst = (leaves: readonly Leaf[]) =>
   [...leaves].sort((a, b) => b.lengthMm - a.lengthMm);
 
-function bladesOf({leaves, widthMm}: Pack, cantilever: Cantilever): Blade[] {
+export function sideOf(cantilever: Cantilever, leaves: readonly Leaf[], widthMm: number): Side {
   const blades: Blade[] = [];
   for (const leaf of leaves) {
     const reach = reachOf(cantilever, leaf.lengthMm);
     if (reach > 0) blades.push({reach, inertia: secondMoment(widthMm, leaf.thicknessMm), leaf});
   }
-  return blades;
+  return {loadShare: cantilever.loadShare, blades};
 }
 
+export const mainLeavesOf = ({loadShare, blades}: Side): Side => ({
+  loadShare,
+  blades: blades.filter(({leaf}) => !leaf.isOverload),
+});
+
 /** E·c if all leaves bend to one curve wherever they overlap: a stepped beam. The stiff bound. */
-function commonCurvature(blades: readonly Blade[]): number {
+function commonCurvature({blades}: Side): number {
   const span = blades[0]?.reach ?? 0;
   let compliance = 0;
   let inertia = 0;
@@ -52,7 +56,7 @@ function commonCurvature(blades: readonly Blade[]): number {
 }
 
 /** E·c if each leaf props the one above only at its own tip. The soft bound. */
-function tipContact(blades: readonly Blade[]): number {
+function tipContact({blades}: Side): number {
   let u = 0;
   return blades.reduceRight((below, {reach, inertia}) => {
     const alone = (reach * reach * reach) / (3 * inertia);
@@ -64,12 +68,10 @@ function tipContact(blades: readonly Blade[]): number {
 }
 
 /** The rate in N/mm by both models. */
-export function packRates(pack: Pack) {
-  const sides = new Map(pack.cantilevers.map(side => [side, bladesOf(pack, side)]));
-  const by = (model: typeof tipContact) =>
-    pack.elasticModulusMpa * rateOf(pack.cantilevers, side => model(sides.get(side) ?? []));
-  return {rate: by(commonCurvature), low: by(tipContact)};
-}
+export const packRates = (sides: readonly Side[], elasticModulusMpa: number) => ({
+  rate: elasticModulusMpa * rateOf(sides, commonCurvature),
+  low: elasticModulusMpa * rateOf(sides, tipContact),
+});
 
 /** A leaf's stress at one place, in MPa for each newton of either stage's load. */
 interface StressPoint {
@@ -78,8 +80,7 @@ interface StressPoint {
 }
 
 /** M·t / (2·ΣI) for the thickest leaf of each stage, just beyond each tip and at the clamp. */
-function stressPoints(pack: Pack, cantilever: Cantilever): StressPoint[] {
-  const blades = bladesOf(pack, cantilever);
+function stressPoints({blades, loadShare}: Side): StressPoint[] {
   const span = blades[0]?.reach ?? 0;
   const points: StressPoint[] = [];
   let mainInertia = 0;
@@ -96,7 +97,7 @@ function stressPoints(pack: Pack, cantilever: Cantilever): StressPoint[] {
     }
     const station = blades[index + 1]?.reach ?? 0;
     if (station === reach) return;
-    const halfArm = (cantilever.loadShare * (span - station)) / 2;
+    const halfArm = (loadShare * (span - station)) / 2;
     points.push({
       perFirstStage: (halfArm * thickestMain) / mainInertia,
       perSecondStage: (halfArm * thickestMain) / allInertia,
@@ -109,14 +110,12 @@ function stressPoints(pack: Pack, cantilever: Cantilever): StressPoint[] {
 }
 
 /** Peak stress, from the load that bends only the main leaves and the rest, which bends all. */
-export function packStress(pack: Pack) {
-  const points = pack.cantilevers.flatMap(cantilever => stressPoints(pack, cantilever));
+export function packStress(sides: readonly Side[]) {
+  const points = sides.flatMap(stressPoints);
   return (firstStageN: number, secondStageN: number) => {
     let peak = 0;
     for (const {perFirstStage, perSecondStage} of points) {
-      const stress = perFirstStage * firstStageN + perSecondStage * secondStageN;
-      // Written so that an overflow spoils the peak instead of being passed over.
-      if (!(stress <= peak) && !Number.isNaN(peak)) peak = stress;
+      peak = Math.max(peak, perFirstStage * firstStageN + perSecondStage * secondStageN);
     }
     return peak;
   };

@@ -1,10 +1,11 @@
 // From the inputs, where Y is outward and Z is up, to the points that the solver works on.
 import type {Point} from '../../../types/diagram';
-import {broken, NO_ISSUES} from '../../engine/definition';
+import {broken} from '../../engine/definition';
 import {coincide} from '../../geometry/plane';
 import type {Position} from './formula';
+import {prepareLinkage} from './formula';
+import {pathOf} from './path';
 import type {Corner} from './upright';
-import {restPose, uprightOf} from './upright';
 
 interface LowerArm extends Position {
   readonly trackMm: number;
@@ -65,7 +66,8 @@ export const strutCorner = (inputs: Strut) =>
     fromPatch(inputs, inputs.strutBottomYMm, inputs.strutBottomZMm),
   );
 
-export function checkCorner(corner: Corner) {
+/** What is wrong with the joints, or else their formula. */
+export function prepareCorner(corner: Corner) {
   const {isStrut, lowerInner, lowerOuter, upperInner, upperOuter} = corner;
   const lastKey = isStrut ? 'strutBottomZMm' : 'upperOuterZMm';
   if (coincide(lowerInner, lowerOuter)) {
@@ -79,8 +81,9 @@ export function checkCorner(corner: Corner) {
     const message = 'The upright has no length: this point is at the lower ball joint';
     return broken(isStrut ? 'strutTopZMm' : lastKey, message);
   }
-  return restPose(uprightOf(corner))
-    ? NO_ISSUES
+  const path = pathOf(corner);
+  return path
+    ? prepareLinkage(corner, path)
     : broken(
         lastKey,
         'These links do not guide the wheel upward from ride height. Check the joints',

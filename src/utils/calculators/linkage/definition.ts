@@ -2,10 +2,9 @@ import type {ResultSpec} from '../../../types/calculator';
 import {defineCalculator} from '../../engine/defineCalculator';
 import {angle, coordinate} from '../../engine/fields';
 import {track, trackAxle} from '../commonFields';
-import {checkCorner, strutCorner, wishboneCorner} from './corner';
+import {prepareCorner, strutCorner, wishboneCorner} from './corner';
 import {drawLinkage} from './diagram';
 import type {Position} from './formula';
-import {prepareLinkage} from './formula';
 import {strutHelp, wishboneHelp} from './help';
 import type {Corner} from './upright';
 
@@ -55,11 +54,8 @@ const linkageResults = {
 const linkage = <Input extends Position>(cornerOf: (input: Input) => Corner) =>
   ({
     group: 'Linkage geometry',
-    check: (input: Input) => checkCorner(cornerOf(input)),
-    formula: {
-      varying: ['travelMm', 'rollDeg'],
-      prepare: (input: Input) => prepareLinkage(cornerOf(input)),
-    },
+    varying: ['travelMm', 'rollDeg'],
+    prepare: (input: Input) => prepareCorner(cornerOf(input)),
     graphs: () => [
       {label: 'By travel', result: 'camberDeg', variable: 'travelMm', min: -100, max: 100},
       {label: 'By roll', result: 'camberDeg', variable: 'rollDeg', min: -5, max: 5},

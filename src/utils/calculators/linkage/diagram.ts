@@ -11,9 +11,9 @@ import {
 } from '../../geometry/plane';
 import type {Position} from './formula';
 import {prepareLinkage, tiltOf} from './formula';
+import type {Path} from './path';
 import {pathOf} from './path';
 import type {Corner} from './upright';
-import {uprightOf} from './upright';
 
 /** Tires are not an input, so they are drawn in proportion to the track. */
 const TIRE_WIDTH = 0.13;
@@ -27,9 +27,15 @@ function through(...points: Point[]): Stroke {
   return {role: 'construction', points: [...sorted.slice(0, 1), ...sorted.slice(-1)]};
 }
 
-function drawSide(corner: Corner, {travelMm, rollDeg}: Position, hand: 1 | -1, rollCenter?: Point) {
+function drawSide(
+  corner: Corner,
+  path: Path,
+  {travelMm, rollDeg}: Position,
+  hand: 1 | -1,
+  rollCenter?: Point,
+) {
   const tilt = tiltOf(hand * rollDeg);
-  const pose = pathOf(uprightOf(corner))(travelMm + (corner.trackMm / 2) * tilt, tilt);
+  const pose = path(travelMm + (corner.trackMm / 2) * tilt, tilt);
   if (!pose) return undefined;
   const turn = Math.asin(pose.sine);
   const patch = {x: pose.slide, y: pose.rise};
@@ -70,11 +76,13 @@ function drawSide(corner: Corner, {travelMm, rollDeg}: Position, hand: 1 | -1, r
 }
 
 export function drawLinkage(corner: Corner, position: Position): Diagram | undefined {
-  const results = prepareLinkage(corner)(position);
+  const path = pathOf(corner);
+  if (!path) return undefined;
+  const results = prepareLinkage(corner, path)(position);
   const [x, y] = [results?.rollCenterOffsetMm, results?.rollCenterHeightMm];
   const rollCenter = typeof x === 'number' && typeof y === 'number' ? {x, y} : undefined;
-  const right = drawSide(corner, position, 1, rollCenter);
-  const left = drawSide(corner, position, -1, rollCenter);
+  const right = drawSide(corner, path, position, 1, rollCenter);
+  const left = drawSide(corner, path, position, -1, rollCenter);
   if (!right || !left) return undefined;
 
   const reach = 0.62 * corner.trackMm;

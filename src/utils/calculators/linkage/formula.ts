@@ -2,9 +2,8 @@
 // from where the body's centerline meets the ground, with Y along the ground to the right.
 import type {ResultValue} from '../../../types/calculator';
 import {areParallel, DEGREES_PER_RADIAN, RADIANS_PER_DEGREE} from '../../geometry/plane';
-import {pathOf} from './path';
+import type {Path} from './path';
 import type {Corner} from './upright';
-import {uprightOf} from './upright';
 
 export interface Position {
   readonly travelMm: number;
@@ -32,8 +31,7 @@ interface LinkageResults {
 export const tiltOf = (rollDeg: number) => Math.tan(rollDeg * RADIANS_PER_DEGREE);
 
 /** The results as a function of position. Both sides, at every position, share one path. */
-export function prepareLinkage(corner: Corner) {
-  const path = pathOf(uprightOf(corner));
+export function prepareLinkage(corner: Corner, path: Path) {
   const {isStrut, trackMm, staticCamberDeg} = corner;
   const halfTrack = trackMm / 2;
   const {x: pivotX, y: pivotY} = corner.lowerInner;

@@ -1,7 +1,7 @@
 // Follows an upright away from ride height in strides short enough that it cannot change branch.
 // The strides depend on the joints alone, so a pose is the same whatever was asked for before it.
-import type {Pose, Upright} from './upright';
-import {restPose} from './upright';
+import type {Corner, Pose, Upright} from './upright';
+import {restPose, uprightOf} from './upright';
 
 /** The pose whose patch is on the ground, which is the line rise = lift + tilt·slide. */
 export type Path = (lift: number, tilt: number) => Pose | undefined;
@@ -123,10 +123,14 @@ function leg(upright: Upright, rest: Pose, direction: 1 | -1): Path {
   };
 }
 
-/** Only poses that are reached continuously from ride height, with the patch moving one way. */
-export function pathOf(upright: Upright): Path {
+/**
+ * Gives only poses that are reached continuously from ride height, with the patch moving one way.
+ * Undefined if the patch cannot leave ride height at all.
+ */
+export function pathOf(corner: Corner): Path | undefined {
+  const upright = uprightOf(corner);
   const rest = restPose(upright);
-  if (!rest) return () => undefined;
+  if (!rest) return undefined;
   let bump: Path | undefined;
   let droop: Path | undefined;
   return (lift, tilt) => {

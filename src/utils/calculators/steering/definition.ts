@@ -1,6 +1,6 @@
 import type {Inputs} from '../../../types/field';
 import {defineCalculator} from '../../engine/defineCalculator';
-import {broken, NO_ISSUES} from '../../engine/definition';
+import {broken, NO_ISSUES, unlessBroken} from '../../engine/definition';
 import {angle, choice, coordinate, size} from '../../engine/fields';
 import {SAME_POINT_MM} from '../../geometry/plane';
 import {track} from '../commonFields';
@@ -83,8 +83,8 @@ export const steering = defineCalculator({
     tieRodLengthMm: {label: 'Tie rod length', quantity: 'length', shown: hasArms},
     rackTravelMm: {label: 'Rack travel from center', quantity: 'length', shown: hasRack},
   },
-  check,
-  formula: {varying: ['outerAngleDeg'], prepare: prepareSteering},
+  varying: ['outerAngleDeg'],
+  prepare: car => unlessBroken(check(car), () => prepareSteering(car)),
   graphs: () => [
     {
       label: 'By outer angle',

@@ -30,7 +30,7 @@ export function innerWheelOf(car: Steering) {
   return {tieRodLengthMm: undefined, poseAt: () => pose};
 }
 
-/** Finds the lock once, and returns the results as a function of the outer wheel's angle. */
+/** Studies the linkage once, and returns the results as a function of the outer wheel's angle. */
 export function prepareSteering(linkage: Steering) {
   const {poseAt, tieRodLengthMm} = innerWheelOf(linkage);
 

@@ -20,7 +20,7 @@ export interface SteeringPose {
   readonly rackShiftMm: number;
 }
 
-const QUARTER_TURN = Math.PI / 2;
+const FULL_TURN = 2 * Math.PI;
 
 export const pivotSpacingOf = (car: SteeringLinkage) => car.trackMm - 2 * car.scrubRadiusMm;
 
@@ -41,7 +41,7 @@ export function restJoints(car: SteeringLinkage) {
 
 /**
  * The outer angles at which a lock could begin: where either arm lines up with its tie rod, or a
- * tie rod stands square to the rack. Some belong to other branches, and some are NaN.
+ * tie rod stands square to the rack. Some belong to other branches.
  */
 function criticalAngles(car: SteeringLinkage, rest: ReturnType<typeof restJoints>, rodMm: number) {
   const arm = car.armLengthMm;
@@ -76,10 +76,12 @@ function criticalAngles(car: SteeringLinkage, rest: ReturnType<typeof restJoints
     }
   }
   const hand = handOf(car);
-  return bearings
-    .map(bearing => (hand * (rest.bearing - bearing) + 4 * Math.PI) % (2 * Math.PI))
-    .filter(angle => angle < QUARTER_TURN)
-    .sort((a, b) => a - b);
+  const angles: number[] = [];
+  for (const bearing of bearings) {
+    const angle = (hand * (rest.bearing - bearing) + 2 * FULL_TURN) % FULL_TURN;
+    if (angle < FULL_TURN / 4) angles.push(angle);
+  }
+  return angles.sort((a, b) => a - b);
 }
 
 /** The linkage's pose for an outer wheel angle in radians, or undefined at and beyond its lock. */
@@ -128,17 +130,18 @@ export function prepareLinkage(car: SteeringLinkage) {
     return isOnBranch ? {innerRadians: hand * innerSwing, rackShiftMm} : undefined;
   }
 
-  // Nothing changes between two critical angles, so one trial settles each stretch.
-  const starts = [0, ...criticalAngles(car, rest, rodMm)];
-  const lock =
-    starts.find((start, at) => !poseOnBranch((start + (starts[at + 1] ?? QUARTER_TURN)) / 2)) ??
-    QUARTER_TURN;
+  // Nothing changes between two critical angles, so one trial settles each stretch that is passed.
+  const critical = criticalAngles(car, rest, rodMm);
+  const trials: boolean[] = [];
+  const isOpen = (end: number, at: number) =>
+    (trials[at] ??= poseOnBranch(((critical[at - 1] ?? 0) + end) / 2) !== undefined);
 
   return {
     tieRodLengthMm: rodMm,
     poseAt(outerRadians: number): SteeringPose | undefined {
       if (outerRadians === 0) return {innerRadians: 0, rackShiftMm: 0};
-      return outerRadians < lock ? poseOnBranch(outerRadians) : undefined;
+      const isReached = critical.every((end, at) => end > outerRadians || isOpen(end, at));
+      return isReached ? poseOnBranch(outerRadians) : undefined;
     },
   };
 }
