@@ -19,7 +19,7 @@ export const minus = (a: Point, b: Point): Point => ({x: a.x - b.x, y: a.y - b.y
 export const scaled = (a: Point, by: number): Point => ({x: a.x * by, y: a.y * by});
 export const mirrored = (a: Point): Point => ({x: -a.x, y: a.y});
 export const dot = (a: Point, b: Point) => a.x * b.x + a.y * b.y;
-const cross = (a: Point, b: Point) => a.x * b.y - a.y * b.x;
+export const cross = (a: Point, b: Point) => a.x * b.y - a.y * b.x;
 export const magnitude = (a: Point) => Math.sqrt(a.x * a.x + a.y * a.y);
 export const coincide = (a: Point, b: Point) =>
   Math.abs(a.x - b.x) < SAME_POINT_MM && Math.abs(a.y - b.y) < SAME_POINT_MM;

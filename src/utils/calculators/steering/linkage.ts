@@ -1,7 +1,15 @@
 // Top view. Each wheel has its own axes, from its steering axis: x points inboard, and y to the
 // side that the arms are on. The two wheels then look alike, and an arm "swings" from y toward x.
 import type {Point} from '../../../types/diagram';
-import {dot, magnitude, minus, mirrored, plus, RADIANS_PER_DEGREE} from '../../geometry/plane';
+import {
+  cross,
+  dot,
+  magnitude,
+  minus,
+  mirrored,
+  plus,
+  RADIANS_PER_DEGREE,
+} from '../../geometry/plane';
 
 export interface SteeringLinkage {
   readonly trackMm: number;
@@ -108,7 +116,10 @@ export function prepareLinkage(car: SteeringLinkage) {
     const across = dot(end, swing);
     const gain = dot(move, rod) + dot(move, move) / 2;
     const root = Math.sqrt(across * across - gain * (2 * dot(end, tip) + gain));
-    return 2 * Math.atan(gain / (across + branch * root));
+    const swung = 2 * Math.atan(gain / (across + branch * root));
+    // The arm stays within half a turn of the way to that end, which settles any whole turns.
+    const endSwung = Math.atan2(cross(end, joint), dot(end, joint));
+    return swung + FULL_TURN * Math.round((endSwung - swung) / FULL_TURN);
   }
 
   function rackShiftFor(move: Point): number {

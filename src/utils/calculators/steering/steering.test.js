@@ -78,6 +78,23 @@ test('stays on the branch that many small steps from straight ahead follow, up t
   expect(Math.min(seen.ok, seen.cannotAssemble)).toBeGreaterThan(50);
 });
 
+test('an inner arm that swings past half a turn keeps counting', () => {
+  const arms = {armPosition: 'ahead', armLengthMm: 231.3, armAngleDeg: -10.24};
+  const car = {
+    ...arms,
+    linkage: 'rack',
+    trackMm: 1303.5,
+    rackLengthMm: 1194.4,
+    rackOffsetMm: -42.9,
+  };
+  const inner = creep(car, 71.7);
+  expect(inner).toBeLessThan(-180);
+  expect(resultsOf('steering', {...car, outerAngleDeg: 71.7}).actualInnerAngleDeg).toBeCloseTo(
+    inner,
+    4,
+  );
+});
+
 test('the drawn tie rods and rack keep their lengths', () => {
   holds(anyCar, car => {
     const diagram = calculatorById('steering').geometry.draw(car);
