@@ -53,7 +53,7 @@ export function GraphScreen({route}: ScreenProps<'Graph'>) {
           unitOf={unitOf}
         />
       ) : (
-        <Vacancy height={480}>The graph waits for a valid range.</Vacancy>
+        <Vacancy height={480}>The graph waits for a valid From, To and Points.</Vacancy>
       )}
       <Select
         label="Result"

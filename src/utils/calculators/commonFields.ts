@@ -35,7 +35,7 @@ export const motionRatioNotes = (motionRatio: number): readonly Issue[] =>
   motionRatio > HIGHEST_LIKELY_MOTION_RATIO
     ? broken(
         'motionRatio',
-        'A ratio above {0} is probably inverted. If it is wheel travel ÷ the other, type {1}',
+        'A ratio above {0} is probably inverted. The other way up, this one is {1}',
         HIGHEST_LIKELY_MOTION_RATIO,
         1 / motionRatio,
       )

@@ -11,10 +11,10 @@ const usesWheelCenter = (values: Inputs) =>
   (values.brakes === 'inboard' || values.axle === 'independent' || isChain(values));
 
 /** `ahead` is the way to the other axle, in the words of someone standing beside this one. */
-export function sideViewFields(ahead: string, instantCenterZMm: number) {
+export function sideViewFields(ahead: 'ahead of' | 'behind', instantCenterZMm: number) {
   const center = {shown: knows('instantCenter')};
   const link = {shown: knows('links')};
-  const hint = `Negative if it is not ${ahead} the axle`;
+  const hint = `Negative if it is ${ahead === 'behind' ? 'ahead of' : 'behind'} the axle`;
   return {
     wheelbaseMm: size('Wheelbase', values => (isChain(values) ? 1400 : 2600)),
     cgHeightMm: size('Center of gravity height', values => (isChain(values) ? 650 : 500)),

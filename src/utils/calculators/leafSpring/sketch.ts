@@ -23,7 +23,8 @@ export function sketchLeafSpring(spring: LeafSpring, rows: readonly Leaf[]): Dia
   const leaves = spring.method === 'pack' ? longestFirst(rows) : assumedLeaves(spring);
   const mainMm = leaves[0]?.lengthMm ?? spring.lengthMm;
   const isSemi = spring.shape === 'semi';
-  const leftShare = isSemi ? 0.5 + spring.pinOffsetMm / mainMm : 0;
+  // The offset has no direction, so the long side is always on the right, with room for a label.
+  const leftShare = isSemi ? 0.5 - Math.abs(spring.pinOffsetMm) / mainMm : 0;
   const [left, right] = [-leftShare * mainMm, (1 - leftShare) * mainMm];
   const radius = (isSemi ? 1 : 2) * (mainMm / ARCH);
   const gap = mainMm / 30;
@@ -75,9 +76,12 @@ export function sketchLeafSpring(spring: LeafSpring, rows: readonly Leaf[]): Dia
   dimension(at(pinched, -0.6 * gap), at(pinched, 0));
   dimension(at(pinched, mainThickness), callout);
 
+  // Over the middle, but as high as the dimension line climbs under the label's far end.
+  const middle = (left + right) / 2;
+  const lengthLabel = {...at(middle + 0.28 * mainMm, -1.3 * gap), x: at(middle, 0).x};
   const pinText = spring.clampLengthMm > 0 ? 'Pin and clamp' : 'Pin';
   const labels: Label[] = [
-    {text: 'Length, along the leaf', at: at((left + right) / 2, -1.5 * gap), side: 'above'},
+    {text: 'Length, along the leaf', at: lengthLabel, side: 'above'},
     {text: 'Thickness', at: {...callout, x: at(right, 0).x}, side: 'below', align: 'end'},
     {
       text: pinText,
