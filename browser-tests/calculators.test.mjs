@@ -37,6 +37,18 @@ scenario('a fraction is echoed, and is red only once it is left unfinished', asy
   });
 });
 
+scenario('typing straight after a tap or Next replaces the text and loses nothing', async app => {
+  await app.quickCalc('wishbone');
+  for (let round = 0; round < 5; round++) {
+    await app.tap('input-trackMm');
+    await app.page.keyboard.type('1520\n-1.5\n310');
+    assert.deepEqual(
+      await Promise.all(['trackMm', 'staticCamberDeg', 'lowerInnerYMm'].map(app.value)),
+      ['1520', '-1.5', '310'],
+    );
+  }
+});
+
 scenario(
   'a German device types and reads decimal commas',
   async app => {

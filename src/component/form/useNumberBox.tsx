@@ -11,6 +11,7 @@ import {Text} from '../controls/Text';
 import {useNotation} from '../theme';
 import {SPACE} from '../theme/tokens';
 import {Box} from './Box';
+import {selectOnFocus} from './selectOnFocus';
 
 // The number pads lack a slash or a minus. These have digits, signs, a space and letters for units.
 const KEYBOARD = Platform.select({
@@ -83,9 +84,8 @@ export function useNumberBox(field: NumberField, state: FieldState, actions: Fie
       isInvalid={error !== undefined}
       keyboardType={KEYBOARD}
       autoCapitalize="none"
-      selectTextOnFocus
       onChangeText={onChangeText}
-      onFocus={() => setFocused(true)}
+      {...selectOnFocus(() => setFocused(true))}
       onBlur={() => setFocused(false)}
       style={styles.digits}
       end={<UnitTag field={field} unit={unit} onPick={actions.pickUnit} />}

@@ -56,7 +56,6 @@ export function useSession(subject: Subject) {
   );
 
   return {
-    draftId,
     configuration,
     vehicle,
     own: live,
