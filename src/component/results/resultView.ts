@@ -14,7 +14,11 @@ export interface ResultView {
   readonly onHelp?: (topic: string) => void;
 }
 
-export function describe(result: ResultField, view: ResultView, notation: Notation) {
+export function describe(
+  result: ResultField,
+  view: Pick<ResultView, 'results' | 'baseline' | 'unitOf'>,
+  notation: Notation,
+) {
   const unit = view.unitOf(result);
   const value = view.results?.[result.key];
   const text: ResultText = view.results

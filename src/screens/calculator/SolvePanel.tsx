@@ -7,8 +7,8 @@ import {Fields} from '../../component/form/Fields';
 import {useNotation} from '../../component/theme';
 import type {ResultField} from '../../types/calculator';
 import type {NumberField} from '../../types/field';
-import {fieldStates} from '../../utils/engine/fieldState';
-import {fieldIssues, numberFields, resolveForm} from '../../utils/engine/form';
+import {fieldStates, judgeFields} from '../../utils/engine/fieldState';
+import {numberFields, resolveForm} from '../../utils/engine/form';
 import {solve} from '../../utils/engine/solve';
 import {formatMeasure} from '../../utils/units/format';
 import {resultLine} from '../../utils/units/resultText';
@@ -105,13 +105,8 @@ export function SolvePanel(props: SectionProps) {
   if (!variable) return null;
 
   const field = [targetField(result)];
-  const judged = resolveForm(field, settled);
-  const states = fieldStates(
-    resolveForm(field, live),
-    {...judged, issues: fieldIssues(judged)},
-    units.unitOf,
-    notation,
-  );
+  const judged = judgeFields(resolveForm(field, settled));
+  const states = fieldStates(resolveForm(field, live), judged, units.unitOf, notation);
   const chooseResult = ({key, quantity}: ResultField) => {
     setChosen({...chosen, result: key});
     if (quantity !== result.quantity) edit.choose('target', undefined);

@@ -19,8 +19,9 @@ export function useGraph(calculator: Calculator, inputs: Inputs, configurationId
 
   const remember = useCallback(
     (choices: Inputs) => {
+      if (!configurationId) return;
       const graph = readGraph(calculator, inputs, choices)?.graph;
-      if (graph && configurationId) dispatch(sweeps.put({...graph, id: configurationId}));
+      if (graph) dispatch(sweeps.put({...graph, id: configurationId}));
     },
     [calculator, inputs, configurationId, dispatch],
   );

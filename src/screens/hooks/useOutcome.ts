@@ -1,10 +1,8 @@
 import {useMemo} from 'react';
 import type {Calculator, Evaluation, Form} from '../../types/calculator';
 import type {Inputs} from '../../types/field';
+import {resultsOf, shownResults} from '../../utils/engine/results';
 import {CANNOT_ASSEMBLE} from '../../utils/units/resultText';
-
-export const resultsOf = (evaluation: Evaluation) =>
-  evaluation.status === 'ok' ? evaluation.results : undefined;
 
 function statusOf(evaluation: Evaluation, {fields}: Form): string | undefined {
   if (evaluation.status === 'ok') return undefined;
@@ -17,7 +15,7 @@ export const useOutcome = (calculator: Calculator, inputs: Inputs) =>
   useMemo(() => {
     const form = calculator.form(inputs);
     const evaluation = calculator.evaluate(inputs);
-    const shown = calculator.results.filter(result => result.shown?.(form.values) ?? true);
+    const shown = shownResults(calculator, form.values);
     return {
       form,
       values: form.values,

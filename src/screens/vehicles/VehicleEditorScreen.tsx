@@ -16,7 +16,7 @@ import {deleteVehicle, newStamp, saveVehicle} from '../../store/garageActions';
 import {useAppSelector} from '../../store/hooks';
 import {selectVehicle} from '../../store/selectors';
 import type {Vehicle} from '../../types/records';
-import {fieldStates} from '../../utils/engine/fieldState';
+import {fieldStates, judgeFields} from '../../utils/engine/fieldState';
 import {fieldIssues} from '../../utils/engine/form';
 import {nameProblem} from '../../utils/vehicles/names';
 import {
@@ -57,8 +57,8 @@ export function VehicleEditorScreen({navigation, route}: ScreenProps<'VehicleEdi
   }, [ending, navigation, original.id]);
 
   const form = measurementForm(type, live);
-  const judged = measurementForm(type, settled);
-  const states = fieldStates(form, {...judged, issues: fieldIssues(judged)}, unitOf, useNotation());
+  const judged = judgeFields(measurementForm(type, settled));
+  const states = fieldStates(form, judged, unitOf, useNotation());
   const nameError = hasTried || name.trim() ? nameProblem(name) : undefined;
   const isValid = !nameProblem(name) && fieldIssues(form).length === 0;
 

@@ -10,6 +10,7 @@ import type {Inputs, InputValue} from '../../types/field';
 import type {Definition, FieldSpecs, Values} from './definition';
 import {unlessBroken} from './definition';
 import {fieldIssue, fieldIssues, isWithin, resolveForm, toFields} from './form';
+import {resultsOf} from './results';
 import {DEFAULT_STEPS} from './sweep';
 
 /** Leaves out what a formula did not give, and every overflow and division by zero. */
@@ -62,8 +63,7 @@ export function defineCalculator<Specs extends FieldSpecs, ResultKey extends str
       // A choice or a row count changes the form itself, and a hidden field changes nothing.
       return x => {
         if (field && fieldIssue(field, x)) return undefined;
-        const evaluation = evaluate({...inputs, [key]: x});
-        return evaluation.status === 'ok' ? evaluation.results : undefined;
+        return resultsOf(evaluate({...inputs, [key]: x}));
       };
     }
     const {values, fields: shown} = form({...inputs, [key]: field.max});
@@ -93,8 +93,9 @@ export function defineCalculator<Specs extends FieldSpecs, ResultKey extends str
   const whenValid =
     <Output>(use: ((values: Values<Specs>) => Output) | undefined) =>
     (inputs: Inputs) => {
+      if (!use) return undefined;
       const {values, fields: shown} = form(inputs);
-      return use && isTyped(values, shown) && typeof prepare(values) === 'function'
+      return isTyped(values, shown) && typeof prepare(values) === 'function'
         ? use(values)
         : undefined;
     };

@@ -3,6 +3,7 @@ import type {Field, FieldState, Inputs, Issue} from '../../types/field';
 import type {Notation, Unit} from '../../types/units';
 import {readTypedNumber} from '../typedNumber';
 import {formatIssue} from '../units/format';
+import {fieldIssues} from './form';
 
 export interface Judgement {
   /** The values that `issues` and `notes` are about. They lag behind typing. */
@@ -10,6 +11,12 @@ export interface Judgement {
   readonly issues: readonly Issue[];
   readonly notes?: readonly Issue[];
 }
+
+/** For a form with no rules between its fields. */
+export const judgeFields = (form: Form): Judgement => ({
+  values: form.values,
+  issues: fieldIssues(form),
+});
 
 /** Everything that a form shows of each field, with messages in the user's units. */
 export function fieldStates(

@@ -2,6 +2,7 @@ import type {Calculator, Form, Graph} from '../../types/calculator';
 import type {Inputs, NumberField} from '../../types/field';
 import {count} from '../engine/fields';
 import {fieldIssues, numberFields, resolveForm, toFields} from '../engine/form';
+import {shownResults} from '../engine/results';
 import {DEFAULT_STEPS} from '../engine/sweep';
 
 const MAX_STEPS = 200;
@@ -11,7 +12,7 @@ function plottableResults(calculator: Calculator, inputs: Inputs, variable: Numb
   const {values} = calculator.form(
     variable.optional ? {...inputs, [variable.key]: variable.max} : inputs,
   );
-  return calculator.results.filter(({shown}) => shown?.(values) ?? true);
+  return shownResults(calculator, values);
 }
 
 /** A first range for an input that has no preset. */
