@@ -1,6 +1,6 @@
 import {Platform} from 'react-native';
 import Share from 'react-native-share';
-import type {SharePng} from '../types/device';
+import type {SharePng, ShareText} from '../types/device';
 
 export const sharePng: SharePng = async ({dataUri, name}) => {
   await Share.open({
@@ -11,4 +11,9 @@ export const sharePng: SharePng = async ({dataUri, name}) => {
     useInternalStorage: true,
     failOnCancel: false,
   });
+};
+
+export const shareText: ShareText = async message => {
+  await Share.open({message, failOnCancel: false});
+  return 'shared';
 };

@@ -15,3 +15,6 @@ export interface Locale {
 
 /** Hands a PNG to the user. A cancel resolves; a failure rejects. */
 export type SharePng = (png: {dataUri: string; name: string}) => Promise<void>;
+
+/** Hands text to the user, and says how. A cancel resolves; a failure rejects. */
+export type ShareText = (text: string) => Promise<'shared' | 'copied'>;
