@@ -30,12 +30,12 @@ const sineRate = ({sine, turnRate}: Pose) => turnRate * Math.sqrt(1 - sine * sin
 const climbs = (pose: Pose, tilt: number) => tilt * pose.slideRate < 1;
 
 /** The pose one stride on, or undefined if it is not plainly a continuation of `from`. */
-function stride(upright: Upright, from: Pose, by: number): Pose | undefined {
+function stride(upright: Upright, from: Pose, by: number, maxSine: number): Pose | undefined {
   const {size, lowerLength, upperLength} = upright;
   const slideBy = from.slideRate * by;
   const sineBy = sineRate(from) * by;
   const to = upright.settle(from.rise + by, from.slide + slideBy, from.sine + sineBy, 0);
-  if (!to || Math.abs(to.sine) >= MAX_SINE) return undefined;
+  if (!to || Math.abs(to.sine) >= maxSine) return undefined;
 
   const ratio = to.determinant / from.determinant;
   const slideStray = to.slide - from.slide - slideBy;
@@ -85,7 +85,7 @@ function between({settle}: Upright, from: Pose, to: Pose): Path {
 }
 
 /** One direction from ride height. It ends where the patch would turn back or the links jam. */
-function leg(upright: Upright, rest: Pose, direction: 1 | -1): Path {
+function leg(upright: Upright, rest: Pose, direction: 1 | -1, maxSine: number): Path {
   const stretches: Stretch[] = [];
   let end = rest;
   // A patch that starts out moving mostly sideways needs far shorter strides at first.
@@ -95,7 +95,7 @@ function leg(upright: Upright, rest: Pose, direction: 1 | -1): Path {
 
   function extend(): Stretch | undefined {
     while (length > LEAST_STRIDE * scale && stretches.length < MAX_STRIDES) {
-      const next = stride(upright, end, direction * length);
+      const next = stride(upright, end, direction * length, maxSine);
       if (next) {
         const stretch = {end: next, poseAt: between(upright, end, next)};
         stretches.push(stretch);
@@ -127,7 +127,7 @@ function leg(upright: Upright, rest: Pose, direction: 1 | -1): Path {
  * Gives only poses that are reached continuously from ride height, with the patch moving one way.
  * Undefined if the patch cannot leave ride height at all.
  */
-export function pathOf(corner: Corner): Path | undefined {
+export function pathOf(corner: Corner, maxSine = MAX_SINE): Path | undefined {
   const upright = uprightOf(corner);
   const rest = restPose(upright);
   if (!rest) return undefined;
@@ -135,7 +135,10 @@ export function pathOf(corner: Corner): Path | undefined {
   let droop: Path | undefined;
   return (lift, tilt) => {
     if (lift === 0) return rest;
-    const way = lift > 0 ? (bump ??= leg(upright, rest, 1)) : (droop ??= leg(upright, rest, -1));
+    const way =
+      lift > 0
+        ? (bump ??= leg(upright, rest, 1, maxSine))
+        : (droop ??= leg(upright, rest, -1, maxSine));
     if (tilt === 0) return way(lift, tilt);
     const pose = climbs(rest, tilt) ? way(lift, tilt) : undefined;
     return pose && climbs(pose, tilt) ? pose : undefined;
