@@ -40,7 +40,7 @@ scenario(
       });
     }
     await reads(app, 'rateNPerMm', rateBySlices(leaves));
-    await app.counts('stroke-leaf', 5);
+    await app.counts('stroke-steel', 5);
 
     await app.tap('remove-row-2');
     leaves.splice(2, 1);

@@ -1,5 +1,5 @@
 import {Circle, G, Line, Path} from 'react-native-svg';
-import type {Mark} from '../../types/diagram';
+import type {Name} from '../../types/diagram';
 import {DEGREES_PER_RADIAN} from '../../utils/geometry/plane';
 import type {Size} from '../../utils/geometry/viewport';
 import {clipped} from '../../utils/geometry/viewport';
@@ -10,7 +10,7 @@ const INSET = 10;
 const LINE = LABEL_SIZE + 3;
 const ANCHORS = ['start', 'middle', 'end'] as const;
 
-function place(mark: Mark, size: Size) {
+function place(mark: Name, size: Size) {
   const middle = {x: size.width / 2, y: size.height / 2};
   const {x, y} = clipped(middle, mark.at, size, INSET)?.[1] ?? middle;
   const isInView = Math.hypot(x - mark.at.x, y - mark.at.y) < 0.5;
@@ -30,7 +30,7 @@ function place(mark: Mark, size: Size) {
 }
 
 /** Centers in screen coordinates. One that is out of view becomes an arrow at the edge. */
-export function CenterMarks({marks, size}: {marks: readonly Mark[]; size: Size}) {
+export function CenterMarks({marks, size}: {marks: readonly Name[]; size: Size}) {
   const {colors} = useTheme();
   const paint = {fill: colors.accent, stroke: colors.ink, strokeWidth: 1.5};
   const placed = marks.map(mark => place(mark, size));

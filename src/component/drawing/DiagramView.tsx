@@ -1,18 +1,18 @@
 import {memo} from 'react';
 import type {PathProps} from 'react-native-svg';
 import Svg, {Circle, Path} from 'react-native-svg';
-import type {Diagram, Point, StrokeRole} from '../../types/diagram';
+import type {Diagram, Point, Role} from '../../types/diagram';
 import type {Size, Zoom} from '../../utils/geometry/viewport';
 import {clipped, FITTED, projection} from '../../utils/geometry/viewport';
 import {useTheme} from '../theme';
 import type {Colors} from '../theme/tokens';
 import {CenterMarks} from './CenterMarks';
-import {LABEL_SIZE, pathThrough, SvgLabel} from './svg';
+import {pathThrough} from './svg';
 
 /** Room for the labels, which do not scale. */
 const PADDING = {x: 10, y: 22};
 
-const paints = (colors: Colors): Record<StrokeRole, PathProps> => ({
+const paints = (colors: Colors): Partial<Record<Role, PathProps>> => ({
   frame: {},
   ground: {stroke: colors.ink, strokeWidth: 2},
   body: {stroke: colors.border, strokeWidth: 1.5, fill: colors.ground},
@@ -20,8 +20,8 @@ const paints = (colors: Colors): Record<StrokeRole, PathProps> => ({
   link: {stroke: colors.accentLine, strokeWidth: 3.5},
   upright: {stroke: colors.ink, strokeWidth: 2.5},
   construction: {stroke: colors.muted, strokeWidth: 1, strokeDasharray: [5, 4]},
-  dimension: {stroke: colors.muted, strokeWidth: 1},
-  leaf: {stroke: colors.surface, strokeWidth: 0.5, fill: colors.ink},
+  centerline: {stroke: colors.muted, strokeWidth: 1},
+  steel: {stroke: colors.surface, strokeWidth: 0.5, fill: colors.ink},
   overloadLeaf: {stroke: colors.surface, strokeWidth: 0.5, fill: colors.accentLine},
   clamp: {stroke: colors.accentLine, strokeWidth: 1.5},
 });
@@ -35,13 +35,15 @@ interface Props extends Size {
 export const DiagramView = memo(function DiagramView({diagram, zoom = FITTED, ...size}: Props) {
   const {colors} = useTheme();
   const paint = paints(colors);
-  const project = projection(diagram, size, PADDING, zoom);
+  const items = diagram.views[0]?.items ?? [];
+  const parts = items.filter(item => item.kind === 'part');
+  const project = projection(parts, size, PADDING, zoom);
   // A construction line can run for kilometers, and dashing all of that would stall the renderer.
   const inView = ([from, to]: Point[]) => (from && to && clipped(from, to, size)) || [];
 
   return (
     <Svg {...size}>
-      {diagram.strokes.map(({role, points}, index) => {
+      {parts.map(({role, points}, index) => {
         const onScreen = points.map(project);
         const d = pathThrough(role === 'construction' ? inView(onScreen) : onScreen);
         return (
@@ -55,32 +57,23 @@ export const DiagramView = memo(function DiagramView({diagram, zoom = FITTED, ..
           />
         );
       })}
-      {diagram.joints.map(project).map(({x, y}, index) => (
-        <Circle
-          key={index}
-          cx={x}
-          cy={y}
-          r={3.5}
-          fill={colors.surface}
-          stroke={colors.ink}
-          strokeWidth={1.5}
-        />
-      ))}
-      {diagram.labels.map(({text, at, side, align}) => {
-        const {x, y} = project(at);
-        return (
-          <SvgLabel
-            key={text}
-            x={x}
-            y={side === 'above' ? y - 4 : y + LABEL_SIZE}
-            textAnchor={align ?? 'middle'}
-          >
-            {text}
-          </SvgLabel>
-        );
-      })}
+      {items
+        .flatMap(item => (item.kind === 'joint' ? project(item.at) : []))
+        .map(({x, y}, index) => (
+          <Circle
+            key={index}
+            cx={x}
+            cy={y}
+            r={3.5}
+            fill={colors.surface}
+            stroke={colors.ink}
+            strokeWidth={1.5}
+          />
+        ))}
       <CenterMarks
-        marks={diagram.centers.map(mark => ({...mark, at: project(mark.at)}))}
+        marks={items.flatMap(item =>
+          item.kind === 'center' ? {...item, at: project(item.at)} : [],
+        )}
         size={size}
       />
     </Svg>

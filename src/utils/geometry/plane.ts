@@ -52,3 +52,32 @@ export function rectangle(center: Point, width: number, height: number): Point[]
   const corner = (x: number, y: number) => plus(center, {x: (x * width) / 2, y: (y * height) / 2});
   return [corner(-1, -1), corner(1, -1), corner(1, 1), corner(-1, 1), corner(-1, -1)];
 }
+
+/** The zero vector stays as it is. */
+export const unit = (a: Point) => scaled(a, 1 / (magnitude(a) || 1));
+/** A quarter turn counterclockwise. */
+export const normalTo = (a: Point): Point => ({x: -a.y, y: a.x});
+export const between = (a: Point, b: Point, share = 0.5) => plus(a, scaled(minus(b, a), share));
+
+/** The direction from one point to another, counterclockwise from the x axis. */
+export const bearingDeg = (from: Point, to: Point) =>
+  Math.atan2(to.y - from.y, to.x - from.x) * DEGREES_PER_RADIAN;
+
+export const polar = (from: Point, distance: number, degrees: number): Point => ({
+  x: from.x + distance * Math.cos(degrees * RADIANS_PER_DEGREE),
+  y: from.y + distance * Math.sin(degrees * RADIANS_PER_DEGREE),
+});
+
+/** Points on a circle, both ends included, at most `stepDeg` apart. */
+export function arc(
+  center: Point,
+  radius: number,
+  fromDeg: number,
+  sweepDeg: number,
+  stepDeg = 10,
+) {
+  const steps = Math.ceil(Math.abs(sweepDeg) / stepDeg) || 1;
+  return Array.from({length: steps + 1}, (_, step) =>
+    polar(center, radius, fromDeg + (sweepDeg * step) / steps),
+  );
+}

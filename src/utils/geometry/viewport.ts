@@ -1,4 +1,4 @@
-import type {Diagram, Point} from '../../types/diagram';
+import type {Part, Point} from '../../types/diagram';
 import {minus, plus, scaled} from './plane';
 
 export interface Size {
@@ -23,9 +23,9 @@ export function zoomed(zoom: Zoom, factor: number, from: Point, to = from): Zoom
 }
 
 /** From millimeters to the screen, at one scale both ways, with all but construction lines in view. */
-export function projection(diagram: Diagram, size: Size, padding: Point, zoom: Zoom) {
+export function projection(parts: readonly Part[], size: Size, padding: Point, zoom: Zoom) {
   let [left, right, bottom, top] = [Infinity, -Infinity, Infinity, -Infinity];
-  for (const {role, points} of diagram.strokes) {
+  for (const {role, points} of parts) {
     if (role === 'construction') continue;
     for (const {x, y} of points) {
       left = Math.min(left, x);

@@ -152,9 +152,9 @@ test('the sketch draws each leaf at its own length', () => {
     [900, 7],
     [500, 15, 'overload'],
   ];
-  const {strokes} = calculatorById('leafSpring').sketch(packOf(rows, {pinOffsetMm: 70}));
-  const topEdges = strokes
-    .filter(({role}) => /leaf/i.test(role))
+  const {views} = calculatorById('leafSpring').sketch(packOf(rows, {pinOffsetMm: 70}));
+  const topEdges = views[0].items
+    .filter(({role}) => /steel|leaf/i.test(role))
     .map(({points}) => points.slice(0, points.length / 2))
     .map(edge =>
       edge

@@ -1,4 +1,5 @@
-import type {Diagram, Label, Point, Stroke} from '../../../types/diagram';
+import type {Diagram, Part, Point} from '../../../types/diagram';
+import {diagram, joint, view} from '../../drawing/items';
 import type {LeafSpring} from './formula';
 import type {Leaf} from './pack';
 import {longestFirst} from './pack';
@@ -19,7 +20,7 @@ function assumedLeaves(spring: LeafSpring): Leaf[] {
 }
 
 /** A side view with lengths, thicknesses, clamp and pin to scale. */
-export function sketchLeafSpring(spring: LeafSpring, rows: readonly Leaf[]): Diagram {
+export function sketchLeafSpring(spring: LeafSpring, rows: readonly Leaf[]): Diagram<never> {
   const leaves = spring.method === 'pack' ? longestFirst(rows) : assumedLeaves(spring);
   const mainMm = leaves[0]?.lengthMm ?? spring.lengthMm;
   const isSemi = spring.shape === 'semi';
@@ -47,13 +48,17 @@ export function sketchLeafSpring(spring: LeafSpring, rows: readonly Leaf[]): Dia
   };
 
   let packDepth = 0;
-  const strokes = leaves.map(({lengthMm, thicknessMm, isOverload}): Stroke => {
+  const strokes = leaves.map(({lengthMm, thicknessMm, isOverload}): Part => {
     const [from, to] = [-leftShare * lengthMm, (1 - leftShare) * lengthMm];
     const top = packDepth;
     packDepth += thicknessMm;
     const upper = arc(from, to, () => top);
     const lower = arc(to, from, along => top + thicknessMm * taper(along));
-    return {role: isOverload ? 'overloadLeaf' : 'leaf', points: [...upper, ...lower]};
+    return {
+      kind: 'part',
+      role: isOverload ? 'overloadLeaf' : 'steel',
+      points: [...upper, ...lower],
+    };
   });
 
   const clampFrom = isSemi ? -spring.clampLengthMm / 2 : 0;
@@ -62,39 +67,18 @@ export function sketchLeafSpring(spring: LeafSpring, rows: readonly Leaf[]): Dia
   if (spring.clampLengthMm > 0) {
     const over = arc(clampFrom, clampTo, () => -gap / 4);
     const under = arc(clampTo, clampFrom, () => packDepth + gap / 4);
-    strokes.push({role: 'clamp', points: [...over, ...under]});
+    strokes.push({kind: 'part', role: 'clamp', points: [...over, ...under]});
   }
-  strokes.push({role: 'upright', points: [at(pin, -gap / 3), at(pin, packDepth + gap / 3)]});
+  strokes.push({
+    kind: 'part',
+    role: 'upright',
+    points: [at(pin, -gap / 3), at(pin, packDepth + gap / 3)],
+  });
 
-  const dimension = (...points: Point[]) => strokes.push({role: 'dimension', points});
-  dimension(...arc(left, right, () => -1.3 * gap));
-  for (const end of [left, right]) dimension(at(end, -1.7 * gap), at(end, -0.6 * gap));
-  // Two ticks pinch the main leaf near its end, where it stands clear of most of the others.
-  const pinched = 0.9 * right;
-  const mainThickness = (leaves[0]?.thicknessMm ?? 0) * taper(pinched);
-  const callout = at(pinched, Math.max(2 * gap, packDepth + gap / 2));
-  dimension(at(pinched, -0.6 * gap), at(pinched, 0));
-  dimension(at(pinched, mainThickness), callout);
-
-  // Over the middle, but as high as the dimension line climbs under the label's far end.
-  const middle = (left + right) / 2;
-  const lengthLabel = {...at(middle + 0.28 * mainMm, -1.3 * gap), x: at(middle, 0).x};
-  const pinText = spring.clampLengthMm > 0 ? 'Pin and clamp' : 'Pin';
-  const labels: Label[] = [
-    {text: 'Length, along the leaf', at: lengthLabel, side: 'above'},
-    {text: 'Thickness', at: {...callout, x: at(right, 0).x}, side: 'below', align: 'end'},
-    {
-      text: pinText,
-      at: at(pin, packDepth + gap / 3),
-      side: 'below',
-      align: isSemi ? undefined : 'start',
-    },
-  ];
-  return {
-    caption: 'Side view, to scale but for the arch. Thickness is of one leaf.',
-    strokes,
-    joints: (isSemi ? [left, right] : [right]).map(end => at(end, -gap / 4)),
-    centers: [],
-    labels,
-  };
+  return diagram('Side view, to scale but for the arch. Thickness is of one leaf.', [
+    view('From the side', [
+      strokes,
+      (isSemi ? [left, right] : [right]).map(end => joint(at(end, -gap / 4))),
+    ]),
+  ]);
 }

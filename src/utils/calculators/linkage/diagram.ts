@@ -1,5 +1,6 @@
 // Both sides in ground axes, as the driver sees them: the right wheel is on the right.
-import type {Diagram, Mark, Point, Stroke} from '../../../types/diagram';
+import type {Diagram, Name, Part, Point} from '../../../types/diagram';
+import {diagram, joint, view} from '../../drawing/items';
 import {
   magnitude,
   mirrored,
@@ -22,9 +23,9 @@ const TIRE_HEIGHT = 0.41;
 const FAR_MM = 1e8;
 
 /** The shortest segment that covers points which lie on one line. */
-function through(...points: Point[]): Stroke {
+function through(...points: Point[]): Part {
   const sorted = points.sort((a, b) => a.x - b.x || a.y - b.y);
-  return {role: 'construction', points: [...sorted.slice(0, 1), ...sorted.slice(-1)]};
+  return {kind: 'part', role: 'construction', points: [...sorted.slice(0, 1), ...sorted.slice(-1)]};
 }
 
 function drawSide(
@@ -56,26 +57,31 @@ function drawSide(
   const tireTurn = turn - corner.staticCamberDeg * RADIANS_PER_DEGREE;
   const hub = {x: 0, y: (TIRE_HEIGHT * corner.trackMm) / 2};
   const tire = rectangle(hub, TIRE_WIDTH * corner.trackMm, 2 * hub.y);
-  const strokes: Stroke[] = [
-    {role: 'tire', points: tire.map(point => onUpright(point, tireTurn))},
+  const strokes: Part[] = [
+    {kind: 'part', role: 'tire', points: tire.map(point => onUpright(point, tireTurn))},
     through(lowerOuter, lowerInner, center),
     corner.isStrut ? through(upperInner, center) : through(upperOuter, upperInner, center),
     through(onBody(patch), center, ...(rollCenter ? [rollCenter] : [])),
-    {role: 'upright', points: [lowerOuter, upperOuter]},
+    {kind: 'part', role: 'upright', points: [lowerOuter, upperOuter]},
     {
+      kind: 'part',
       role: 'upright',
       points: [scaled(plus(lowerOuter, upperOuter), 0.5), onUpright(hub, tireTurn)],
     },
-    {role: 'link', points: [lowerInner, lowerOuter]},
-    {role: 'link', points: [upperInner, upperOuter]},
+    {kind: 'part', role: 'link', points: [lowerInner, lowerOuter]},
+    {kind: 'part', role: 'link', points: [upperInner, upperOuter]},
   ];
   const name = hand === 1 ? 'Right IC' : 'Left IC';
-  const mark: Mark = {text: pose.turnRate === 0 ? `${name} at infinity` : name, at: center};
+  const mark: Name = {
+    kind: 'center',
+    text: pose.turnRate === 0 ? `${name} at infinity` : name,
+    at: center,
+  };
   const pivots = [lowerInner, upperInner, lowerOuter, ...(corner.isStrut ? [] : [upperOuter])];
   return {strokes, pivots, mark, lowerInner, upperInner};
 }
 
-export function drawLinkage(corner: Corner, position: Position): Diagram | undefined {
+export function drawLinkage(corner: Corner, position: Position): Diagram<never> | undefined {
   const path = pathOf(corner);
   if (!path) return undefined;
   const results = prepareLinkage(corner, path)(position);
@@ -88,22 +94,24 @@ export function drawLinkage(corner: Corner, position: Position): Diagram | undef
   const reach = 0.62 * corner.trackMm;
   const top = scaled(plus(right.upperInner, left.upperInner), 0.5);
   const body = [right.lowerInner, right.upperInner, left.upperInner, left.lowerInner];
-  return {
-    caption:
-      'Front-view geometry, with the right wheel on the right. IC is an instant center. Tire size is nominal.',
-    strokes: [
-      {role: 'ground', points: [-reach, reach].map(along => ({x: along, y: 0}))},
-      {role: 'body', points: [...body, right.lowerInner]},
-      {role: 'dimension', points: [{x: 0, y: 0}, scaled(top, 1 + 40 / (magnitude(top) || 1))]},
-      ...right.strokes,
-      ...left.strokes,
+  return diagram(
+    'Front-view geometry, with the right wheel on the right. IC is an instant center. Tire size is nominal.',
+    [
+      view('From behind', [
+        {kind: 'part', role: 'ground', points: [-reach, reach].map(along => ({x: along, y: 0}))},
+        {kind: 'part', role: 'body', points: [...body, right.lowerInner]},
+        {
+          kind: 'part',
+          role: 'centerline',
+          points: [{x: 0, y: 0}, scaled(top, 1 + 40 / (magnitude(top) || 1))],
+        },
+        ...right.strokes,
+        ...left.strokes,
+        [...right.pivots, ...left.pivots].map(joint),
+        right.mark,
+        left.mark,
+        rollCenter && {kind: 'center', text: 'Roll center', at: rollCenter},
+      ]),
     ],
-    joints: [...right.pivots, ...left.pivots],
-    centers: [
-      right.mark,
-      left.mark,
-      ...(rollCenter ? [{text: 'Roll center', at: rollCenter}] : []),
-    ],
-    labels: [],
-  };
+  );
 }

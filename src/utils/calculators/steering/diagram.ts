@@ -1,5 +1,6 @@
 // The front axle from above, turning left: x to the right of the centerline, and y forward.
-import type {Diagram, Point, Stroke} from '../../../types/diagram';
+import type {Diagram, Part, Point} from '../../../types/diagram';
+import {center, diagram, joint, note, view} from '../../drawing/items';
 import {plus, rectangle, rotated} from '../../geometry/plane';
 import type {Steering} from './formula';
 import {idealInnerRadians, innerWheelOf, outerRadiansOf} from './formula';
@@ -9,7 +10,7 @@ import {handOf, pivotSpacingOf, restJoints} from './linkage';
 const TIRE_WIDTH = 0.13;
 const TIRE_LENGTH = 0.4;
 
-export function drawSteering(car: Steering): Diagram | undefined {
+export function drawSteering(car: Steering): Diagram<never> | undefined {
   const outerRadians = outerRadiansOf(car);
   const pose = innerWheelOf(car).poseAt(outerRadians);
   if (!pose) return undefined;
@@ -36,34 +37,36 @@ export function drawSteering(car: Steering): Diagram | undefined {
   const inner = wheel(-1, pose.innerRadians);
   const wheels = [outer, inner];
 
-  const strokes: Stroke[] = [
+  const strokes: Part[] = [
     // The room that the tires sweep, so that the view holds still as they steer.
-    {role: 'frame', points: rectangle({x: 0, y: 0}, 1.5 * trackMm, 0.8 * trackMm)},
-    ...wheels.map(({tire}): Stroke => ({role: 'tire', points: tire})),
-    ...wheels.map(({heading}): Stroke => ({role: 'dimension', points: heading})),
-    {role: 'construction', points: wheel(-1, idealInnerRadians(car)).heading},
-    ...wheels.map(({spindle}): Stroke => ({role: 'construction', points: spindle})),
-    {role: 'body', points: [inner.pivot, outer.pivot]},
+    {kind: 'part', role: 'frame', points: rectangle({x: 0, y: 0}, 1.5 * trackMm, 0.8 * trackMm)},
+    ...wheels.map(({tire}): Part => ({kind: 'part', role: 'tire', points: tire})),
+    ...wheels.map(({heading}): Part => ({kind: 'part', role: 'centerline', points: heading})),
+    {kind: 'part', role: 'construction', points: wheel(-1, idealInnerRadians(car)).heading},
+    ...wheels.map(({spindle}): Part => ({kind: 'part', role: 'construction', points: spindle})),
+    {kind: 'part', role: 'body', points: [inner.pivot, outer.pivot]},
   ];
   const joints: Point[] = wheels.map(({pivot}) => pivot);
   if (car.linkage !== 'measured') {
     const rack = car.linkage === 'rack' ? [inner.rackEnd, outer.rackEnd] : [];
     const rods = [inner.tip, ...rack, outer.tip];
-    strokes.push({role: 'link', points: rods});
-    for (const {pivot, tip} of wheels) strokes.push({role: 'upright', points: [pivot, tip]});
+    strokes.push({kind: 'part', role: 'link', points: rods});
+    for (const {pivot, tip} of wheels)
+      strokes.push({kind: 'part', role: 'upright', points: [pivot, tip]});
     joints.push(...rods);
   }
 
   const turnCenter = {x: halfSpacing - wheelbaseMm / Math.tan(outerRadians), y: -wheelbaseMm};
-  return {
-    caption:
-      'Top view, turning left, front at the top. The short dashed line is the ideal inner angle. Tire size is nominal.',
-    strokes,
-    joints,
-    centers: Number.isFinite(turnCenter.x) ? [{text: 'Turn center', at: turnCenter}] : [],
-    labels: [
-      {text: 'Inner', at: {...inner.pivot, y: 0.32 * trackMm}, side: 'above'},
-      {text: 'Outer', at: {...outer.pivot, y: 0.32 * trackMm}, side: 'above'},
+  return diagram(
+    'Top view, turning left, front at the top. The short dashed line is the ideal inner angle. Tire size is nominal.',
+    [
+      view('From above', [
+        strokes,
+        joints.map(joint),
+        Number.isFinite(turnCenter.x) && center('Turn center', turnCenter),
+        note('Inner', inner.pivot),
+        note('Outer', outer.pivot),
+      ]),
     ],
-  };
+  );
 }

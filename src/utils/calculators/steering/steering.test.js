@@ -99,7 +99,7 @@ test('the drawn tie rods and rack keep their lengths', () => {
   holds(anyCar, car => {
     const diagram = calculatorById('steering').geometry.draw(car);
     if (!diagram) return;
-    const {points} = diagram.strokes.find(({role}) => role === 'link');
+    const {points} = diagram.views[0].items.find(({role}) => role === 'link');
     const lengths = points
       .slice(1)
       .map(({x, y}, at) => Math.hypot(x - points[at].x, y - points[at].y));

@@ -1,0 +1,80 @@
+// Parts that several drawings share.
+import type {Part, Point, Role} from '../../types/diagram';
+import {
+  arc,
+  minus,
+  normalTo,
+  plus,
+  RADIANS_PER_DEGREE,
+  rectangle,
+  rotated,
+  scaled,
+  unit,
+} from '../geometry/plane';
+import {part} from './items';
+
+export const circle = (role: Role, at: Point, diameterMm: number) =>
+  part(role, arc(at, diameterMm / 2, 0, 360));
+
+export const ground = (fromX: number, toX: number, y = 0) =>
+  part('ground', [
+    {x: Math.min(fromX, toX), y},
+    {x: Math.max(fromX, toX), y},
+  ]);
+
+/** A bar of even width that follows `path`, with mitered bends. */
+export function band(role: Role, path: readonly Point[], widthMm: number) {
+  const across = path.map((point, index) => {
+    const before = unit(minus(point, path[index - 1] ?? point));
+    const after = unit(minus(path[index + 1] ?? point, point));
+    const sum = plus(before, after);
+    const isEnd = index === 0 || index === path.length - 1;
+    const stretch = isEnd ? 1 : Math.min(2, 2 / Math.hypot(sum.x, sum.y));
+    return {point, offset: scaled(normalTo(unit(sum)), (stretch * widthMm) / 2)};
+  });
+  return part(role, [
+    ...across.map(({point, offset}) => plus(point, offset)),
+    ...across.map(({point, offset}) => minus(point, offset)).reverse(),
+  ]);
+}
+
+const TURNS = 6;
+/** The share of a coil-over's length, at each end, that is bare rod. */
+const ROD = 0.12;
+
+/** A coil spring on its seats, between two mounts. */
+export function coil(from: Point, to: Point, diameterMm: number): Part[] {
+  const along = minus(to, from);
+  const across = scaled(normalTo(unit(along)), diameterMm / 2);
+  const at = (share: number, side: number) =>
+    plus(plus(from, scaled(along, share)), scaled(across, side));
+  const turns = Array.from({length: 2 * TURNS + 1}, (_, index) =>
+    at(ROD + ((1 - 2 * ROD) * index) / (2 * TURNS), index % 2 ? 1 : -1),
+  );
+  return [
+    part('spring', [from, at(ROD, 0), at(ROD, 1), ...turns, at(1 - ROD, 1), at(1 - ROD, 0), to]),
+  ];
+}
+
+export const tireFromSide = (hub: Point, radiusMm: number): Part[] => [
+  circle('tire', hub, 2 * radiusMm),
+  circle('farSteel', hub, 1.25 * radiusMm),
+];
+
+/** A tire edge on, from the front or from above, turned counterclockwise about its hub. */
+export function tireEdgeOn(hub: Point, widthMm: number, diameterMm: number, turnDeg = 0) {
+  const shoulder = 0.25 * Math.min(widthMm, diameterMm);
+  const outline = rectangle({x: 0, y: 0}, widthMm - 2 * shoulder, diameterMm - 2 * shoulder)
+    .slice(0, 4)
+    .flatMap((corner, index) => arc(corner, shoulder, 180 + 90 * index, 90, 30));
+  return part(
+    'tire',
+    outline.map(point => plus(hub, rotated(point, turnDeg * RADIANS_PER_DEGREE))),
+  );
+}
+
+/** A bush and its strap around a level bar. */
+export const bush = (at: Point, barDiameterMm: number): Part[] => [
+  part('clamp', rectangle(at, 1.2 * barDiameterMm, 3.4 * barDiameterMm)),
+  part('clamp', rectangle(at, 1.8 * barDiameterMm, 1.9 * barDiameterMm)),
+];
