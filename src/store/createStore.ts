@@ -4,7 +4,7 @@ import {persistReducer, persistStore} from 'redux-persist';
 import type {KeyValueStorage, Locale} from '../types/device';
 import type {Vehicle} from '../types/records';
 import {health} from './health';
-import type {RecordRules} from './schemas';
+import type {RecordRules} from './recordRules';
 import {configurationRules, draftRules, settingsRules, sweepRules, vehicleRules} from './schemas';
 import type {TableState} from './tables';
 import {configurations, drafts, settings, sweeps, vehicles} from './tables';

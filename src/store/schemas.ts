@@ -1,29 +1,16 @@
-// Version 1 of the stored records. Unknown properties are kept as they are.
+// The present shape of the stored records. Unknown properties are kept as they are.
 import * as v from 'valibot';
 import type {Configuration, Draft, StoredSettings, SweepSetting, Vehicle} from '../types/records';
 import {isCalculatorId} from '../utils/calculators';
 import {VEHICLE_TYPES} from '../utils/vehicles/vehicle';
-
-export const FORMAT_VERSION = 1;
-
-export interface RecordRules<Item> {
-  readonly isValid: (record: unknown) => record is Item;
-  /** Written by a later release: it is neither shown nor changed. */
-  readonly isForeign: (record: unknown) => boolean;
-}
-
-const current = {id: v.string(), version: v.literal(FORMAT_VERSION)};
-const later = v.object({version: v.pipe(v.number(), v.gtValue(FORMAT_VERSION))});
-
-function rules<Item>(
-  schema: v.GenericSchema<Item>,
-  foreign: v.GenericSchema = later,
-): RecordRules<Item> {
-  return {
-    isValid: (record): record is Item => v.is(schema, record),
-    isForeign: record => v.is(foreign, record),
-  };
-}
+import {recordRules} from './recordRules';
+import {
+  configurationUpgrades,
+  draftUpgrades,
+  settingsUpgrades,
+  sweepUpgrades,
+  vehicleUpgrades,
+} from './upgrades';
 
 const finite = v.pipe(v.number(), v.finite());
 const measurement = v.optional(finite);
@@ -31,7 +18,7 @@ const timestamp = v.pipe(
   v.string(),
   v.check(text => !Number.isNaN(Date.parse(text))),
 );
-const stamped = {...current, name: v.string(), createdAt: timestamp, updatedAt: timestamp};
+const stamped = {id: v.string(), name: v.string(), createdAt: timestamp, updatedAt: timestamp};
 
 // One pass with no copy: thousands of these are read at launch.
 const inputs = v.custom<Configuration['inputs']>(
@@ -42,7 +29,7 @@ const inputs = v.custom<Configuration['inputs']>(
     Object.values(map).every(value => Number.isFinite(value) || typeof value === 'string'),
 );
 
-export const vehicleRules = rules<Vehicle>(
+export const vehicleRules = recordRules<Vehicle>(
   v.object({
     ...stamped,
     type: v.picklist(VEHICLE_TYPES.map(({value}) => value)),
@@ -53,9 +40,10 @@ export const vehicleRules = rules<Vehicle>(
     frontWeightPct: measurement,
     cgHeightMm: measurement,
   }),
+  vehicleUpgrades,
 );
 
-export const configurationRules = rules<Configuration>(
+export const configurationRules = recordRules<Configuration>(
   v.object({
     ...stamped,
     vehicleId: v.string(),
@@ -63,36 +51,36 @@ export const configurationRules = rules<Configuration>(
     inputs,
     fallbacks: inputs,
   }),
-  v.union([
-    later,
-    v.object({
-      calculator: v.pipe(
-        v.string(),
-        v.check(id => !isCalculatorId(id)),
-      ),
-    }),
-  ]),
+  configurationUpgrades,
+  v.object({
+    calculator: v.pipe(
+      v.string(),
+      v.check(id => !isCalculatorId(id)),
+    ),
+  }),
 );
 
-export const draftRules = rules<Draft>(v.object({...current, inputs}));
+export const draftRules = recordRules<Draft>(v.object({id: v.string(), inputs}), draftUpgrades);
 
-export const sweepRules = rules<SweepSetting>(
+export const sweepRules = recordRules<SweepSetting>(
   v.object({
-    ...current,
+    id: v.string(),
     result: v.string(),
     variable: v.string(),
     min: finite,
     max: finite,
     steps: finite,
   }),
+  sweepUpgrades,
 );
 
-export const settingsRules = rules<StoredSettings>(
+export const settingsRules = recordRules<StoredSettings>(
   v.object({
-    ...current,
+    id: v.string(),
     unitSystem: v.optional(v.picklist(['metric', 'english'])),
     decimals: v.optional(v.picklist([0, 1, 2, 3, 4])),
     theme: v.optional(v.picklist(['system', 'light', 'dark'])),
     units: v.optional(v.record(v.string(), v.string())),
   }),
+  settingsUpgrades,
 );

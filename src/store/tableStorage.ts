@@ -1,7 +1,6 @@
 import type {KeyValueStorage} from '../types/device';
 import type {Records} from '../types/records';
-import type {RecordRules} from './schemas';
-import {FORMAT_VERSION} from './schemas';
+import type {RecordRules} from './recordRules';
 import {readTableText, tableText} from './tableText';
 
 export type Finding = 'unreadable' | 'damaged' | 'foreign';
@@ -23,76 +22,102 @@ async function backUp(storage: KeyValueStorage, key: string, text: string) {
   writeChecked(storage, prefix + number, text);
 }
 
-/** One table's key in the device's storage. It never writes over text that it has not kept. */
+/** A record as it is stored and, if this release can use it, in the present shape. */
+interface Slot<Item> {
+  readonly stored: unknown;
+  readonly item?: Item;
+}
+
+/**
+ * One table's key in the device's storage. It never writes over text that it has not kept. An older
+ * record stays as it is stored until it is changed, so an upgrade needs no write and no room.
+ */
 export function tableStorage<Item extends {readonly id: string}>(
   storage: KeyValueStorage,
   name: string,
   rules: RecordRules<Item>,
 ) {
   const key = `suspension.${name}`;
-  const foreignIds = new Set<string>();
   let isWritable = false;
   let needsRepair = false;
-  /** As of the last read or write: the text, every record in it, and the store's own records. */
-  let last: {text?: string; all: Map<string, unknown>; own: Records<Item>} = {
-    all: new Map(),
-    own: {},
-  };
+  /** The text that was last read or written, and every record in it. */
+  let seen: {text?: string; slots: ReadonlyMap<string, Slot<Item>>} = {slots: new Map()};
+  /** The store's records as of the last read or write. What differs from these is its own change. */
+  let base: Records<Item> = {};
+
+  function parse(text: string | undefined) {
+    const {entries, isWhole} = readTableText(text ?? '{}');
+    const slots = new Map<string, Slot<Item>>();
+    for (const [id, stored] of entries) {
+      const item = rules.load(stored);
+      slots.set(id, {stored, item: item?.id === id ? item : undefined});
+    }
+    return {slots, isWhole};
+  }
+
+  const itemsOf = (slots: typeof seen.slots): Records<Item> =>
+    Object.fromEntries([...slots].flatMap(([id, {item}]) => (item ? [[id, item]] : [])));
 
   /** Another window of the browser build may have written since. Its changes are kept. */
-  function presentRecords() {
+  function presentSlots() {
+    if (!isWritable) throw new Error(`"${key}" was not read, so it cannot be written`);
     const text = storage.get(key);
-    if (text === last.text) return new Map(last.all);
-    const {entries, isWhole} = readTableText(text ?? '{}');
-    if (!isWhole) throw new Error(`"${key}" is damaged and has no backup yet`);
-    return new Map(entries);
+    if (text !== seen.text) {
+      const {slots, isWhole} = parse(text);
+      if (!isWhole) throw new Error(`"${key}" is damaged and has no backup yet`);
+      seen = {text, slots};
+    }
+    return seen.slots;
+  }
+
+  /** The present records with the store's own changes, but for those that it may not make. */
+  function merged(own: Records<Item>) {
+    const slots = new Map(presentSlots());
+    let isRefused = false;
+    for (const id of Object.keys({...base, ...own})) {
+      const [item, slot] = [own[id], slots.get(id)];
+      if (item === base[id] || (item && item === slot?.item)) continue;
+      if (slot && !slot.item) isRefused = true;
+      else if (item) slots.set(id, {stored: {...item, version: rules.version}, item});
+      else slots.delete(id);
+    }
+    return {slots, isRefused};
   }
 
   function write(own: Records<Item>) {
-    if (own === last.own && !needsRepair) return;
-    if (!isWritable) throw new Error(`"${key}" was not read, so it cannot be written`);
-    const all = presentRecords();
-    const refused = Object.keys(own).some(id => foreignIds.has(id));
-    for (const id of Object.keys({...last.own, ...own})) {
-      if (foreignIds.has(id) || own[id] === last.own[id]) continue;
-      if (own[id]) all.set(id, {...own[id], version: FORMAT_VERSION});
-      else all.delete(id);
-    }
-    const text = all.size > 0 ? tableText([...all]) : undefined;
-    writeChecked(storage, key, text);
-    last = {text, all, own};
+    if (own === base && !needsRepair) return;
+    const {slots, isRefused} = merged(own);
+    const text =
+      slots.size > 0 ? tableText([...slots].map(([id, {stored}]) => [id, stored])) : undefined;
+    if (text !== seen.text) writeChecked(storage, key, text);
+    seen = {text, slots};
     needsRepair = false;
-    if (refused) throw new Error(`A record in "${key}" belongs to a later release`);
+    if (isRefused) throw new Error(`A record in "${key}" is not this release's to change`);
+    base = own;
   }
 
   async function read(): Promise<{records: Records<Item>; finding?: Finding}> {
     try {
       const text = storage.get(key);
-      const {entries, isWhole} = readTableText(text ?? '{}');
-      const own: [string, Item][] = [];
-      for (const [id, record] of entries) {
-        if (rules.isValid(record) && record.id === id) own.push([id, record]);
-        else if (rules.isForeign(record)) foreignIds.add(id);
-      }
-      const all = new Map([...own, ...entries.filter(([id]) => foreignIds.has(id))]);
-      last = {text, all, own: Object.fromEntries(own)};
+      const {slots, isWhole} = parse(text);
+      const kept = [...slots].filter(([, {item, stored}]) => item ?? rules.isForeign(stored));
+      seen = {text, slots: new Map(kept)};
+      base = itemsOf(slots);
 
       // Once it is backed up, a damaged table is written again without what could not be read.
-      const isDamaged = !isWhole || all.size < entries.length;
+      const isDamaged = !isWhole || kept.length < slots.size;
       if (isDamaged) await backUp(storage, key, text ?? '');
       needsRepair = isDamaged;
       isWritable = true;
-      return {
-        records: last.own,
-        finding: isDamaged ? 'damaged' : foreignIds.size > 0 ? 'foreign' : undefined,
-      };
+      const hasForeign = kept.some(([, {item}]) => !item);
+      return {records: base, finding: isDamaged ? 'damaged' : hasForeign ? 'foreign' : undefined};
     } catch {
-      return {records: last.own, finding: 'unreadable'};
+      return {records: base, finding: 'unreadable'};
     }
   }
 
   /** A record may be stored under this id although it was not loaded. */
-  const mayHold = (id: string) => !isWritable || foreignIds.has(id);
+  const mayHold = (id: string) => !isWritable || seen.slots.has(id);
 
   return {read, write, mayHold};
 }
