@@ -6,9 +6,14 @@ import {addConfiguration} from '../store/garageActions';
 import {useAppSelector} from '../store/hooks';
 import {selectVehicle} from '../store/selectors';
 import type {Calculator} from '../types/calculator';
+import type {Entries} from '../types/records';
 import {CALCULATORS} from '../utils/calculators';
+import {startEntries} from '../utils/engine/entries';
 import {useWrite} from './hooks/useWrite';
 import type {ScreenProps} from './routing';
+
+const choicesOf = ({examples}: Entries) =>
+  Object.fromEntries(Object.entries(examples).filter(([, value]) => typeof value === 'string'));
 
 const GROUPS = [...new Set(CALCULATORS.map(({group}) => group))];
 
@@ -17,12 +22,13 @@ export function CatalogScreen({navigation, route}: ScreenProps<'Catalog'>) {
   const vehicle = useAppSelector(state => selectVehicle(state, route.params.vehicleId));
   const {write, error} = useWrite();
 
-  function open({id, title, startsWith}: Calculator) {
+  function open(calculator: Calculator) {
+    const {id, title} = calculator;
     if (!vehicle) return navigation.navigate('Calculator', {calculatorId: id});
     const start = {
       calculator: id,
       name: title,
-      inputs: startsWith[vehicle.type] ?? {},
+      inputs: choicesOf(startEntries(calculator, {system: 'metric', vehicleType: vehicle.type})),
       fallbacks: {},
     };
     void write(addConfiguration(vehicle, start), configurationId =>

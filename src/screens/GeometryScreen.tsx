@@ -16,7 +16,6 @@ import {fieldStates} from '../utils/engine/fieldState';
 import {FITTED, zoomed} from '../utils/geometry/viewport';
 import {formatMeasure} from '../utils/units/format';
 import {NO_RESULT} from '../utils/units/resultText';
-import {useDiagram} from './hooks/useDiagram';
 import {useExport} from './hooks/useExport';
 import {useLiveInputs} from './hooks/useLiveInputs';
 import {useOutcome} from './hooks/useOutcome';
@@ -32,7 +31,7 @@ export function GeometryScreen({route}: ScreenProps<'Geometry'>) {
   const {controls = [], readout = []} = calculator.geometry ?? {};
   const {live, settled, edit} = useLiveInputs(route.params.inputs);
   const outcome = useOutcome(calculator, settled);
-  const diagram = useDiagram(calculator.geometry?.draw, settled);
+  const diagram = useMemo(() => outcome.drawGeometry(), [outcome]);
   const {unitOf, pickUnit, unitDialog} = useUnits(calculator.id);
   const actions = useMemo(() => ({...edit, pickUnit}), [edit, pickUnit]);
   const notation = useNotation();
@@ -75,7 +74,7 @@ export function GeometryScreen({route}: ScreenProps<'Geometry'>) {
                 )}
               </View>
             ) : (
-              <Vacancy height={HEIGHT}>{outcome.status}</Vacancy>
+              <Vacancy height={HEIGHT}>{outcome.trouble}</Vacancy>
             )}
           </View>
         </GestureDetector>

@@ -20,6 +20,12 @@ export interface Vehicle extends Stamped, Measurements {
   readonly type: VehicleType;
 }
 
+/** A form's state: what the user typed, chose or accepted, over what the form started on. */
+export interface Entries {
+  readonly inputs: Inputs;
+  readonly examples: Inputs;
+}
+
 export interface Configuration extends Stamped {
   readonly vehicleId: string;
   readonly calculator: string;

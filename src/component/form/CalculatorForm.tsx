@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {useState} from 'react';
-import type {FieldState, Inputs, RowSet} from '../../types/field';
+import type {FieldState, Inputs} from '../../types/field';
+import type {RowSet} from '../../types/rows';
 import {defaultOf} from '../../utils/engine/form';
 import {shownRows} from '../../utils/engine/rows';
 import {ListRow} from '../controls/ListRow';
@@ -20,8 +21,7 @@ interface Props {
 
 /** The fields that the formula needs, any rows among them, and the rest behind "More". */
 export function CalculatorForm({states, values, rowSet, actions, afterRows}: Props) {
-  const isExtra = ({field: {more}}: FieldState) =>
-    typeof more === 'function' ? more(values) : more;
+  const isExtra = ({field}: FieldState) => field.fold;
   const extras = states.filter(isExtra);
   const basics = states.filter(state => !isExtra(state));
 

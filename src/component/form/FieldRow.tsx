@@ -19,13 +19,11 @@ interface Props {
   readonly actions: FieldActions;
 }
 
-function Label({state: {field, supplied, isOverridden}, actions}: Props) {
+function Label({state: {field, origin}, actions}: Props) {
   return (
     <Spread end={<HelpButton about={field} onHelp={actions.help} />}>
       <Text>{field.label}</Text>
-      {supplied !== undefined && !isOverridden && (
-        <Hint testID={`inherited-${field.key}`}>From the vehicle</Hint>
-      )}
+      {origin === 'vehicle' && <Hint testID={`inherited-${field.key}`}>From the vehicle</Hint>}
     </Spread>
   );
 }
@@ -100,7 +98,7 @@ export const FieldRow = memo(
         )}
         <Hint>{field.hint}</Hint>
         {note && <Banner testID={`note-${field.key}`}>{note}</Banner>}
-        {state.isOverridden && typeof supplied === 'number' && (
+        {state.origin === 'typed' && typeof supplied === 'number' && (
           <Button
             label={`Use the vehicle’s ${formatMeasure(supplied, state.unit, notation)}`}
             testID={`inherit-${field.key}`}

@@ -1,7 +1,8 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import {shallowEqual} from 'react-redux';
-import type {FieldActions, FieldState, NumberField, RowSet} from '../../types/field';
+import type {FieldActions, FieldState, NumberField} from '../../types/field';
+import type {RowSet} from '../../types/rows';
 import {Button, IconButton} from '../controls/Button';
 import {ErrorText} from '../controls/ErrorText';
 import {HelpButton} from '../controls/HelpButton';

@@ -34,10 +34,9 @@ export const Headline = memo(function Headline({result, bound, view, status, com
   useAnnouncement(view.results ? `${caption} ${text.figure}${text.suffix}` : status);
 
   const limit = bound ? resultLine(bound, view.results?.[bound.key], unit, notation) : NO_RESULT;
-  const range =
-    bound?.bound === 'low'
-      ? `Range ${limit.replace(text.suffix, '')} to ${text.figure}${text.suffix}`
-      : `Upper bound ${limit}`;
+  const range = !bound?.bound?.name
+    ? `Range ${limit.replace(text.suffix, '')} to ${text.figure}${text.suffix}`
+    : `Upper bound ${limit}`;
   const line = (words: string | undefined, testID: string) => (
     <Text variant="small" tone="onPanel" testID={testID}>
       {words ?? BLANK}

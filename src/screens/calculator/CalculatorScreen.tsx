@@ -8,8 +8,6 @@ import {Headline} from '../../component/results/Headline';
 import {ResultList} from '../../component/results/ResultList';
 import type {Results} from '../../types/calculator';
 import {calculatorById} from '../../utils/calculators';
-import {resultsOf} from '../../utils/engine/results';
-import {useDiagram} from '../hooks/useDiagram';
 import {useHelp} from '../hooks/useHelp';
 import {useOutcome} from '../hooks/useOutcome';
 import {useUnits} from '../hooks/useUnits';
@@ -28,7 +26,8 @@ function Workbench(props: ScreenProps<'Calculator'>) {
   const {configuration, vehicle, inputs, settledInputs, isDirty, resolve, edit} = session;
   const outcome = useOutcome(calculator, settledInputs);
   // The sketch is drawn after the numbers, so that a large pack does not hold them up.
-  const sketch = useDiagram(calculator.sketch, useDeferredValue(settledInputs));
+  const drawn = useDeferredValue(outcome);
+  const sketch = useMemo(() => drawn.draw(), [drawn]);
   const saving = useSaving(props, calculator, session);
   const units = useUnits(calculator.id);
   const onHelp = useHelp(calculator.id);
@@ -37,7 +36,7 @@ function Workbench(props: ScreenProps<'Calculator'>) {
   // A baseline that the user set comes first; failing that, a draft is compared with what is saved.
   const [kept, setKept] = useState<Results>();
   const saved = useMemo(
-    () => configuration && resultsOf(calculator.evaluate(resolve(configuration.inputs))),
+    () => configuration && calculator.outcome(resolve(configuration.inputs)).results,
     [calculator, configuration, resolve],
   );
   const baseline = kept ?? (isDirty ? saved : undefined);
@@ -63,9 +62,9 @@ function Workbench(props: ScreenProps<'Calculator'>) {
     <>
       <Headline
         result={calculator.results[0]}
-        bound={outcome.shown.find(({bound}) => bound)}
+        bound={outcome.listed.find(({bound}) => bound)}
         view={view}
-        status={outcome.status}
+        status={outcome.trouble}
         comparison={kept ? 'From baseline' : savedState}
       />
       <SaveError>{saving.error}</SaveError>
@@ -81,12 +80,12 @@ function Workbench(props: ScreenProps<'Calculator'>) {
           {calculator.geometry && viewButton('Geometry')}
         </Row>
         <RestoreOffer session={session} />
-        {calculator.sketch && <Sketch diagram={sketch} />}
+        {sketch && <Sketch diagram={sketch} />}
         <InputSection {...parts} />
 
         <Heading>Results</Heading>
-        <ResultList list={outcome.others} view={view} />
-        {calculator.cautions.map(caution => (
+        <ResultList list={outcome.listed.slice(1)} view={view} />
+        {outcome.cautions.map(caution => (
           <Hint key={caution}>{caution}</Hint>
         ))}
         <Row>
@@ -101,7 +100,7 @@ function Workbench(props: ScreenProps<'Calculator'>) {
               label="Set baseline"
               testID="set-baseline"
               disabled={!results}
-              onPress={() => setKept(resultsOf(calculator.evaluate(inputs)))}
+              onPress={() => setKept(calculator.outcome(inputs).results)}
             />
           )}
           <Button

@@ -53,7 +53,11 @@ export function InputSection({
       const {key} = state.field;
       return supplied?.[key] === undefined
         ? state
-        : {...state, supplied: supplied[key], isOverridden: key in own};
+        : {
+            ...state,
+            supplied: supplied[key],
+            origin: key in own ? ('typed' as const) : ('vehicle' as const),
+          };
     });
 
   return (

@@ -17,7 +17,7 @@ import type {SectionProps} from './InputSection';
 import {UndoBanner} from './UndoBanner';
 
 /** The target shares its result's unit. */
-const targetField = ({key, quantity}: ResultField): NumberField => ({
+const targetField = ({key, quantity, usual}: ResultField): NumberField => ({
   kind: 'number',
   key: 'target',
   topic: key,
@@ -25,6 +25,7 @@ const targetField = ({key, quantity}: ResultField): NumberField => ({
   default: '',
   optional: true,
   quantity,
+  usual,
   min: -Number.MAX_VALUE,
   max: Number.MAX_VALUE,
 });
@@ -53,7 +54,7 @@ function Answer({
         : `No value of “${variable.label}” within its limits reaches this target.`;
     return (
       <Banner testID="solution">
-        {outcome.issues.length > 0 ? `${outcome.status} first.` : reason}
+        {outcome.issues.length > 0 ? `${outcome.trouble} first.` : reason}
       </Banner>
     );
   }
@@ -93,13 +94,11 @@ export function SolvePanel(props: SectionProps) {
   const {live, settled, edit} = useLiveInputs({});
   const notation = useNotation();
 
-  const result = outcome.shown.find(({key}) => key === chosen.result) ?? calculator.results[0];
-  const variables = numberFields(outcome.form).filter(
+  const result = outcome.listed.find(({key}) => key === chosen.result) ?? calculator.results[0];
+  const variables = numberFields(outcome).filter(
     ({key}) => typeof outcome.values[key] === 'number',
   );
-  const [likeliest] = useState(() =>
-    calculator.graphs(session.settledInputs).find(graph => graph.result === result.key),
-  );
+  const [likeliest] = useState(() => outcome.graphs().find(graph => graph.result === result.key));
   const variable =
     variables.find(({key}) => key === (chosen.variable ?? likeliest?.variable)) ?? variables[0];
   if (!variable) return null;
@@ -117,7 +116,7 @@ export function SolvePanel(props: SectionProps) {
       <Heading>Solve for a target</Heading>
       <Select
         label="Result"
-        items={outcome.shown}
+        items={outcome.listed}
         chosen={result}
         testID="solve-result"
         onChoose={chooseResult}

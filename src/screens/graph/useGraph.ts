@@ -10,7 +10,7 @@ import {useLiveInputs} from '../hooks/useLiveInputs';
 /** The graph's choices as a form. A configuration remembers them whenever they are valid. */
 export function useGraph(calculator: Calculator, inputs: Inputs, configurationId?: string) {
   const dispatch = useAppDispatch();
-  const presets = useMemo(() => calculator.graphs(inputs), [calculator, inputs]);
+  const presets = useMemo(() => calculator.outcome(inputs).graphs(), [calculator, inputs]);
   const remembered = useAppSelector(state => state.sweeps.records[configurationId ?? '']);
   const [initial] = useState((): Inputs => {
     const stillFits = remembered && readGraph(calculator, inputs, {...remembered})?.graph;

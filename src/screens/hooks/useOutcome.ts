@@ -1,31 +1,21 @@
 import {useMemo} from 'react';
-import type {Calculator, Evaluation, Form} from '../../types/calculator';
+import type {Calculator, Outcome as Solved} from '../../types/calculator';
 import type {Inputs} from '../../types/field';
-import {resultsOf, shownResults} from '../../utils/engine/results';
+import type {VehicleType} from '../../types/records';
 import {CANNOT_ASSEMBLE} from '../../utils/units/resultText';
 
-function statusOf(evaluation: Evaluation, {fields}: Form): string | undefined {
-  if (evaluation.status === 'ok') return undefined;
-  if (evaluation.status === 'cannotAssemble') return CANNOT_ASSEMBLE;
-  return `Check “${fields.find(({key}) => key === evaluation.issues[0]?.key)?.label}”`;
+/** Why there is no result, in a line. */
+function troubleOf({status, fields, issues}: Solved): string | undefined {
+  if (status === 'ok') return undefined;
+  if (status === 'cannotAssemble') return CANNOT_ASSEMBLE;
+  return `Check “${fields.find(({key}) => key === issues[0]?.key)?.label}”`;
 }
 
 /** All that derives from one set of inputs. */
-export const useOutcome = (calculator: Calculator, inputs: Inputs) =>
+export const useOutcome = (calculator: Calculator, inputs: Inputs, vehicleType?: VehicleType) =>
   useMemo(() => {
-    const form = calculator.form(inputs);
-    const evaluation = calculator.evaluate(inputs);
-    const shown = shownResults(calculator, form.values);
-    return {
-      form,
-      values: form.values,
-      results: resultsOf(evaluation),
-      issues: evaluation.status === 'invalid' ? evaluation.issues : [],
-      notes: calculator.notes(inputs),
-      status: statusOf(evaluation, form),
-      shown,
-      others: shown.slice(1),
-    };
-  }, [calculator, inputs]);
+    const outcome = calculator.outcome(inputs, vehicleType);
+    return {...outcome, trouble: troubleOf(outcome)};
+  }, [calculator, inputs, vehicleType]);
 
 export type Outcome = ReturnType<typeof useOutcome>;

@@ -27,7 +27,7 @@ export const ConfigurationRow = memo(function ConfigurationRow({
 }: Props) {
   const calculator = calculatorById(configuration.calculator);
   const [headline] = calculator.results;
-  const {results, status} = useOutcome(calculator, resolvedInputs(vehicle, configuration));
+  const {results, trouble: status} = useOutcome(calculator, resolvedInputs(vehicle, configuration));
   const hasDraft = useAppSelector(state => selectDraft(state, configuration.id) !== undefined);
   const figure = resultLine(
     headline,

@@ -1,14 +1,28 @@
 // Fields, notes and help that several calculators share.
-import type {Issue, NumberSpec} from '../../types/field';
-import {broken, NO_ISSUES, topic} from '../engine/definition';
-import {choice, modulus, size} from '../engine/fields';
+import type {Usual} from '../../types/field';
+import {note, topic, withFix} from '../engine/definition';
+import type {ChoiceExtras, Extras} from '../engine/fields';
+import {choice, modulus, ratio, size} from '../engine/fields';
+
+/** Usual ranges of what several calculators and the vehicle editor ask for or give. */
+export const USUAL = {
+  wheelbaseMm: [800, 9000],
+  trackMm: [600, 2600],
+  cgHeightMm: [150, 2600],
+  massKg: [40, 40_000],
+  frontWeightPct: [3, 85],
+  rateNPerMm: [1, 3000],
+  rollNmPerDeg: [5, 60_000],
+  frequencyHz: [0.5, 10],
+  stressMpa: [20, 2000],
+} as const satisfies Record<string, Usual>;
 
 const FRONT_OR_REAR = [
   {value: 'front', label: 'Front'},
   {value: 'rear', label: 'Rear'},
 ] as const;
 
-export const axleChoice = (extras: Parameters<typeof choice>[2]) =>
+export const axleChoice = (extras?: ChoiceExtras & {default?: 'front' | 'rear'}) =>
   choice('Which end', FRONT_OR_REAR, extras);
 
 export const trackAxle = axleChoice({
@@ -16,30 +30,54 @@ export const trackAxle = axleChoice({
   hint: 'Picks the track that the vehicle supplies',
 });
 
-export const track = size('Track, between tire centers', 1500);
-
-export const shearModulus = modulus('Shear modulus', 79_300, {
-  presets: [
-    {value: 79_300, label: 'Steel'},
-    {value: 68_900, label: 'Stainless'},
-    {value: 41_000, label: 'Titanium'},
-  ],
+export const track = size('Track', 1500, USUAL.trackMm, {
+  follows: 'track',
+  hint: 'Between tire centers',
 });
 
-export const elasticModulus = (extras?: Pick<NumberSpec, 'shown' | 'more'>) =>
-  modulus('Elastic modulus', 206_000, extras);
+export const wheelbase = size('Wheelbase', 2600, USUAL.wheelbaseMm, {follows: 'wheelbaseMm'});
+
+export const cgHeight = size('Center of gravity height', 500, USUAL.cgHeightMm, {
+  follows: 'cgHeightMm',
+});
+
+export const shearModulus = (extras?: Extras) =>
+  modulus('Shear modulus', 79_300, [24_000, 90_000], {
+    standard: true,
+    presets: [
+      {value: 79_300, label: 'Steel'},
+      {value: 68_900, label: 'Stainless'},
+      {value: 41_000, label: 'Titanium'},
+    ],
+    ...extras,
+  });
+
+/** From a glass-fiber leaf's to steel's. */
+export const elasticModulus = (extras?: Extras) =>
+  modulus('Elastic modulus', 206_000, [30_000, 220_000], {standard: true, ...extras});
+
+/** `moving` is what travels, as in "Spring". */
+export const motionRatio = (moving: string, initial: number, extras?: Extras) =>
+  ratio('Motion ratio', initial, [0.2, 1.6], {
+    hint: `${moving} travel ÷ wheel travel`,
+    reciprocal: `Wheel travel ÷ ${moving.toLowerCase()} travel`,
+    ...extras,
+  });
 
 const HIGHEST_LIKELY_MOTION_RATIO = 1.3;
 
-export const motionRatioNotes = (motionRatio: number): readonly Issue[] =>
-  motionRatio > HIGHEST_LIKELY_MOTION_RATIO
-    ? broken(
-        'motionRatio',
-        'A ratio above {0} is probably inverted. The other way up, this one is {1}',
-        HIGHEST_LIKELY_MOTION_RATIO,
-        1 / motionRatio,
-      )
-    : NO_ISSUES;
+export const motionRatioNote = (given: number) =>
+  given > HIGHEST_LIKELY_MOTION_RATIO &&
+  withFix(
+    note(
+      'motionRatio',
+      'A ratio above {0} is probably inverted. The other way up, this one is {1}',
+      HIGHEST_LIKELY_MOTION_RATIO,
+      1 / given,
+    ),
+    'Use {1}',
+    {motionRatio: 1 / given},
+  );
 
 export const trackAxleHelp = topic(
   'Says whether this is the front or the rear, so that the configuration follows the matching track of its vehicle.',

@@ -38,8 +38,7 @@ describe.each(CALCULATORS)('$id', calculator => {
 
   test('every choice gives exactly the results that the screen lists', () => {
     for (const inputs of everyChoice(calculator)) {
-      const {values} = calculator.form(inputs);
-      const listed = calculator.results.filter(({shown}) => shown?.(values) ?? true);
+      const {listed} = calculator.outcome(inputs);
       expect(Object.keys(resultsOf(id, inputs)).sort()).toEqual(listed.map(({key}) => key).sort());
     }
   });
@@ -81,7 +80,7 @@ describe.each(CALCULATORS)('$id', calculator => {
 
   test('every preset keeps all its points', () => {
     for (const inputs of everyChoice(calculator)) {
-      const presets = calculator.graphs(inputs);
+      const presets = calculator.outcome(inputs).graphs();
       expect(presets.length).toBeGreaterThan(0);
       for (const preset of presets) {
         const plotted = sweep(id, inputs, preset).map(({results}) => results[preset.result]);

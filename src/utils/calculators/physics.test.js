@@ -4,8 +4,8 @@ import {between, holds, near, resultsOf} from '../testing/support';
 
 const noteKeys = (id, inputs) =>
   calculatorById(id)
-    .notes(inputs)
-    .map(({key}) => key);
+    .outcome(inputs)
+    .notes.map(({key}) => key);
 
 describe('coil spring', () => {
   test('a doubled wire gives 16 times the rate', () => {

@@ -1,15 +1,18 @@
 import type {Form} from '../../types/calculator';
-import type {Field, FieldState, Inputs, Issue} from '../../types/field';
+import type {Field, FieldState, Fix, Inputs, Issue, Note, NumberField} from '../../types/field';
 import type {Notation, Unit} from '../../types/units';
 import {readTypedNumber} from '../typedNumber';
-import {formatIssue} from '../units/format';
+import {formatMeasure} from '../units/format';
 import {fieldIssues} from './form';
+import type {Reader} from './messages';
+import {formatMessage} from './messages';
+import {farSide, likelyMeant} from './usual';
 
 export interface Judgement {
   /** The values that `issues` and `notes` are about. They lag behind typing. */
   readonly values: Inputs;
   readonly issues: readonly Issue[];
-  readonly notes?: readonly Issue[];
+  readonly notes?: readonly Note[];
 }
 
 /** For a form with no rules between its fields. */
@@ -18,33 +21,76 @@ export const judgeFields = (form: Form): Judgement => ({
   issues: fieldIssues(form),
 });
 
+/** All that it takes to read what is typed in a field's box. */
+export const boxContext = (field: NumberField, unit: Unit, {decimalSeparator}: Notation) => ({
+  quantity: field.quantity,
+  usual: field.usual,
+  reciprocal: field.reciprocal !== undefined,
+  unit,
+  decimalSeparator,
+});
+
+type Remarks = Pick<FieldState, 'error' | 'isUnfinished' | 'note' | 'fixes'>;
+
+const offer = (key: string, value: number, unit: Unit, notation: Notation): Fix => ({
+  label: `Use ${formatMeasure(value, unit, notation)}`,
+  sets: {[key]: value},
+});
+
+function onText(field: NumberField, text: string, unit: Unit, notation: Notation): Remarks {
+  const reading = readTypedNumber(text, boxContext(field, unit, notation));
+  if (reading.outcome === 'number') return {};
+  return {error: reading.message, isUnfinished: reading.outcome === 'unfinished'};
+}
+
+function onUnusual(field: NumberField, value: number, unit: Unit, reader: Reader): Remarks {
+  const side = farSide(field.usual, value);
+  if (!side) return {};
+  const meant = likelyMeant(field, value, unit);
+  const message = `Far ${side} the usual {0} to {1}. Check the number and its unit`;
+  return {
+    note: formatMessage({message, limits: field.usual}, unit, reader),
+    fixes: meant && [offer(field.key, meant.value, meant.unit, reader.notation)],
+  };
+}
+
+/** A note's words and its correction, in the user's units. */
+export function wordedNote(note: Note, unit: Unit, reader: Reader): Remarks {
+  const {fix, limits} = note;
+  return {
+    note: formatMessage(note, unit, reader),
+    fixes: fix && [{...fix, label: formatMessage({message: fix.label, limits}, unit, reader)}],
+  };
+}
+
+function remarksOn(field: Field, judged: Judgement, unit: Unit, reader: Reader): Remarks {
+  const held = judged.values[field.key];
+  const isNumber = field.kind === 'number' && typeof held === 'number';
+  const unusual = isNumber ? onUnusual(field, held, unit, reader) : {};
+  const issue = judged.issues.find(({key}) => key === field.key);
+  if (issue) {
+    const isText = field.kind === 'number' && typeof held === 'string' && !issue.limits;
+    return {
+      error: formatMessage(issue, unit, reader),
+      fixes: unusual.fixes,
+      ...(isText && onText(field, held, unit, reader.notation)),
+    };
+  }
+  // A slip of units explains more than anything that follows from it.
+  const note = judged.notes?.find(({key}) => key === field.key);
+  return note && !unusual.fixes ? wordedNote(note, unit, reader) : unusual;
+}
+
 /** Everything that a form shows of each field, with messages in the user's units. */
 export function fieldStates(
   {fields, values}: Form,
   judged: Judgement,
-  unitOf: (field: Field) => Unit,
+  unitOf: Reader['unitOf'],
   notation: Notation,
 ): FieldState[] {
+  const reader = {unitOf, notation};
   return fields.map(field => {
-    const {key} = field;
     const unit = unitOf(field);
-    const issue = judged.issues.find(other => other.key === key);
-    const note = judged.notes?.find(other => other.key === key);
-    const held = judged.values[key];
-    const reading =
-      issue && field.kind === 'number' && typeof held === 'string'
-        ? readTypedNumber(held, {quantity: field.quantity, unit, ...notation})
-        : undefined;
-    return {
-      field,
-      value: values[key] ?? '',
-      unit,
-      error:
-        reading && 'message' in reading
-          ? reading.message
-          : issue && formatIssue(issue, unit, notation),
-      isUnfinished: reading?.outcome === 'unfinished',
-      note: note && formatIssue(note, unit, notation),
-    };
+    return {field, value: values[field.key] ?? '', unit, ...remarksOn(field, judged, unit, reader)};
   });
 }

@@ -1,17 +1,21 @@
-import type {ChoiceSpec, InputValue, Limits, NumberSpec, Option} from '../../types/field';
+import type {ChoiceSpec, InputValue, Limits, NumberSpec, Option, Usual} from '../../types/field';
 import type {Quantity} from '../../types/units';
 
 const MAX_LENGTH_MM = 10_000;
 const MAX_ANGLE_DEG = 89;
 
-type Extras = Partial<Omit<NumberSpec, 'kind' | 'label' | 'default' | 'optional'>>;
+/** The fold for what few people need. */
+export const MORE = 'More';
+
+export type Extras = Partial<Omit<NumberSpec, 'kind' | 'label' | 'default' | 'usual' | 'optional'>>;
 
 const numberOf =
   (limits: Limits) =>
-  (label: string, initial: NumberSpec['default'], extras?: Extras): NumberSpec => ({
+  (label: string, initial: number | '', usual: Usual, extras?: Extras): NumberSpec => ({
     kind: 'number',
     label,
     default: initial,
+    usual,
     ...limits,
     ...extras,
   });
@@ -26,6 +30,7 @@ export const angle = numberOf({quantity: 'angle', min: -MAX_ANGLE_DEG, max: MAX_
 export const percent = numberOf({quantity: 'percent', min: 0, max: 100});
 export const mass = positive('mass');
 export const rate = positive('rate');
+export const torsionalRate = positive('torsionalRate');
 export const modulus = positive('modulus');
 export const ratio = positive('number');
 
@@ -39,11 +44,13 @@ export const optional = (spec: NumberSpec): NumberSpec & {optional: true} => ({
   optional: true,
 });
 
-/** The first option is the default. */
+export type ChoiceExtras = Partial<Omit<ChoiceSpec, 'kind' | 'label' | 'default' | 'options'>>;
+
+/** The first option is the default, unless another is given. */
 export function choice<const Value extends InputValue>(
   label: string,
   options: readonly [Option<Value>, ...Option<Value>[]],
-  extras?: Partial<Omit<ChoiceSpec, 'kind' | 'label' | 'default' | 'options'>>,
+  extras?: ChoiceExtras & {readonly default?: NoInfer<Value>},
 ): ChoiceSpec<Value> {
   return {kind: 'choice', label, default: options[0].value, options, ...extras};
 }

@@ -7,19 +7,26 @@ import type {
   Issue,
   Limits,
   NumberField,
-  RowSet,
 } from '../../types/field';
+import type {RowSet} from '../../types/rows';
 import {shownRows} from './rows';
 
 export const toFields = (specs: Readonly<Record<string, FieldSpec>>): Field[] =>
   Object.entries(specs).map(([key, spec]) => ({...spec, key, topic: key}));
 
-export const defaultOf = (field: Field, earlier: Inputs): InputValue =>
-  typeof field.default === 'function' ? field.default(earlier) : field.default;
+export const defaultOf = (field: Field, values: Inputs): InputValue =>
+  field.defaultFor ? field.defaultFor(values) : field.default;
 
-/** Fills in defaults. A hidden field holds its default, whatever was typed in it. */
+/** Every field's value as it was given, shown or not, or else its default. */
+export function givenValues(all: readonly Field[], inputs: Inputs): Record<string, InputValue> {
+  return Object.fromEntries(
+    all.map(({key, default: missing}) => [key, inputs[key] === undefined ? missing : inputs[key]]),
+  );
+}
+
+/** Fills in defaults, in the fields' order. A hidden field holds its default, whatever was typed. */
 export function resolveForm(all: readonly Field[], inputs: Inputs, rowSet?: RowSet): Form {
-  const values: Record<string, InputValue> = {};
+  const values = givenValues(all, inputs);
   const fields: Field[] = [];
   const resolve = (field: Field) => {
     const isShown = field.shown?.(values) ?? true;

@@ -1,5 +1,6 @@
 // The one module that knows how rows are spelled in the flat input map: "leaves.3.lengthMm".
-import type {Field, FieldSpec, Inputs, InputValue, RowSet} from '../../types/field';
+import type {Field, FieldSpec, Inputs, InputValue} from '../../types/field';
+import type {RowSet} from '../../types/rows';
 
 interface RowDefinition extends Omit<RowSet, 'rows' | 'columnLabels'> {
   readonly max: number;

@@ -2,17 +2,14 @@ import type {Calculator, Form, Graph} from '../../types/calculator';
 import type {Inputs, NumberField} from '../../types/field';
 import {count} from '../engine/fields';
 import {fieldIssues, numberFields, resolveForm, toFields} from '../engine/form';
-import {shownResults} from '../engine/results';
 import {DEFAULT_STEPS} from '../engine/sweep';
 
 const MAX_STEPS = 200;
 
 /** The results that there are to plot, including any that an empty `variable` would add. */
 function plottableResults(calculator: Calculator, inputs: Inputs, variable: NumberField) {
-  const {values} = calculator.form(
-    variable.optional ? {...inputs, [variable.key]: variable.max} : inputs,
-  );
-  return shownResults(calculator, values);
+  const filled = variable.optional ? {...inputs, [variable.key]: variable.max} : inputs;
+  return calculator.outcome(filled).listed;
 }
 
 /** A first range for an input that has no preset. */
@@ -30,18 +27,19 @@ export function rangeAround(field: NumberField, value: Inputs[string]) {
 
 /** From, To and Points, as a form in the swept input's own unit and limits. */
 export function rangeForm(variable: NumberField, range: Inputs): Form {
-  const {quantity, min, max, topic} = variable;
+  const {quantity, min, max, topic, usual} = variable;
   const end = (key: string, label: string): NumberField => ({
     kind: 'number',
     default: '',
     key,
     label,
     topic,
+    usual,
     quantity,
     min,
     max,
   });
-  const steps = toFields({steps: count(2, MAX_STEPS)('Points', DEFAULT_STEPS)});
+  const steps = toFields({steps: count(2, MAX_STEPS)('Points', DEFAULT_STEPS, [2, MAX_STEPS])});
   return resolveForm([end('min', 'From'), end('max', 'To'), ...steps], range);
 }
 

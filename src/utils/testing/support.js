@@ -45,7 +45,7 @@ export function anyInputs(calculator, numberFor) {
   const fields = [...calculator.fields, ...(calculator.rowSet?.rows.slice(0, 5).flat() ?? [])];
   const anyValue = field => {
     if (field.kind === 'choice') return fc.constantFrom(...field.options.map(({value}) => value));
-    const usual = typeof field.default === 'function' ? field.default({}) : field.default;
+    const usual = field.default;
     return numberFor(field, usual);
   };
   return fc.record(Object.fromEntries(fields.map(field => [field.key, anyValue(field)])));

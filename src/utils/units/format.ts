@@ -1,4 +1,3 @@
-import type {Issue} from '../../types/field';
 import type {Notation, Unit} from '../../types/units';
 
 const SMALLEST_PLAIN = 1e-6;
@@ -49,10 +48,3 @@ export const unitSuffix = ({symbol}: Unit) =>
 
 export const formatMeasure = (base: number, unit: Unit, notation: Notation) =>
   formatRounded(base, unit, notation) + unitSuffix(unit);
-
-/** The message, with its limits in the user's unit. */
-export const formatIssue = ({message, limits = []}: Issue, unit: Unit, notation: Notation) =>
-  limits.reduce(
-    (text, limit, index) => text.replace(`{${index}}`, formatMeasure(limit, unit, notation)),
-    message,
-  );

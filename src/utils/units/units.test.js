@@ -1,5 +1,6 @@
+import {formatMessage} from '../engine/messages';
 import {near} from '../testing/support';
-import {formatInput, formatIssue, formatResult} from './format';
+import {formatInput, formatResult} from './format';
 import {differenceText, equivalents, resultText} from './resultText';
 import {UNITS} from './units';
 
@@ -51,7 +52,7 @@ test('rounding noise reads as zero, and special cases as words', () => {
 
 test('a limit is named in the user’s unit', () => {
   const issue = {message: 'Must be at most {0}', limits: [10_000]};
-  expect(formatIssue(issue, UNITS.in, two)).toBe('Must be at most 393.7 in');
+  expect(formatMessage(issue, UNITS.in, {notation: two})).toBe('Must be at most 393.7 in');
 });
 
 test('a rate has equivalents in the other two units', () => {

@@ -1,5 +1,6 @@
 import type {Inputs, Option} from '../../types/field';
 import type {MeasurementKey, Measurements, Vehicle, VehicleType} from '../../types/records';
+import {USUAL} from '../calculators/commonFields';
 import {mass, optional, percent, size} from '../engine/fields';
 import {resolveForm, toFields} from '../engine/form';
 
@@ -16,15 +17,16 @@ export const typeLabel = (type: VehicleType) =>
 const hasTrack = (type: VehicleType) => type !== 'motorcycle';
 
 function measurementFields(type: VehicleType) {
-  const track = {shown: () => hasTrack(type)};
   return toFields({
-    wheelbaseMm: optional(size('Wheelbase', '')),
-    trackFrontMm: optional(size('Front track', '', track)),
-    trackRearMm: optional(size('Rear track', '', track)),
-    massKg: optional(mass('Total mass', '')),
-    frontWeightPct: optional(percent('Weight on the front', '')),
-    cgHeightMm: optional(size('Center of gravity height', '')),
-  } satisfies Record<MeasurementKey, unknown>);
+    wheelbaseMm: optional(size('Wheelbase', '', USUAL.wheelbaseMm)),
+    trackFrontMm: optional(size('Front track', '', USUAL.trackMm)),
+    trackRearMm: optional(size('Rear track', '', USUAL.trackMm)),
+    massKg: optional(mass('Total mass', '', USUAL.massKg)),
+    frontWeightPct: optional(percent('Weight on the front', '', USUAL.frontWeightPct)),
+    cgHeightMm: optional(size('Center of gravity height', '', USUAL.cgHeightMm)),
+  } satisfies Record<MeasurementKey, unknown>).filter(
+    ({key}) => hasTrack(type) || !key.startsWith('track'),
+  );
 }
 
 export const measurementForm = (type: VehicleType, inputs: Inputs) =>

@@ -1,7 +1,7 @@
-import type {ResultSpec} from '../../../types/calculator';
 import type {Inputs} from '../../../types/field';
-import {defineCalculator} from '../../engine/defineCalculator';
-import {broken, NO_ISSUES} from '../../engine/definition';
+import type {ResultSpec} from '../../engine/unconverted/definition';
+import {defineCalculator} from '../../engine/unconverted/definition';
+import {broken, NO_ISSUES} from '../../engine/unconverted/definition';
 import {areOneLine, magnitude, SAME_POINT_MM} from '../../geometry/plane';
 import {brakeFields, chainFields, driveFields, isChain, knows, sideViewFields} from './fields';
 import type {Driven, SideView} from './formula';

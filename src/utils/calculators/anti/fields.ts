@@ -1,5 +1,5 @@
 import type {Inputs} from '../../../types/field';
-import {angle, choice, coordinate, count, percent, size} from '../../engine/fields';
+import {angle, choice, coordinate, count, percent, size} from '../../engine/unconverted/fields';
 
 export const isChain = (values: Inputs) => values.axle === 'chain';
 

@@ -1,9 +1,15 @@
 import type {Inputs} from '../../../types/field';
-import {defineCalculator} from '../../engine/defineCalculator';
-import {broken, NO_ISSUES} from '../../engine/definition';
-import {choice, optional, ratio, size, sizeOrZero} from '../../engine/fields';
+import {
+  elasticModulus,
+  motionRatioNotes,
+  shearModulus,
+  track,
+  trackAxle,
+} from '../../engine/unconverted/commonFields';
+import {defineCalculator} from '../../engine/unconverted/definition';
+import {broken, NO_ISSUES} from '../../engine/unconverted/definition';
+import {choice, optional, ratio, size, sizeOrZero} from '../../engine/unconverted/fields';
 import {SAME_POINT_MM} from '../../geometry/plane';
-import {elasticModulus, motionRatioNotes, shearModulus, track, trackAxle} from '../commonFields';
 import type {AntiRollBar, Bar} from './formula';
 import {antiRollBarResults, boreOf, torsionBarResults} from './formula';
 import {antiRollBarHelp, torsionBarHelp} from './help';

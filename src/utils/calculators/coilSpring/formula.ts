@@ -20,25 +20,34 @@ export const solidHeightOf = (coil: CoilSpring) =>
 /** Wahl's correction for the curvature of the wire and for direct shear. */
 const wahlFactor = (index: number) => (4 * index - 1) / (4 * index - 4) + 0.615 / index;
 
-/** k = G·d⁴ / (8·D³·n), for round wire of one size wound at one diameter and pitch. */
-export function coilSpringResults(coil: CoilSpring) {
-  const d = coil.wireDiameterMm;
+/** The torque F·D/2 on a round section gives a shear stress of 8·F·D / (π·d³). */
+function atSolid(travelToSolidMm: number, rateNPerMm: number, index: number, wireMm: number) {
+  const loadAtSolidN = rateNPerMm * travelToSolidMm;
+  const stressAtSolidMpa = (wahlFactor(index) * 8 * loadAtSolidN * index) / (Math.PI * wireMm ** 2);
+  return {travelToSolidMm, loadAtSolidN, stressAtSolidMpa};
+}
+
+/**
+ * The wire is a torsion bar of length π·D·n on an arm of D/2, so k = G·d⁴ / (8·D³·n). It is round,
+ * of one size, and wound at one diameter and pitch.
+ */
+export function solveCoil(coil: CoilSpring) {
+  const {wireDiameterMm: d, freeLengthMm} = coil;
   const meanDiameterMm = meanDiameterOf(coil);
   const springIndex = meanDiameterMm / d;
   const rateNPerMm = (coil.shearModulusMpa * d) / (8 * springIndex ** 3 * coil.activeCoils);
   const solidHeightMm = solidHeightOf(coil);
-  if (coil.freeLengthMm === '') return {rateNPerMm, meanDiameterMm, springIndex, solidHeightMm};
-
-  const travelToSolidMm = coil.freeLengthMm - solidHeightMm;
-  const loadAtSolidN = rateNPerMm * travelToSolidMm;
   return {
-    rateNPerMm,
-    meanDiameterMm,
-    springIndex,
-    solidHeightMm,
-    travelToSolidMm,
-    loadAtSolidN,
-    stressAtSolidMpa:
-      (wahlFactor(springIndex) * 8 * loadAtSolidN * springIndex) / (Math.PI * d * d),
+    results: {
+      rateNPerMm,
+      outsideDiameterMm: meanDiameterMm + d,
+      meanDiameterMm,
+      insideDiameterMm: meanDiameterMm - d,
+      springIndex,
+      solidHeightMm,
+      ...(freeLengthMm !== '' && atSolid(freeLengthMm - solidHeightMm, rateNPerMm, springIndex, d)),
+    },
   };
 }
+
+export type CoilModel = ReturnType<typeof solveCoil>;

@@ -52,6 +52,16 @@ export const help = {
     'D = outside − d = inside + d',
     '70–160 mm (2.75–6.3 in).',
   ),
+  outsideDiameterMm: topic(
+    'The diameter across the outside of a middle coil. The spring needs at least this much room.',
+    'Outside = D + d',
+    '80–180 mm (3.1–7 in).',
+  ),
+  insideDiameterMm: topic(
+    'The diameter of the hole, which must clear the damper and fit the seats.',
+    'Inside = D − d',
+    '57–65 mm (2.25–2.55 in) on coilovers.',
+  ),
   springIndex: topic(
     'How open the coil is for its wire. A low index is hard to wind and highly stressed; a high one is floppy.',
     'C = D ÷ d',

@@ -1,5 +1,5 @@
 import type {Issue} from '../../../types/field';
-import {broken, NO_ISSUES} from '../../engine/definition';
+import {broken, NO_ISSUES} from '../../engine/unconverted/definition';
 import {SAME_POINT_MM} from '../../geometry/plane';
 import type {LeafSpring} from './formula';
 import {stageKey} from './leafRows';

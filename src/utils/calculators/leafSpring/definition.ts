@@ -1,9 +1,17 @@
 import type {Inputs} from '../../../types/field';
-import {defineCalculator} from '../../engine/defineCalculator';
-import {broken, NO_ISSUES, unlessBroken} from '../../engine/definition';
-import {choice, coordinate, count, mass, optional, size, sizeOrZero} from '../../engine/fields';
+import {elasticModulus} from '../../engine/unconverted/commonFields';
+import {defineCalculator} from '../../engine/unconverted/definition';
+import {broken, NO_ISSUES, unlessBroken} from '../../engine/unconverted/definition';
+import {
+  choice,
+  coordinate,
+  count,
+  mass,
+  optional,
+  size,
+  sizeOrZero,
+} from '../../engine/unconverted/fields';
 import {GRAVITY} from '../../units/units';
-import {elasticModulus} from '../commonFields';
 import {checkLeafSpring} from './checks';
 import type {LeafSpring} from './formula';
 import {prepareLeafSpring} from './formula';

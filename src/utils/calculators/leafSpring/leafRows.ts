@@ -16,8 +16,8 @@ export const leafRows = defineRows({
   max: MAX_LEAVES,
   shown: isPack,
   columns: index => ({
-    lengthMm: size('Length', DEFAULT_LENGTHS_MM[index] ?? ''),
-    thicknessMm: size('Thickness', 8),
+    lengthMm: size('Length', DEFAULT_LENGTHS_MM[index] ?? '', [100, 2200]),
+    thicknessMm: size('Thickness', 8, [3, 45]),
     stage: choice('Stage', [
       {value: 'main', label: 'Main'},
       {value: 'overload', label: 'Overload'},

@@ -141,7 +141,7 @@ describe('messages', () => {
   });
 
   test('one leaf in Quick points to the upper bound', () => {
-    const [note] = calculatorById('leafSpring').notes({leaves: 1});
+    const [note] = calculatorById('leafSpring').outcome({leaves: 1}).notes;
     expect(note.message).toMatch(/upper bound/);
   });
 });
@@ -152,7 +152,9 @@ test('the sketch draws each leaf at its own length', () => {
     [900, 7],
     [500, 15, 'overload'],
   ];
-  const {views} = calculatorById('leafSpring').sketch(packOf(rows, {pinOffsetMm: 70}));
+  const {views} = calculatorById('leafSpring')
+    .outcome(packOf(rows, {pinOffsetMm: 70}))
+    .draw();
   const topEdges = views[0].items
     .filter(({role}) => /steel|leaf/i.test(role))
     .map(({points}) => points.slice(0, points.length / 2))

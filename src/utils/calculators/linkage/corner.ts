@@ -1,6 +1,6 @@
 // From the inputs, where Y is outward and Z is up, to the points that the solver works on.
 import type {Point} from '../../../types/diagram';
-import {broken} from '../../engine/definition';
+import {broken} from '../../engine/unconverted/definition';
 import {coincide} from '../../geometry/plane';
 import type {Position} from './formula';
 import {prepareLinkage} from './formula';

@@ -1,7 +1,7 @@
-import type {ResultSpec} from '../../../types/calculator';
-import {defineCalculator} from '../../engine/defineCalculator';
-import {angle, coordinate} from '../../engine/fields';
-import {track, trackAxle} from '../commonFields';
+import {track, trackAxle} from '../../engine/unconverted/commonFields';
+import type {ResultSpec} from '../../engine/unconverted/definition';
+import {defineCalculator} from '../../engine/unconverted/definition';
+import {angle, coordinate} from '../../engine/unconverted/fields';
 import {prepareCorner, strutCorner, wishboneCorner} from './corner';
 import {drawLinkage} from './diagram';
 import type {Position} from './formula';

@@ -1,8 +1,17 @@
 import type {Inputs} from '../../../types/field';
-import {defineCalculator} from '../../engine/defineCalculator';
-import {broken, NO_ISSUES} from '../../engine/definition';
-import {angle, choice, count, mass, optional, percent, rate, ratio} from '../../engine/fields';
-import {axleChoice, motionRatioNotes} from '../commonFields';
+import {axleChoice, motionRatioNotes} from '../../engine/unconverted/commonFields';
+import {defineCalculator} from '../../engine/unconverted/definition';
+import {broken, NO_ISSUES} from '../../engine/unconverted/definition';
+import {
+  angle,
+  choice,
+  count,
+  mass,
+  optional,
+  percent,
+  rate,
+  ratio,
+} from '../../engine/unconverted/fields';
 import type {SprungCorner} from './formula';
 import {springFrequencyResults, wheelShareKg} from './formula';
 import {help} from './help';

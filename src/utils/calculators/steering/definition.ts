@@ -1,9 +1,9 @@
 import type {Inputs} from '../../../types/field';
-import {defineCalculator} from '../../engine/defineCalculator';
-import {broken, NO_ISSUES, unlessBroken} from '../../engine/definition';
-import {angle, choice, coordinate, size} from '../../engine/fields';
+import {track} from '../../engine/unconverted/commonFields';
+import {defineCalculator} from '../../engine/unconverted/definition';
+import {broken, NO_ISSUES, unlessBroken} from '../../engine/unconverted/definition';
+import {angle, choice, coordinate, size} from '../../engine/unconverted/fields';
 import {SAME_POINT_MM} from '../../geometry/plane';
-import {track} from '../commonFields';
 import {drawSteering} from './diagram';
 import type {Steering} from './formula';
 import {prepareSteering} from './formula';

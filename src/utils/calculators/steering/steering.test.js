@@ -97,7 +97,7 @@ test('an inner arm that swings past half a turn keeps counting', () => {
 
 test('the drawn tie rods and rack keep their lengths', () => {
   holds(anyCar, car => {
-    const diagram = calculatorById('steering').geometry.draw(car);
+    const diagram = calculatorById('steering').outcome(car).drawGeometry();
     if (!diagram) return;
     const {points} = diagram.views[0].items.find(({role}) => role === 'link');
     const lengths = points

@@ -1,0 +1,69 @@
+import type {Results} from '../../types/calculator';
+import type {Inputs, InputValue} from '../../types/field';
+import {isRefusal} from './definition';
+import {fieldIssues, isWithin} from './form';
+import {evaluationOf, finiteOnly, solveValid} from './outcome';
+import type {Engine} from './recipe';
+import {shownRows} from './rows';
+
+type Rule = (values: Inputs) => unknown;
+
+/** For each `shown` or default that reads `key`, a test of whether it now says something else. */
+function watchRules({fields, rowSet}: Engine, values: Inputs, key: string) {
+  const changes: (() => boolean)[] = [];
+  let hasRead = false;
+  const spied = new Proxy(values, {
+    get(target, name: string) {
+      hasRead ||= name === key;
+      return target[name];
+    },
+  });
+  const watch = (rule: Rule) => {
+    hasRead = false;
+    const said = rule(spied);
+    if (hasRead) changes.push(() => rule(values) !== said);
+  };
+  if (rowSet) watch(now => shownRows(rowSet, now).length);
+  for (const {shown, defaultFor} of fields.concat(...(rowSet ? shownRows(rowSet, values) : []))) {
+    if (shown) watch(shown);
+    if (defaultFor) watch(defaultFor);
+  }
+  return changes;
+}
+
+const hasChanged = (test: () => boolean) => test();
+
+/**
+ * Gives what `evaluate` would for each value of one input. The form is resolved and validated once,
+ * and again only for a value that would change which fields are shown or what they default to.
+ */
+export function vary(
+  engine: Engine,
+  inputs: Inputs,
+  key: string,
+): (x: number) => Results | undefined {
+  const {recipe, rowSet} = engine;
+  const afresh = (x: number) => {
+    const evaluation = evaluationOf(engine, {...inputs, [key]: x});
+    return evaluation.status === 'ok' ? evaluation.results : undefined;
+  };
+  const isVaried = (field: {key: string}) => field.key === key;
+  const field = engine.fields.find(isVaried) ?? rowSet?.rows.flat().find(isVaried);
+  if (field?.kind !== 'number') return afresh;
+  const form = engine.resolve({...inputs, [key]: field.max});
+  if (!form.fields.includes(field) || fieldIssues(form).length > 0) return afresh;
+
+  const values: Record<string, InputValue | undefined> = form.values;
+  const changes = watchRules(engine, values, key);
+  const isWatched = changes.length > 0;
+  const isPrepared = recipe.varying?.includes(key);
+  const prepared = isPrepared ? recipe.prepare(values) : undefined;
+  if (isRefusal(prepared)) return afresh;
+  return x => {
+    values[key] = x;
+    if (isWatched && changes.some(hasChanged)) return afresh(x);
+    if (!isWithin(field, x)) return undefined;
+    const solved = isPrepared ? recipe.solve(values, prepared) : solveValid(recipe, values);
+    return solved.isRefusal ? undefined : finiteOnly(solved.results);
+  };
+}
