@@ -10,6 +10,7 @@ export type Quantity =
   | 'torsionalRate'
   | 'frequency'
   | 'camberGain'
+  | 'rollGradient'
   | 'angle'
   | 'percent'
   | 'number';
@@ -19,7 +20,7 @@ export interface Unit {
   readonly symbol: string;
   /** Base units in one of this unit. */
   readonly factor: number;
-  /** Values in the thousands are usual, so "2,600" is read as a group and not as 2.6. */
+  /** "2,600" is 2600 and not 2.6, where the usual range does not settle it. */
   readonly thousands?: boolean;
 }
 

@@ -1,55 +1,39 @@
-const VULGAR_FRACTIONS: Readonly<Record<string, string>> = {
-  '½': '1/2',
-  '⅓': '1/3',
-  '⅔': '2/3',
-  '¼': '1/4',
-  '¾': '3/4',
-  '⅕': '1/5',
-  '⅖': '2/5',
-  '⅗': '3/5',
-  '⅘': '4/5',
-  '⅙': '1/6',
-  '⅚': '5/6',
-  '⅐': '1/7',
-  '⅛': '1/8',
-  '⅜': '3/8',
-  '⅝': '5/8',
-  '⅞': '7/8',
-  '⅑': '1/9',
-  '⅒': '1/10',
-};
+/** Arabic, Persian, Devanagari and Bengali digits, which normalization leaves as they are. */
+const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef]/g;
 
-const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
-const FULL_WIDTH_SHIFT = 0xfee0;
+/** The first two scripts' zeros are on a multiple of 16, and the last two's are 6 past one. */
+function digitOf(character: string): string {
+  const code = character.charCodeAt(0);
+  return String((code < 0x900 ? code : code - 6) % 16);
+}
 
-/** Lower-case text with one spelling for each digit, dash, slash, quote and space. */
-export function plainCharacters(text: string): string {
+/** Marks what normalization would run together or lose: "2½" is not 21/2, nor "10²" 102. */
+const keptApart = (text: string) =>
+  text
+    .replace(/[¼-¾⅐-⅞]/g, ' $& ')
+    .replace(/[⁺⁻]?[⁰¹²³⁴-⁹]+([/⁄∕])?|⅟/g, (run, slash) => (slash || run === '⅟' ? ' ' : '^') + run)
+    .replace(/(\d)([₀-₉])/g, '$1_$2')
+    .replace(/[º˚]/g, '°')
+    .replace(/´/g, "'");
+
+/** Lower-case text with one spelling for each digit, separator, dash, slash, quote and space. */
+export function plainCharacters(text: string, decimalSeparator: string): string {
   return (
-    text
-      .replace(/[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, '')
-      .replace(/[\uff01-\uff5e]/g, wide =>
-        String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_SHIFT),
-      )
-      // Arabic, Persian and subscript digits: each run of ten starts on a multiple of 16.
-      .replace(/[\u0660-\u0669\u06f0-\u06f9\u2080-\u2089]/g, digit => `${digit.charCodeAt(0) % 16}`)
-      .replace(/\u066b/g, '.')
-      .replace(/[\u2010-\u2015\u2212]/g, '-')
-      .replace(/[\u2044\u2215]/g, '/')
-      .replace(/[¼-¾⅐-⅞]/g, fraction => ` ${VULGAR_FRACTIONS[fraction]}`)
-      // Only a numerator: "10²" must never become 102.
-      .replace(
-        /[⁰¹²³⁴-⁹]+(?=\/)/g,
-        run => ` ${[...run].map(d => SUPERSCRIPTS.indexOf(d)).join('')}`,
-      )
-      .replace(/[‘’′´`]/g, "'")
-      .replace(/[“”„″]|''/g, '"')
-      .replace(/[º˚]/g, '°')
+    keptApart(text.replace(/[\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g, ''))
+      .normalize('NFKC')
+      .replace(OTHER_DIGITS, digitOf)
+      // Arabic has a mark for decimals and one for thousands, so neither is ever in doubt.
+      .replace(/\u066b/g, decimalSeparator)
+      .replace(/\u066c/g, ' ')
+      .replace(/\u066a/g, '%')
+      .replace(/[\u060c、]/g, ',')
+      .replace(/。/g, '.')
+      .replace(/[\u2010-\u2015\u2212ー]/g, '-')
+      .replace(/[\u2044\u2215÷]/g, '/')
+      .replace(/[‘’′`]/g, "'")
+      .replace(/[“”„]|''/g, '"')
       .replace(/\s+/g, ' ')
       .trim()
       .toLowerCase()
-      // "Ø12", "2 and 1/2" and "5/16ths".
-      .replace(/^[ø⌀] ?/, '')
-      .replace(/(\d) ?(?:and|&|\+) ?(?=\d+\/)/, '$1 ')
-      .replace(/(\/\d+)(?:nd|th)s?\b/, '$1')
   );
 }

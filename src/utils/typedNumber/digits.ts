@@ -1,36 +1,51 @@
 export interface DigitRules {
   readonly decimalSeparator: string;
-  /** Values in the thousands are usual in the unit being typed. */
+  /** A lone separator before three digits groups thousands, unless it is the device's decimal. */
   readonly thousands: boolean;
 }
 
-const FRACTION = /^(?:(\d+)(?: ?- ?| ))?(\d+) ?\/ ?([1-9]\d*)$/;
+const MIXED = /^(\d+)(?: ?- ?| )(\d+) ?\/ ?([1-9]\d*)$/;
+const DIVISION = /^([^ /]+) ?\/ ?(?!0\d)([^ /]+)$/;
+/** "1.1/2" is how some write one and a half. */
+const POINTED_MIXED = /^([1-9]\d*)[.,]([1-9]?[13579]) ?\/ ?(2|4|8|16|32|64)$/;
 const EXPONENT = /^(.*[\d.,]) ?e([-+]?\d+)$/;
 const DECIMAL = /^(?:\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED = /^[1-9]\d{0,2}([., '])\d{3}(?:\1\d{3})*(?:(?!\1)([.,])\d*)?$/;
-
-function readFraction([, whole, top, bottom]: RegExpExecArray): number | undefined {
-  const fraction = Number(top) / Number(bottom);
-  if (whole === undefined) return fraction;
-  // "1-5/1" is on its way to "1-5/16", and is never 6.
-  return fraction < 1 ? Number(whole) + fraction : undefined;
-}
+/** In lakhs and crores: "2,06,000". */
+const INDIAN = /^[1-9]\d?(,)(?:\d\d,)+\d{3}(?:\.\d*)?$/;
 
 /** The digits with their groups removed and a point for a separator. */
 function cleanDecimal(text: string, {decimalSeparator, thousands}: DigitRules): string | undefined {
-  const group = GROUPED.exec(text)?.[1];
+  const group = (GROUPED.exec(text) ?? INDIAN.exec(text))?.[1];
   if (!DECIMAL.test(text)) return group && text.split(group).join('').replace(',', '.');
-  // A lone separator before three digits could be either kind.
   const isGroup = group !== undefined && thousands && group !== decimalSeparator;
   return text.replace(/[.,]/, isGroup ? '' : '.');
 }
 
-/** Reads an unsigned decimal, grouped number, fraction or mixed number, with no unit. */
-export function readDigits(text: string, rules: DigitRules): number | undefined {
-  const fraction = FRACTION.exec(text);
-  if (fraction) return readFraction(fraction);
+/** An unsigned number with no fraction, or NaN. */
+export function readDecimal(text: string, rules: DigitRules, exponent = '0'): number {
+  return Number(`${cleanDecimal(text, rules)}e${exponent}`);
+}
+
+function readMixed(match: RegExpExecArray | null): number {
+  const fraction = Number(match?.[2]) / Number(match?.[3]);
+  // "1-5/1" is on its way to "1-5/16", and is never 6.
+  return fraction < 1 ? Number(match?.[1]) + fraction : NaN;
+}
+
+export const isDivision = (text: string) => DIVISION.test(text);
+
+/** An unsigned decimal, grouped number, division or mixed number with no unit, or NaN. */
+export function readDigits(text: string, rules: DigitRules): number {
+  const mixed = MIXED.exec(text);
+  if (mixed) return readMixed(mixed);
+
+  const [, top, bottom] = DIVISION.exec(text) ?? [];
+  if (top && bottom) return readDecimal(top, rules) / (readDecimal(bottom, rules) || NaN);
 
   const [, mantissa = text, exponent] = EXPONENT.exec(text) ?? [];
-  const decimal = cleanDecimal(mantissa, exponent ? {...rules, thousands: false} : rules);
-  return decimal === undefined ? undefined : Number(`${decimal}e${exponent ?? 0}`);
+  return readDecimal(mantissa, rules, exponent);
 }
+
+/** What a division would be as a mixed number, if it may be one, or NaN. */
+export const readPointedMixed = (text: string) => readMixed(POINTED_MIXED.exec(text));

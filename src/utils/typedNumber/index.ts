@@ -1,115 +1,42 @@
 import type {InputValue} from '../../types/field';
-import type {Notation, Quantity, Unit} from '../../types/units';
+import type {Notation} from '../../types/units';
 import {formatInput, formatRounded, unitSuffix} from '../units/format';
-import {QUANTITIES, UNITS} from '../units/units';
 import {plainCharacters} from './characters';
-import {readDigits} from './digits';
-import {startsAUnit, unitSpelled} from './spellings';
+import type {Refusal} from './refusal';
+import {ambiguous, refusalOf, rejected} from './refusal';
+import type {BoxContext, Value} from './values';
+import {readValues} from './values';
+import {withoutSizeWords, withoutWords, wrongWayAcross} from './words';
+
+export type {BoxContext};
 
 const MAX_CHARACTERS = 40;
 /** Enough of an oversized paste to keep its message, without filling the device's storage. */
 const MAX_HELD_CHARACTERS = 200;
 /** Leaves room to convert to any unit without overflow. */
 const MAX_SIZE = 1e300;
+const PUNCTUATED = /([^.,])[.,;]$/;
 
-export interface BoxContext {
-  readonly quantity: Quantity;
-  readonly unit: Unit;
-  readonly decimalSeparator: string;
-}
-
-interface Value {
-  readonly outcome: 'number';
-  readonly base: number;
-  /** The unit that it was typed in. */
-  readonly unit: Unit;
-}
-
-export type Reading =
-  | Value
-  /** "unfinished" is the start of something valid. Its message is for when typing stops. */
-  | {readonly outcome: 'unfinished' | 'rejected'; readonly message: string};
-
-/** Sign, digits and unit. An "e" is the digits' own when it follows one and starts no word. */
-const PARTS = /^([-+]?) ?((?:[\d.,/ -]|'(?=\d{3})|e(?![a-z])\+?)*)(.*)$/;
-const FEET_AND_INCHES = /^([-+]?) ?(\d+) ?(?:'|ft\.?|foot|feet) ?-? ?(?!\d{3})(\d.*)$/;
-
-/** Endings that finish any unfinished digits: "5/", "1-", "1-3", "1-5/1", "1,234,5". */
-const ENDINGS = ['1', '00', '000', '1/2', '/9999999', '9999999'];
-
-function split(text: string) {
-  const [, sign = '', digits = '', suffix = ''] = PARTS.exec(text) ?? [];
-  // The dash of "1/2-inch" is not part of the number.
-  return {sign, digits: (suffix ? digits.replace(/-$/, '') : digits).trim(), suffix};
-}
-
-function readSingle(text: string, context: BoxContext): Value | undefined {
-  const {sign, digits, suffix} = split(text);
-  const unit = suffix ? unitSpelled(suffix, context.quantity) : context.unit;
-  if (!unit) return undefined;
-  const {decimalSeparator} = context;
-  const size = readDigits(digits, {decimalSeparator, thousands: unit.thousands ?? false});
-  if (size === undefined) return undefined;
-  return {outcome: 'number', base: (sign === '-' ? 0 - size : size) * unit.factor, unit};
-}
-
-function readFeetAndInches(text: string, context: BoxContext): Value | undefined {
-  const [, sign, feet, rest] = FEET_AND_INCHES.exec(text) ?? [];
-  if (rest === undefined || !unitSpelled('ft', context.quantity)) return undefined;
-  const inches = readSingle(rest, {...context, unit: UNITS.in});
-  if (inches?.unit !== UNITS.in || inches.base >= UNITS.ft.factor) return undefined;
-  const size = Number(feet) * UNITS.ft.factor + inches.base;
-  return {outcome: 'number', base: sign === '-' ? 0 - size : size, unit: UNITS.ft};
-}
-
-const readValue = (text: string, context: BoxContext) =>
-  readFeetAndInches(text, context) ?? readSingle(text, context);
-
-const rejected = (message: string): Reading => ({outcome: 'rejected', message});
-
-function wrongUnit(suffix: string, {quantity}: BoxContext): Reading {
-  const symbols = QUANTITIES[quantity].offered.map(({symbol}) => symbol).join(', ');
-  return {
-    outcome: startsAUnit(suffix, quantity) ? 'unfinished' : 'rejected',
-    message: symbols
-      ? `“${suffix}” is not a unit for this box. Use ${symbols}`
-      : `“${suffix}” does not belong here. Type the number alone`,
-  };
-}
-
-function explain(text: string, context: BoxContext): Reading {
-  if (text === '') return {outcome: 'unfinished', message: 'Enter a number'};
-  if (ENDINGS.some(ending => readValue(text + ending, context))) {
-    const message = /\d[ -]+\d+ ?\/ ?\d/.test(text)
-      ? 'The fraction after a whole number must be less than 1'
-      : 'This number is unfinished';
-    return {outcome: 'unfinished', message};
-  }
-  if (/\/ ?0+(?!\d)/.test(text)) return rejected('A fraction cannot have 0 underneath');
-  if (/\d ?: ?\d/.test(text))
-    return rejected('A ratio with “:” can be read two ways. Type one number');
-
-  const inches = FEET_AND_INCHES.exec(text)?.[3];
-  const {digits, suffix} = split(inches ?? text);
-  const hasNumber = readValue(digits, context) !== undefined;
-  if (hasNumber && suffix && !unitSpelled(suffix, context.quantity))
-    return wrongUnit(suffix, context);
-  if (hasNumber)
-    return rejected('Feet take up to 12 inches after them, as in 8 ft 6 in, and only in a length');
-  if (/[.,].*[.,]/.test(digits))
-    return rejected('Too many separators. Use one decimal point, and groups of three');
-  return rejected(`Not a number. Type it like 12${context.decimalSeparator}5 or 1-5/16`);
-}
+export type Reading = (Value & {readonly outcome: 'number'}) | Refusal;
 
 /** Reads a number as builders type it, into base units. It never throws and is never non-finite. */
 export function readTypedNumber(typed: string, context: BoxContext): Reading {
   if (typed.length > MAX_CHARACTERS) {
     return rejected(`Too long: a number can have ${MAX_CHARACTERS} characters at most`);
   }
-  const text = plainCharacters(typed);
-  const value = readValue(text, context);
-  if (!value) return explain(text, context);
-  return Math.abs(value.base) <= MAX_SIZE ? value : rejected('This number is too large');
+  const plain = withoutWords(plainCharacters(typed, context.decimalSeparator));
+  const text = context.quantity === 'length' ? withoutSizeWords(plain) : plain;
+  const whole = readValues(text, context);
+  // A number copied from a sentence may bring its full stop or comma.
+  const values = whole.length > 0 ? whole : readValues(text.replace(PUNCTUATED, '$1'), context);
+  const [value] = values;
+  if (!value) return refusalOf(text, context);
+
+  const readings = values.map(({base}) => base);
+  if (readings.some(base => Math.abs(base) > MAX_SIZE)) return rejected('This number is too large');
+  if (readings.length > 1) return ambiguous(readings);
+  const mismatch = wrongWayAcross(plain, context.label ?? '');
+  return mismatch ? rejected(mismatch) : {outcome: 'number', ...value};
 }
 
 /** What the input map holds for this text: its number, "" for a blank, or else the text. */
@@ -125,5 +52,5 @@ export function echoOf(typed: string, context: BoxContext, notation: Notation): 
   const reading = isPlain ? undefined : readTypedNumber(typed, context);
   if (reading?.outcome !== 'number') return undefined;
   const format = reading.unit === context.unit ? formatInput : formatRounded;
-  return `= ${format(reading.base, context.unit, notation)}${unitSuffix(context.unit)}`;
+  return `= ${format(reading.base, context.unit, notation, context.usual)}${unitSuffix(context.unit)}`;
 }

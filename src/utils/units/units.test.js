@@ -1,6 +1,7 @@
 import {formatMessage} from '../engine/messages';
 import {near} from '../testing/support';
 import {formatInput, formatResult} from './format';
+import {localizeFigures} from './grouping';
 import {differenceText, equivalents, resultText} from './resultText';
 import {UNITS} from './units';
 
@@ -23,7 +24,9 @@ test.each([
   [0.291 * 25.4, 'in', '0.291'],
   [15.875, 'mm', '15.875'],
   [2600, 'in', '102.4'],
-  [79_300, 'psi', '11501482'],
+  [79_300, 'psi', '11,501,482'],
+  [2600, 'mm', '2600'],
+  [-79_300, 'mpa', '-79,300'],
   [-0, 'mm', '0'],
 ])('an input of %d shows in %s as %s', (base, unit, text) => {
   expect(formatInput(base, UNITS[unit], two)).toBe(text);
@@ -35,6 +38,9 @@ test.each([
   [-0.00123, two, '-0.0012'],
   [0.3, {...two, decimals: 0}, '0.3'],
   [-0, two, '0.00'],
+  [9999.994, two, '9999.99'],
+  [29_877_746.123456, {...two, decimals: 5}, '29,877,746.12346'],
+  [12_345.6, {decimalSeparator: ',', decimals: 1}, '12\u00a0345,6'],
   [1.5e-12, two, '1.5e-12'],
   [1.23456e25, two, '1.235e25'],
 ])('a result of %d with %j shows as %s', (base, notation, text) => {
@@ -66,4 +72,26 @@ test('a change has a percentage only where that means something', () => {
   expect(change(height, -5, 10)).toBe('+15.00 mm');
   expect(change(height, 'atInfinity', 10)).toBe('Was IC at infinity');
   expect(change(rate, 50, 50)).toBe('No change');
+});
+
+test('a comma that would be read back as a decimal gives way to a space', () => {
+  expect(formatInput(12_000, UNITS.mm, two, [3, 40])).toBe('12\u00a0000');
+  expect(formatInput(29_000 * UNITS.ksi.factor, UNITS.ksi, two, [1e5, 3e5])).toBe('29,000');
+});
+
+test('a sentence’s figures are written as the device writes them', () => {
+  const english = 'In 2019, 79,300 MPa; 2,300–3,000.5 mm, 0.188, .25 and 11.5 million. Step 2.';
+  expect(localizeFigures(english, two)).toBe(
+    'In 2019, 79,300 MPa; 2300–3000.5 mm, 0.188, .25 and 11.5 million. Step 2.',
+  );
+  expect(localizeFigures(english, {decimalSeparator: ','})).toBe(
+    'In 2019, 79\u00a0300 MPa; 2300–3000,5 mm, 0,188, ,25 and 11,5 million. Step 2.',
+  );
+});
+
+test('a message’s own figures and its limits are each rewritten once', () => {
+  const issue = {message: 'From 0.5 to {0}', limits: [1.125]};
+  expect(formatMessage(issue, UNITS.mm, {notation: {decimalSeparator: ','}})).toBe(
+    'From 0,5 to 1,125 mm',
+  );
 });

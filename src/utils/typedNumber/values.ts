@@ -1,0 +1,121 @@
+// Every value that a text may stand for. None is a refusal, and two are for the user to choose from.
+import type {Usual} from '../../types/field';
+import type {Quantity, Unit} from '../../types/units';
+import {groupsThousands} from '../units/grouping';
+import {UNITS} from '../units/units';
+import {isDivision, readDecimal, readDigits, readPointedMixed} from './digits';
+import {SUBDIVISIONS, unitsSpelled} from './spellings';
+
+export interface BoxContext {
+  readonly quantity: Quantity;
+  readonly unit: Unit;
+  readonly decimalSeparator: string;
+  readonly usual?: Usual;
+  /** The box is a motion ratio, which the trade writes either way up. */
+  readonly reciprocal?: boolean;
+  /** The box's own, so that "2.5 ID" is not taken for an outside diameter. */
+  readonly label?: string;
+}
+
+export interface Value {
+  readonly base: number;
+  /** The unit that it was typed in. */
+  readonly unit: Unit;
+}
+
+/** A box, with "1,200" taken one way or the other. */
+type Rules = BoxContext & {readonly thousands: boolean};
+
+const SIGN = /^[-+] ?/;
+/** Digits and unit. An "e" is the digits' own when it follows one and starts no word. */
+const PARTS = /^((?:[\d.,/ -]|'(?=\d{3})|e(?![a-z])\+?)*)(.*)$/;
+const COMPOUND = /^(\d+) ?([a-z]+\.?|°|'(?!\d{3})) ?-? ?(\d.*)$/;
+const MEASURE_BY_MEASURE = /^(.*?[a-z#"'])\.? ?(?:\/| per ) ?([\d.,].*[a-z"'])$/;
+const PAIR = /^([\d.,]+) ?%? ?([-/:]) ?([\d.,]+) ?%?$/;
+
+export function split(text: string) {
+  const [, digits = '', suffix = ''] = PARTS.exec(text.replace(SIGN, '')) ?? [];
+  // The dash of "1/2-inch" is not part of the number.
+  return {digits: (suffix ? digits.replace(/-$/, '') : digits).trim(), suffix};
+}
+
+const valuesIn = (unit: Unit, ...sizes: number[]): Value[] =>
+  sizes.filter(size => !Number.isNaN(size)).map(size => ({base: size * unit.factor, unit}));
+
+function readSingle(text: string, rules: Rules): Value[] {
+  const {digits, suffix} = split(text);
+  // A division in a percent box is a split or a share, and never so many percent.
+  if (rules.quantity === 'percent' && isDivision(digits)) return [];
+  const size = readDigits(digits, rules);
+  if (rules.reciprocal && suffix === '%') return valuesIn(UNITS.none, size / 100);
+  const asMixed = rules.reciprocal ? NaN : readPointedMixed(digits);
+  const units = suffix ? unitsSpelled(suffix, rules.quantity) : [rules.unit];
+  return units.flatMap(unit => valuesIn(unit, size, asMixed));
+}
+
+/** Feet and inches, or degrees and minutes. */
+function readCompound(text: string, rules: Rules): Value[] {
+  const [, whole, suffix = '', rest = ''] = COMPOUND.exec(text) ?? [];
+  const [unit] = whole ? unitsSpelled(suffix, rules.quantity) : [];
+  const smaller = unit && SUBDIVISIONS.get(unit);
+  if (!smaller) return [];
+  return readMeasure(rest, {...rules, unit: smaller})
+    .filter(part => part.unit === smaller && part.base < unit.factor * (1 - 1e-12))
+    .map(part => ({base: Number(whole) * unit.factor + part.base, unit}));
+}
+
+const readMeasure = (text: string, rules: Rules) => [
+  ...readCompound(text, rules),
+  ...readSingle(text, rules),
+];
+
+/** A load test, "500 lb / 1.25 in", or two travels, "18 mm / 1 in". */
+function readQuotient(text: string, rules: Rules): Value[] {
+  const [, top, bottom] = MEASURE_BY_MEASURE.exec(text) ?? [];
+  if (!top || !bottom || !(rules.quantity === 'rate' || rules.reciprocal)) return [];
+  const tops = readMeasure(top, {...rules, quantity: rules.reciprocal ? 'length' : 'force'});
+  return readMeasure(bottom, {...rules, quantity: 'length', thousands: false}).flatMap(length =>
+    tops.flatMap(({base}) => valuesIn(UNITS.none, base / (length.base || NaN))),
+  );
+}
+
+/** The two numbers of "60/40" or "2:1", and what joins them. */
+export function pairOf(text: string, decimalSeparator: string) {
+  const [, first = '', joint, second = ''] = PAIR.exec(text) ?? [];
+  const rules = {decimalSeparator, thousands: false};
+  return {first: readDecimal(first, rules), joint, second: readDecimal(second, rules)};
+}
+
+function readPair(text: string, {quantity, reciprocal, decimalSeparator}: Rules): Value[] {
+  const {first, joint, second} = pairOf(text, decimalSeparator);
+  if (quantity === 'percent') {
+    return Math.abs(first + second - 100) < 1e-9 ? valuesIn(UNITS.percent, first) : [];
+  }
+  if (!reciprocal || joint !== ':' || first * second === 0) return [];
+  return valuesIn(UNITS.none, ...new Set([first / second, second / first]));
+}
+
+function readSigned(text: string, rules: Rules): Value[] {
+  const unsigned = text.replace(SIGN, '');
+  if (SIGN.test(unsigned)) return [];
+  return [
+    ...readPair(text, rules),
+    ...readQuotient(unsigned, rules),
+    ...readMeasure(unsigned, rules),
+  ].map(value => (text.startsWith('-') ? {...value, base: 0 - value.base} : value));
+}
+
+export function readValues(text: string, context: BoxContext): Value[] {
+  const decimals = readSigned(text, {...context, thousands: false});
+  const groups = readSigned(text, {...context, thousands: true});
+  return decimals.map((decimal, index) => {
+    const grouped = groups[index] ?? decimal;
+    // Nobody groups the digits before an exponent, and a load test's unit is the box's.
+    const isPlain = !/\d ?e[-+]?\d/.test(text);
+    const unit = decimal.unit === UNITS.none ? context.unit : decimal.unit;
+    const readings = {grouped: grouped.base, decimal: decimal.base};
+    return groupsThousands(readings, isPlain ? unit : UNITS.none, context.usual)
+      ? grouped
+      : decimal;
+  });
+}

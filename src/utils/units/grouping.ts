@@ -1,0 +1,49 @@
+import type {Usual} from '../../types/field';
+import type {Notation, Unit} from '../../types/units';
+
+/** A space groups digits on any phone. This one never breaks a line. */
+const SPACE = '\u00a0';
+
+/**
+ * Settles a lone separator before three digits, as in "1,200". It groups thousands if only that
+ * reading is usual. If both or neither are, the unit decides. The readings are in base units.
+ */
+export function groupsThousands(
+  readings: {readonly grouped: number; readonly decimal: number},
+  unit: Unit,
+  usual?: Usual,
+): boolean {
+  const isUsual = (base: number) => usual !== undefined && base >= usual[0] && base <= usual[1];
+  const grouped = isUsual(readings.grouped);
+  return grouped === isUsual(readings.decimal) ? unit.thousands === true : grouped;
+}
+
+const grouped = (digits: string, separator: string) =>
+  digits.replace(/^-?\d{5,}/, whole => whole.replace(/\B(?=(?:\d{3})+$)/g, separator));
+
+/** Plain digits such as "-12345.6" in the device's notation, grouped from five digits up. */
+export const written = (digits: string, {decimalSeparator}: Pick<Notation, 'decimalSeparator'>) =>
+  decimalSeparator === '.'
+    ? grouped(digits, ',')
+    : grouped(digits.replace('.', decimalSeparator), SPACE);
+
+/** The same for a measure, but with a space where a lone comma would be read back as a decimal. */
+export function writtenIn(digits: string, unit: Unit, notation: Notation, usual?: Usual): string {
+  const base = Number(digits) * unit.factor;
+  const isMisread =
+    /^-?\d{5,6}$/.test(digits) &&
+    !groupsThousands({grouped: base, decimal: base / 1000}, unit, usual);
+  return isMisread ? grouped(digits, SPACE) : written(digits, notation);
+}
+
+const ENGLISH_FIGURE = /\d{1,3}(?:,\d{3})+(?!\d)(?:\.\d+)?|\d*\.\d+|\d+/g;
+
+/**
+ * Rewrites the figures of an English sentence as this device writes them, so that one copied
+ * into a box reads rightly. Apply it once, and before any formatted number is put in.
+ */
+export const localizeFigures = (english: string, notation: Pick<Notation, 'decimalSeparator'>) =>
+  english.replace(ENGLISH_FIGURE, figure =>
+    // Bare digits may be a name, such as a year or a part number.
+    /^\d+$/.test(figure) ? figure : written(figure.replace(/,/g, ''), notation),
+  );
