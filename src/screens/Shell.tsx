@@ -11,7 +11,7 @@ import {appliedTextScale} from '../api/textScale';
 import type {Theme} from '../component/theme';
 import {NotationContext, ThemeContext} from '../component/theme';
 import {COLORS, COLUMN_WIDTH} from '../component/theme/tokens';
-import {flush} from '../store/garageActions';
+import {flush} from '../store/commit';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {selectNotation, selectSettings} from '../store/selectors';
 import {Navigator} from './Navigator';

@@ -2,7 +2,7 @@ import type {Reducer, ThunkAction, UnknownAction} from '@reduxjs/toolkit';
 import {configureStore} from '@reduxjs/toolkit';
 import {persistReducer, persistStore} from 'redux-persist';
 import type {KeyValueStorage, Locale} from '../types/device';
-import type {Vehicle} from '../types/records';
+import type {Configuration, Draft, Vehicle} from '../types/records';
 import {health} from './health';
 import type {RecordRules} from './recordRules';
 import {configurationRules, draftRules, settingsRules, sweepRules, vehicleRules} from './schemas';
@@ -10,9 +10,18 @@ import type {TableState} from './tables';
 import {configurations, drafts, settings, sweeps, vehicles} from './tables';
 import {tableStorage} from './tableStorage';
 
+/** The tables that a save or a delete can change. */
+interface Garage {
+  readonly vehicles: TableState<Vehicle>;
+  readonly configurations: TableState<Configuration>;
+  readonly drafts: TableState<Draft>;
+}
+
 interface Services {
   /** Writes all that is pending. It resolves even if a write fails: see `health.unwritten`. */
   readonly flush: () => Promise<unknown>;
+  /** The state with what other windows of the browser build have written. It changes nothing. */
+  readonly latest: <Own extends Garage>(own: Own) => Own;
 }
 
 function persisted<Item extends {readonly id: string}>(
@@ -43,7 +52,8 @@ function persisted<Item extends {readonly id: string}>(
       removeItem: () => write({records: {}}),
     },
   };
-  return {reducer: persistReducer(config, reducer), mayHold: table.mayHold};
+  const latest = (own: TableState<Item>) => ({...own, records: table.latest(own.records)});
+  return {reducer: persistReducer(config, reducer), table, latest};
 }
 
 /** Configurations stay reachable when their vehicle's record is lost. */
@@ -61,14 +71,31 @@ function recoveredVehicles(state: State, mayBeStored: (id: string) => boolean): 
   return [...recovered.values()];
 }
 
-function createStore(storage: KeyValueStorage, locale: Locale, services: Services) {
+function createStore(storage: KeyValueStorage, locale: Locale, flush: Services['flush']) {
   const report = (action: UnknownAction): void => void store.dispatch(action);
   const storedVehicles = persisted(vehicles, vehicleRules, storage, report);
+  const storedConfigurations = persisted(configurations, configurationRules, storage, report);
+  const storedDrafts = persisted(
+    drafts,
+    draftRules(storedConfigurations.table.loaded),
+    storage,
+    report,
+  );
+  const services: Services = {
+    flush,
+    latest: own => ({
+      ...own,
+      vehicles: storedVehicles.latest(own.vehicles),
+      configurations: storedConfigurations.latest(own.configurations),
+      drafts: storedDrafts.latest(own.drafts),
+    }),
+  };
   const store = configureStore({
+    // The tables are read in this order, and a draft's upgrade looks at its configuration.
     reducer: {
       vehicles: storedVehicles.reducer,
-      configurations: persisted(configurations, configurationRules, storage, report).reducer,
-      drafts: persisted(drafts, draftRules, storage, report).reducer,
+      configurations: storedConfigurations.reducer,
+      drafts: storedDrafts.reducer,
       sweeps: persisted(sweeps, sweepRules, storage, report).reducer,
       settings: persisted(settings, settingsRules, storage, report).reducer,
       health: health.reducer,
@@ -79,7 +106,7 @@ function createStore(storage: KeyValueStorage, locale: Locale, services: Service
       defaults({thunk: {extraArgument: services}, immutableCheck: false, serializableCheck: false}),
     devTools: false,
   });
-  return {store, mayHoldVehicle: storedVehicles.mayHold};
+  return {store, mayHoldVehicle: storedVehicles.table.mayHold};
 }
 
 export type Store = ReturnType<typeof createStore>['store'];
@@ -89,7 +116,7 @@ export type Thunk<Result = void> = ThunkAction<Result, State, Services, UnknownA
 /** Resolves once everything readable in `storage` is in the store. */
 export function openStore(storage: KeyValueStorage, locale: Locale): Promise<Store> {
   return new Promise(resolve => {
-    const {store, mayHoldVehicle} = createStore(storage, locale, {flush: () => persistor.flush()});
+    const {store, mayHoldVehicle} = createStore(storage, locale, () => persistor.flush());
     const persistor = persistStore(store, null, () => {
       store.dispatch(vehicles.put(...recoveredVehicles(store.getState(), mayHoldVehicle)));
       resolve(store);

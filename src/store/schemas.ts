@@ -4,6 +4,7 @@ import type {Configuration, Draft, StoredSettings, SweepSetting, Vehicle} from '
 import {isCalculatorId} from '../utils/calculators';
 import {VEHICLE_TYPES} from '../utils/vehicles/vehicle';
 import {recordRules} from './recordRules';
+import type {ConfigurationLookup} from './upgrades';
 import {
   configurationUpgrades,
   draftUpgrades,
@@ -49,6 +50,7 @@ export const configurationRules = recordRules<Configuration>(
     vehicleId: v.string(),
     calculator: v.pipe(v.string(), v.check(isCalculatorId)),
     inputs,
+    examples: inputs,
     fallbacks: inputs,
   }),
   configurationUpgrades,
@@ -60,7 +62,13 @@ export const configurationRules = recordRules<Configuration>(
   }),
 );
 
-export const draftRules = recordRules<Draft>(v.object({id: v.string(), inputs}), draftUpgrades);
+const entries = {inputs, examples: inputs};
+
+export const draftRules = (configurationOf: ConfigurationLookup) =>
+  recordRules<Draft>(
+    v.object({id: v.string(), ...entries, earlier: v.optional(v.array(v.object(entries)))}),
+    draftUpgrades(configurationOf),
+  );
 
 export const sweepRules = recordRules<SweepSetting>(
   v.object({
@@ -81,6 +89,7 @@ export const settingsRules = recordRules<StoredSettings>(
     decimals: v.optional(v.picklist([0, 1, 2, 3, 4])),
     theme: v.optional(v.picklist(['system', 'light', 'dark'])),
     units: v.optional(v.record(v.string(), v.string())),
+    pins: v.optional(v.record(v.string(), v.boolean())),
   }),
   settingsUpgrades,
 );

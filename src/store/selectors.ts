@@ -4,7 +4,7 @@ import type {State} from './createStore';
 import type {Finding} from './tableStorage';
 
 export const SETTINGS_ID = 'app';
-const NO_UNITS = {};
+const NONE = {};
 
 export const selectSettings = createSelector(
   [(state: State) => state.settings.records[SETTINGS_ID], (state: State) => state.locale],
@@ -12,7 +12,8 @@ export const selectSettings = createSelector(
     unitSystem: stored?.unitSystem ?? locale.unitSystem,
     decimals: stored?.decimals ?? 2,
     theme: stored?.theme ?? 'system',
-    units: stored?.units ?? NO_UNITS,
+    units: stored?.units ?? NONE,
+    pins: stored?.pins ?? NONE,
   }),
 );
 
@@ -23,9 +24,17 @@ export const selectNotation = createSelector(
 
 const ascending = (a: string, b: string) => (a < b ? -1 : Number(a > b));
 
-/** The most recently edited first. */
-export const selectVehicles = createSelector([(state: State) => state.vehicles.records], records =>
-  Object.values(records).sort((a, b) => ascending(b.updatedAt, a.updatedAt)),
+/** The most recently edited first. Saving one of its configurations counts as an edit. */
+export const selectVehicles = createSelector(
+  [(state: State) => state.vehicles.records, (state: State) => state.configurations.records],
+  (vehicles, configurations) => {
+    const shown = {...vehicles};
+    for (const {vehicleId, updatedAt} of Object.values(configurations)) {
+      const vehicle = shown[vehicleId];
+      if (vehicle && updatedAt > vehicle.updatedAt) shown[vehicleId] = {...vehicle, updatedAt};
+    }
+    return Object.values(shown).sort((a, b) => ascending(b.updatedAt, a.updatedAt));
+  },
 );
 
 /** The oldest first. */

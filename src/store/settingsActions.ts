@@ -19,3 +19,8 @@ export const chooseUnit =
   (name: string, symbol: string): Thunk =>
   (dispatch, getState) =>
     dispatch(changeSettings({units: {...selectSettings(getState()).units, [name]: symbol}}));
+
+export const setPin =
+  (name: string, isPinned: boolean): Thunk =>
+  (dispatch, getState) =>
+    dispatch(changeSettings({pins: {...selectSettings(getState()).pins, [name]: isPinned}}));

@@ -1,80 +1,27 @@
-import {evaluate} from '../utils/calculators';
 import {near} from '../utils/testing/support';
-import {resolvedInputs} from '../utils/vehicles/inheritance';
-import {openStore} from './createStore';
-import {keepDraft, selectDraft} from './draftActions';
+import {selectDraft} from './draftActions';
 import VERSION_1 from './fixtures/version-1.json';
 import {
-  addConfiguration,
+  addVehicle,
+  changeVehicle,
   deleteVehicle,
-  flush,
   newStamp,
+  renameConfiguration,
   saveConfiguration,
-  saveVehicle,
 } from './garageActions';
-import {selectFinding, selectHasUnwritten, selectSettings, selectVehicles} from './selectors';
+import {selectFinding, selectHasUnwritten, selectSettings} from './selectors';
 import {changeSettings} from './settingsActions';
-import {memoryStorage} from './testing/memoryStorage';
+import {CONFIGURATIONS, launch, stocked, typed, VEHICLES} from './testing/launch';
+import {memoryStorage, refuse} from './testing/memoryStorage';
 
-const VEHICLES = 'suspension.vehicles';
-const CONFIGURATIONS = 'suspension.configurations';
-const COIL = {calculator: 'coilSpring', name: 'Coil', inputs: {}, fallbacks: {}};
-
-const stocked = (changes = {}) =>
-  memoryStorage(new Map(Object.entries({...VERSION_1, ...changes})));
 const edited = (key, edit) => ({[key]: JSON.stringify(edit(JSON.parse(VERSION_1[key])))});
+const withFirst = (key, change) =>
+  edited(key, records => {
+    const [id] = Object.keys(records);
+    return {...records, [id]: {...records[id], ...change}};
+  });
 const backups = ({map}) =>
   [...map].filter(([key]) => key.includes('backup')).map(([, text]) => text);
-const refuse = () => {
-  throw new Error('refused');
-};
-
-async function launch(storage) {
-  const store = await openStore(storage, {unitSystem: 'metric', decimalSeparator: '.'});
-  await store.dispatch(flush());
-  const all = table => Object.values(store.getState()[table].records);
-  const named = name =>
-    [...all('vehicles'), ...all('configurations')].find(record => record.name === name);
-  return {
-    dispatch: store.dispatch,
-    select: (selector, ...rest) => selector(store.getState(), ...rest),
-    all,
-    named,
-    names: table => all(table).map(({name}) => name),
-    results(name) {
-      const configuration = named(name);
-      const vehicle = store.getState().vehicles.records[configuration.vehicleId];
-      return evaluate(configuration.calculator, resolvedInputs(vehicle, configuration)).results;
-    },
-  };
-}
-
-// redux-persist logs each failed write outside production.
-beforeEach(() => jest.spyOn(console, 'error').mockImplementation(() => {}));
-
-test('the frozen version 1 fixture opens whole, and opening it changes nothing', async () => {
-  const storage = stocked();
-  const app = await launch(storage);
-  expect(app.names('vehicles')).toEqual(['Track car', 'カブ "№1"']);
-  expect(app.results('Front coils').rateNPerMm).toEqual(near(25.6932, 1e-5));
-  expect(app.results('Rear pack').rateNPerMm).toEqual(near(256 / 3));
-  expect(app.results('Full lock')).toMatchObject({
-    turningCircleMm: near(9600),
-    pivotSpacingMm: 1450,
-  });
-  expect(app.results('Twin shocks').frequencyHz).toEqual(near(2.234104, 1e-6));
-  expect(app.select(selectDraft, app.named('Front coils').id).wireDiameterMm).toBe('5/');
-  expect(app.select(selectDraft, 'quick:strut')).toEqual({rollDeg: 2});
-  expect(app.all('sweeps')).toMatchObject([{variable: 'activeCoils', min: 4, max: 10, steps: 13}]);
-  expect(app.select(selectSettings)).toEqual({
-    unitSystem: 'english',
-    decimals: 3,
-    theme: 'dark',
-    units: {'coilSpring.rateNPerMm': 'kg/mm'},
-  });
-  expect(app.select(selectFinding)).toBeUndefined();
-  expect(Object.fromEntries(storage.map)).toEqual(VERSION_1);
-});
 
 test('a fresh install stores nothing, and follows the device’s units', async () => {
   const storage = memoryStorage();
@@ -93,49 +40,17 @@ test('what is saved is there after a restart, with ids made without crypto', asy
   const storage = memoryStorage();
   const app = await launch(storage);
   const vehicle = {...newStamp(), name: '</b>\n"__proto__":', type: 'boat'};
-  for (let count = 0; count < 3; count++) await app.dispatch(addConfiguration(vehicle, COIL));
+  await app.dispatch(addVehicle(vehicle));
+  for (let count = 0; count < 3; count++) await app.add(vehicle.id, 'Coil');
   Object.defineProperty(globalThis, 'crypto', crypto);
 
   const again = await launch(storage);
   expect(again.names('vehicles')).toEqual([vehicle.name]);
   expect(again.names('configurations')).toEqual(['Coil', 'Coil 2', 'Coil 3']);
   expect(again.named('Coil')).toMatchObject({
-    version: 1,
-    inputs: {wireDiameterMm: 12, freeLengthMm: ''},
+    version: 2,
+    examples: {wireDiameterMm: 12, freeLengthMm: ''},
   });
-});
-
-test('deleting a vehicle takes its configurations, drafts and sweeps, and nothing else', async () => {
-  const storage = stocked();
-  const app = await launch(storage);
-  await app.dispatch(deleteVehicle(app.named('Track car').id));
-  const again = await launch(storage);
-  expect(again.select(selectVehicles)).toHaveLength(1);
-  expect(again.names('configurations')).toEqual(['Twin shocks']);
-  expect(again.all('drafts')).toMatchObject([{id: 'quick:strut'}]);
-  expect(again.all('sweeps')).toEqual([]);
-});
-
-test('a restart in mid-edit keeps the draft and the saved values; a keystroke writes only drafts', async () => {
-  const storage = stocked();
-  const app = await launch(storage);
-  const {id, inputs} = app.named('Rear pack');
-  const set = jest.spyOn(storage, 'set');
-  app.dispatch(keepDraft(id, {...inputs, widthMm: '2 1/'}));
-  await new Promise(resolve => setTimeout(resolve, 50));
-  expect(set.mock.calls.map(([key]) => key)).toEqual(['suspension.drafts']);
-
-  const again = await launch(storage);
-  expect(again.select(selectDraft, id).widthMm).toBe('2 1/');
-  expect(again.named('Rear pack').inputs.widthMm).toBe(60);
-});
-
-test('two windows on one storage keep each other’s changes', async () => {
-  const storage = stocked();
-  const [first, second] = [await launch(storage), await launch(storage)];
-  await first.dispatch(saveVehicle({...first.named('Track car'), name: 'Race car'}));
-  await second.dispatch(saveVehicle({...newStamp(), name: 'Trailer', type: 'boat'}));
-  expect((await launch(storage)).names('vehicles')).toEqual(['Race car', 'カブ "№1"', 'Trailer']);
 });
 
 describe('damage', () => {
@@ -194,9 +109,30 @@ describe('damage', () => {
     const {set} = storage;
     storage.set = (key, text) => (key.includes('backup') ? refuse() : set(key, text));
     const app = await launch(storage);
-    expect(await app.dispatch(saveVehicle({...newStamp(), name: 'New', type: 'car'}))).toBe(false);
+    expect(await app.dispatch(addVehicle({...newStamp(), name: 'New', type: 'car'}))).toBe(
+      'failed',
+    );
     expect(storage.get(VEHICLES)).toBe('{"0b6f');
   });
+
+  test.each([
+    ['cut off', VERSION_1[CONFIGURATIONS].slice(0, -40)],
+    ['spoiled in the record being saved', withFirst(CONFIGURATIONS, {name: 5})[CONFIGURATIONS]],
+  ])(
+    'text %s after launch is not written over, and the next launch backs it up',
+    async (_how, text) => {
+      const storage = stocked();
+      const app = await launch(storage);
+      storage.set(CONFIGURATIONS, text);
+      expect(await app.dispatch(renameConfiguration(app.named('Front coils').id, 'New'))).toBe(
+        'failed',
+      );
+      expect(app.all('configurations')).toHaveLength(4);
+      expect(storage.get(CONFIGURATIONS)).toBe(text);
+      await launch(storage);
+      expect(backups(storage)).toEqual([text]);
+    },
+  );
 
   test('after a read that throws, that table is never written', async () => {
     const storage = stocked();
@@ -205,36 +141,50 @@ describe('damage', () => {
       get: key => (key === VEHICLES ? refuse() : storage.get(key)),
     });
     expect(app.select(selectFinding)).toMatch(/could not be read/);
-    expect(await app.dispatch(saveVehicle({...newStamp(), name: 'New', type: 'car'}))).toBe(false);
+    expect(await app.dispatch(addVehicle({...newStamp(), name: 'New', type: 'car'}))).toBe(
+      'failed',
+    );
     expect(app.all('vehicles')).toEqual([]);
     expect(Object.fromEntries(storage.map)).toEqual(VERSION_1);
   });
 });
 
 describe('records from a later release', () => {
-  test.each([{version: 2, name: {parts: []}}, {calculator: 'damper'}])(
+  test.each([{version: 3, name: {parts: []}}, {calculator: 'damper'}])(
     '%j survives saves and deletes',
     async change => {
       const [[id, record]] = Object.entries(JSON.parse(VERSION_1[CONFIGURATIONS]));
-      const storage = stocked(
-        edited(CONFIGURATIONS, records => ({...records, [id]: {...record, ...change}})),
-      );
+      const storage = stocked(withFirst(CONFIGURATIONS, change));
       const app = await launch(storage);
       expect(app.all('configurations')).toHaveLength(3);
-      await app.dispatch(addConfiguration(app.named('Track car'), COIL));
+      await app.add(app.named('Track car').id, 'Coil');
       await app.dispatch(deleteVehicle(app.named('Track car').id));
       expect(JSON.parse(storage.get(CONFIGURATIONS))[id]).toEqual({...record, ...change});
       expect(backups(storage)).toEqual([]);
     },
   );
 
+  test('a later vehicle is not taken for lost, and outlives a change to another', async () => {
+    const later = withFirst(VEHICLES, {version: 3, type: 'tractor'});
+    const storage = stocked(later);
+    const app = await launch(storage);
+    expect(app.names('vehicles')).toEqual(['カブ "№1"']);
+    expect(app.select(selectFinding)).toMatch(/newer version/);
+    expect(app.select(selectHasUnwritten)).toBe(false);
+    expect(await app.dispatch(changeVehicle(app.all('vehicles')[0].id, {name: 'Cub'}))).toBe(
+      'written',
+    );
+    const first = text => Object.values(JSON.parse(text))[0];
+    expect(first(storage.get(VEHICLES))).toEqual(first(later[VEHICLES]));
+  });
+
   test('later settings are not replaced, and the change is reported as unwritten', async () => {
-    const storage = stocked(edited('suspension.settings', () => ({app: {id: 'app', version: 2}})));
+    const storage = stocked(edited('suspension.settings', () => ({app: {id: 'app', version: 3}})));
     const app = await launch(storage);
     app.dispatch(changeSettings({decimals: 0}));
-    await app.dispatch(flush());
+    await app.flush();
     expect(app.select(selectHasUnwritten)).toBe(true);
-    expect(JSON.parse(storage.get('suspension.settings'))).toEqual({app: {id: 'app', version: 2}});
+    expect(JSON.parse(storage.get('suspension.settings'))).toEqual({app: {id: 'app', version: 3}});
   });
 });
 
@@ -246,20 +196,16 @@ describe.each([
     const storage = stocked();
     const app = await launch(storage);
     const coils = app.named('Front coils');
-    const save = saveConfiguration(
-      app.named('Track car'),
-      {...coils, inputs: {...coils.inputs, activeCoils: 4}},
-      coils.id,
-    );
+    const save = saveConfiguration(coils.id, typed({...coils.inputs, activeCoils: 4}));
 
     const {set} = storage;
     storage.set = (key, text) => (key === CONFIGURATIONS ? fail() : set(key, text));
-    expect(await app.dispatch(save)).toBe(false);
+    expect(await app.dispatch(save)).toBe('failed');
     expect(app.named('Front coils').inputs.activeCoils).toBe(8);
     expect(Object.fromEntries(storage.map)).toEqual(VERSION_1);
 
     storage.set = set;
-    expect(await app.dispatch(save)).toBe(true);
+    expect(await app.dispatch(save)).toBe('written');
     const again = await launch(storage);
     expect(again.named('Front coils').inputs.activeCoils).toBe(4);
     expect(again.select(selectDraft, coils.id)).toBeUndefined();

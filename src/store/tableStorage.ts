@@ -1,3 +1,4 @@
+import {shallowEqual} from 'react-redux';
 import type {KeyValueStorage} from '../types/device';
 import type {Records} from '../types/records';
 import type {RecordRules} from './recordRules';
@@ -73,25 +74,28 @@ export function tableStorage<Item extends {readonly id: string}>(
   /** The present records with the store's own changes, but for those that it may not make. */
   function merged(own: Records<Item>) {
     const slots = new Map(presentSlots());
-    let isRefused = false;
-    for (const id of Object.keys({...base, ...own})) {
-      const [item, slot] = [own[id], slots.get(id)];
-      if (item === base[id] || (item && item === slot?.item)) continue;
-      if (slot && !slot.item) isRefused = true;
-      else if (item) slots.set(id, {stored: {...item, version: rules.version}, item});
+    const changed = Object.keys({...base, ...own}).filter(
+      id => own[id] !== base[id] && !(own[id] && own[id] === slots.get(id)?.item),
+    );
+    const allowed = changed.filter(id => !slots.has(id) || slots.get(id)?.item);
+    for (const id of allowed) {
+      const item = own[id];
+      if (item) slots.set(id, {stored: {...item, version: rules.version}, item});
       else slots.delete(id);
     }
-    return {slots, isRefused};
+    return {slots, isChanged: allowed.length > 0, isRefused: allowed.length < changed.length};
   }
 
   function write(own: Records<Item>) {
     if (own === base && !needsRepair) return;
-    const {slots, isRefused} = merged(own);
-    const text =
-      slots.size > 0 ? tableText([...slots].map(([id, {stored}]) => [id, stored])) : undefined;
-    if (text !== seen.text) writeChecked(storage, key, text);
-    seen = {text, slots};
-    needsRepair = false;
+    const {slots, isChanged, isRefused} = merged(own);
+    if (isChanged || needsRepair) {
+      const text =
+        slots.size > 0 ? tableText([...slots].map(([id, {stored}]) => [id, stored])) : undefined;
+      writeChecked(storage, key, text);
+      seen = {text, slots};
+      needsRepair = false;
+    }
     if (isRefused) throw new Error(`A record in "${key}" is not this release's to change`);
     base = own;
   }
@@ -116,8 +120,24 @@ export function tableStorage<Item extends {readonly id: string}>(
     }
   }
 
+  /** The store's records with what other windows have written. A write reports what fails here. */
+  function latest(own: Records<Item>): Records<Item> {
+    try {
+      const records: Record<string, Item> = {};
+      for (const [id, slot] of merged(own).slots) {
+        const item = slot.item ?? own[id];
+        if (item) records[id] = item;
+      }
+      return shallowEqual(records, own) ? own : records;
+    } catch {
+      return own;
+    }
+  }
+
+  const loaded = (id: string) => seen.slots.get(id)?.item;
+
   /** A record may be stored under this id although it was not loaded. */
   const mayHold = (id: string) => !isWritable || seen.slots.has(id);
 
-  return {read, write, mayHold};
+  return {read, write, latest, loaded, mayHold};
 }

@@ -18,6 +18,8 @@ function createTable<Item extends {readonly id: string}>(name: string) {
   const put = createAction(`${name}/put`, (...items: Item[]) => ({payload: items}));
   const remove = createAction(`${name}/remove`, (ids: readonly string[]) => ({payload: ids}));
   const restore = createAction(`${name}/restore`, (records: Records<Item>) => ({payload: records}));
+  /** Changes nothing, but has the table written again. */
+  const retry = createAction(`${name}/retry`);
   const empty: TableState<Item> = {records: {}};
 
   function reducer(state = empty, action: UnknownAction): TableState<Item> {
@@ -30,9 +32,10 @@ function createTable<Item extends {readonly id: string}>(name: string) {
       for (const id of action.payload) delete records[id];
       return {records};
     }
+    if (retry.match(action)) return {records: {...state.records}};
     return restore.match(action) ? {records: action.payload} : state;
   }
-  return {name, put, remove, restore, reducer};
+  return {name, put, remove, restore, retry, reducer};
 }
 
 export const vehicles = createTable<Vehicle>('vehicles');

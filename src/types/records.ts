@@ -20,25 +20,29 @@ export interface Vehicle extends Stamped, Measurements {
   readonly type: VehicleType;
 }
 
-/** A form's state: what the user typed, chose or accepted, over what the form started on. */
+/** A form's state. */
 export interface Entries {
+  /** What the user typed, chose or accepted. A key that is missing here can follow the vehicle. */
   readonly inputs: Inputs;
+  /** What the form started on, standard values and starting choices too. */
   readonly examples: Inputs;
 }
 
-export interface Configuration extends Stamped {
-  readonly vehicleId: string;
-  readonly calculator: string;
-  /** Its own values. A key that is missing here follows the vehicle. */
-  readonly inputs: Inputs;
-  /** What each following key was when saved. It serves while the vehicle has no such value. */
+export interface Setup extends Entries {
+  /** The last of each vehicle's value that it followed, by the vehicle's name for that value. */
   readonly fallbacks: Inputs;
 }
 
-/** Unsaved inputs, under a configuration's id or, for a Quick calc, "quick:<calculator>". */
-export interface Draft {
+export interface Configuration extends Stamped, Setup {
+  readonly vehicleId: string;
+  readonly calculator: string;
+}
+
+/** Unsaved entries, under a configuration's id or, for a Quick calc, "quick:<calculator>". */
+export interface Draft extends Entries {
   readonly id: string;
-  readonly inputs: Inputs;
+  /** What a Quick calc held before these. */
+  readonly earlier?: readonly Entries[];
 }
 
 /** Under its configuration's id. */
@@ -57,6 +61,8 @@ export interface Settings {
   readonly theme: ThemeChoice;
   /** Unit symbols chosen for single fields and results, by "<calculator>.<topic>". */
   readonly units: Readonly<Record<string, string>>;
+  /** Results that the user pinned to the readout or took off it, by "<calculator>.<result>". */
+  readonly pins: Readonly<Record<string, boolean>>;
 }
 
 /** Only what the user has chosen; the rest follows the device. */

@@ -1,4 +1,5 @@
 import type {Inputs} from './field';
+import type {Entries} from './records';
 
 /** A calculator, tied to a configuration unless it is a Quick calc. */
 export interface Subject {
@@ -16,7 +17,7 @@ export type Routes = {
   VehicleDetail: {vehicleId: string};
   Catalog: {vehicleId?: string};
   Calculator: Subject;
-  SaveAs: Snapshot;
+  SaveAs: Subject & {readonly entries: Entries};
   Graph: Snapshot;
   Geometry: Snapshot;
   Help: {calculatorId: string; topic: string};

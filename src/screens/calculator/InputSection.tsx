@@ -6,7 +6,7 @@ import type {Calculator} from '../../types/calculator';
 import type {Inputs} from '../../types/field';
 import {fieldStates} from '../../utils/engine/fieldState';
 import {withRowAdded, withRowRemoved} from '../../utils/engine/rows';
-import {supplies} from '../../utils/vehicles/vehicle';
+import {resolveSetup} from '../../utils/vehicles/inheritance';
 import {useHelp} from '../hooks/useHelp';
 import type {Outcome} from '../hooks/useOutcome';
 import type {Units} from '../hooks/useUnits';
@@ -46,12 +46,12 @@ export function InputSection({
   }, [calculator, edit, editUndoably, pickUnit, help]);
 
   const form = calculator.form(session.inputs);
-  const supplied = vehicle && supplies(vehicle, own.axle);
+  const {supplied} = resolveSetup(calculator, vehicle, {inputs: own, examples: session.examples});
   const states = fieldStates(form, outcome, unitOf, useNotation())
     .filter(({field}) => vehicle || !field.vehicleOnly)
     .map(state => {
       const {key} = state.field;
-      return supplied?.[key] === undefined
+      return supplied[key] === undefined
         ? state
         : {
             ...state,

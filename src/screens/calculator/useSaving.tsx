@@ -4,7 +4,6 @@ import {MEND_FIRST} from '../../component/controls/SaveError';
 import {saveConfiguration} from '../../store/garageActions';
 import type {Calculator} from '../../types/calculator';
 import {ABOUT} from '../../utils/help/topics';
-import {setupToSave} from '../../utils/vehicles/inheritance';
 import {useHeaderSave} from '../hooks/useHeaderSave';
 import {useHelp} from '../hooks/useHelp';
 import {useWrite} from '../hooks/useWrite';
@@ -17,7 +16,7 @@ export function useSaving(
   calculator: Calculator,
   session: Session,
 ) {
-  const {configuration, vehicle, own, inputs, edit} = session;
+  const {configuration, own, examples, inputs} = session;
   const {write, error} = useWrite();
   const [refused, setRefused] = useState<typeof inputs>();
   const help = useHelp(calculator.id);
@@ -25,14 +24,12 @@ export function useSaving(
   const whenValid = (go: () => void) => () =>
     calculator.evaluate(inputs).status === 'invalid' ? setRefused(inputs) : go();
 
-  const saveAs = whenValid(() => navigation.navigate('SaveAs', {...route.params, inputs: own}));
+  const saveAs = whenValid(() =>
+    navigation.navigate('SaveAs', {...route.params, entries: {inputs: own, examples}}),
+  );
 
   const saveOver = whenValid(() => {
-    if (!configuration || !vehicle) return;
-    const edited = {...configuration, inputs: own};
-    void write(saveConfiguration(vehicle, edited, configuration.id), () =>
-      edit.replace(now => setupToSave(calculator, vehicle, {...edited, inputs: now}).inputs),
-    );
+    if (configuration) void write(saveConfiguration(configuration.id, {inputs: own, examples}));
   });
 
   const helpButton = useMemo(

@@ -6,7 +6,8 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectConfiguration, selectVehicle} from '../../store/selectors';
 import type {Inputs} from '../../types/field';
 import type {Subject} from '../../types/routes';
-import {resolvedInputs} from '../../utils/vehicles/inheritance';
+import {calculatorById} from '../../utils/calculators';
+import {resolveSetup} from '../../utils/vehicles/inheritance';
 import {useLiveInputs} from '../hooks/useLiveInputs';
 
 interface Undo {
@@ -29,19 +30,21 @@ export function useSession(subject: Subject) {
 
   // Read once: from here on the draft follows the form, and not the other way round.
   const [draft] = useState(() => selectDraft(store.getState(), draftId));
+  const [examples] = useState(() => (configuration && (draft ?? configuration).examples) ?? {});
   const autosave = useCallback(
-    (inputs: Inputs) => dispatch(keepDraft(draftId, inputs)),
-    [dispatch, draftId],
+    (inputs: Inputs) => dispatch(keepDraft(draftId, {inputs, examples})),
+    [dispatch, draftId, examples],
   );
   const {live, settled, edit} = useLiveInputs(
-    configuration ? (draft ?? configuration.inputs) : {},
+    configuration ? (draft ?? configuration).inputs : {},
     autosave,
   );
 
+  const calculator = calculatorById(subject.calculatorId);
   const resolve = useCallback(
     (inputs: Inputs) =>
-      vehicle && configuration ? resolvedInputs(vehicle, {...configuration, inputs}) : inputs,
-    [vehicle, configuration],
+      resolveSetup(calculator, vehicle, {...configuration, inputs, examples}).inputs,
+    [calculator, vehicle, configuration, examples],
   );
 
   const [undo, setUndo] = useState<Undo>();
@@ -59,11 +62,12 @@ export function useSession(subject: Subject) {
     configuration,
     vehicle,
     own: live,
+    examples,
     inputs: useMemo(() => resolve(live), [resolve, live]),
     settledInputs: useMemo(() => resolve(settled), [resolve, settled]),
     isDirty: configuration !== undefined && !shallowEqual(live, configuration.inputs),
     /** A Quick calc opens on its defaults, and offers what was typed in it last time. */
-    lastTyped: configuration ? undefined : draft,
+    lastTyped: configuration ? undefined : draft?.inputs,
     /** On offer until the next edit. */
     undo: undo?.after === live ? undo : undefined,
     resolve,

@@ -1,9 +1,11 @@
 import {useRef, useState} from 'react';
-import type {Thunk} from '../../store/createStore';
+import type {Write} from '../../store/commit';
 import {useAppDispatch} from '../../store/hooks';
 
-const WRITE_FAILED =
-  'Not saved: this device’s storage is full or unavailable. Nothing was changed.';
+const REFUSALS = {
+  failed: 'Not saved: this device’s storage is full or unavailable. Nothing was changed.',
+  gone: 'Not saved: this has been deleted in another tab.',
+};
 
 /** Runs a write and goes on only if it succeeded. A second tap while it runs does nothing. */
 export function useWrite() {
@@ -11,16 +13,14 @@ export function useWrite() {
   const isBusy = useRef(false);
   const [error, setError] = useState<string>();
 
-  async function write<Result>(
-    thunk: Thunk<Promise<Result>>,
-    then?: (result: NonNullable<Result>) => void,
-  ) {
+  async function write(thunk: Write, then?: () => void) {
     if (isBusy.current) return;
     isBusy.current = true;
     const result = await dispatch(thunk);
     isBusy.current = false;
-    setError(result ? undefined : WRITE_FAILED);
-    if (result) then?.(result);
+    setError(result === 'written' ? undefined : REFUSALS[result]);
+    if (result === 'written') then?.();
+    return result;
   }
   return {write, error};
 }

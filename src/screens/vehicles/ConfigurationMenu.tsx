@@ -2,8 +2,12 @@ import {useState} from 'react';
 import {Dialog, OptionList} from '../../component/controls/Dialog';
 import {Text} from '../../component/controls/Text';
 import {NameField} from '../../component/form/NameField';
-import {addConfiguration, deleteConfiguration, saveConfiguration} from '../../store/garageActions';
-import type {Configuration, Vehicle} from '../../types/records';
+import {
+  deleteConfiguration,
+  duplicateConfiguration,
+  renameConfiguration,
+} from '../../store/garageActions';
+import type {Configuration} from '../../types/records';
 import {nameProblem} from '../../utils/vehicles/names';
 import {useWrite} from '../hooks/useWrite';
 
@@ -14,20 +18,19 @@ const ACTIONS = [
 ] as const;
 
 interface Props {
-  readonly vehicle: Vehicle;
   readonly configuration: Configuration;
   readonly onClose: () => void;
 }
 
 /** One dialog through every step: iOS cannot present a second while the first is closing. */
-export function ConfigurationMenu({vehicle, configuration, onClose}: Props) {
+export function ConfigurationMenu({configuration, onClose}: Props) {
   const [step, setStep] = useState<'rename' | 'delete'>();
   const [name, setName] = useState(configuration.name);
   const {write, error} = useWrite();
   const dialog = {error, onCancel: onClose};
 
   if (step === 'delete') {
-    const onPress = () => write(deleteConfiguration(vehicle, configuration.id), onClose);
+    const onPress = () => write(deleteConfiguration(configuration.id), onClose);
     return (
       <Dialog
         {...dialog}
@@ -40,8 +43,8 @@ export function ConfigurationMenu({vehicle, configuration, onClose}: Props) {
   }
   if (step === 'rename') {
     const problem = nameProblem(name);
-    const renamed = {...configuration, name: name.trim()};
-    const onPress = () => !problem && write(saveConfiguration(vehicle, renamed), onClose);
+    const onPress = () =>
+      !problem && write(renameConfiguration(configuration.id, name.trim()), onClose);
     return (
       <Dialog {...dialog} title="Rename" confirm={{label: 'Rename', kind: 'primary', onPress}}>
         <NameField label="Name" value={name} error={problem} onChange={setName} />
@@ -54,7 +57,7 @@ export function ConfigurationMenu({vehicle, configuration, onClose}: Props) {
         options={ACTIONS}
         onChoose={action =>
           action === 'duplicate'
-            ? write(addConfiguration(vehicle, configuration), onClose)
+            ? write(duplicateConfiguration(configuration.id), onClose)
             : setStep(action)
         }
       />

@@ -7,7 +7,7 @@ import {useAppSelector} from '../../store/hooks';
 import type {Configuration, Vehicle} from '../../types/records';
 import {calculatorById} from '../../utils/calculators';
 import {resultLine} from '../../utils/units/resultText';
-import {resolvedInputs} from '../../utils/vehicles/inheritance';
+import {resolveSetup} from '../../utils/vehicles/inheritance';
 import {useOutcome} from '../hooks/useOutcome';
 import {useUnits} from '../hooks/useUnits';
 
@@ -27,7 +27,10 @@ export const ConfigurationRow = memo(function ConfigurationRow({
 }: Props) {
   const calculator = calculatorById(configuration.calculator);
   const [headline] = calculator.results;
-  const {results, trouble: status} = useOutcome(calculator, resolvedInputs(vehicle, configuration));
+  const {results, trouble: status} = useOutcome(
+    calculator,
+    resolveSetup(calculator, vehicle, configuration).inputs,
+  );
   const hasDraft = useAppSelector(state => selectDraft(state, configuration.id) !== undefined);
   const figure = resultLine(
     headline,

@@ -5,13 +5,7 @@ import {ErrorText} from '../../component/controls/ErrorText';
 import {Heading, Stack, useScrolling} from '../../component/controls/layout';
 import {ListRow} from '../../component/controls/ListRow';
 import {NameField} from '../../component/form/NameField';
-import {draftIdOf} from '../../store/draftActions';
-import {
-  newConfiguration,
-  newStamp,
-  saveConfiguration,
-  selectFreeName,
-} from '../../store/garageActions';
+import {newConfiguration, newStamp, saveAs, selectFreeName} from '../../store/garageActions';
 import {useAppSelector} from '../../store/hooks';
 import {selectConfiguration, selectVehicle, selectVehicles} from '../../store/selectors';
 import type {Vehicle} from '../../types/records';
@@ -24,7 +18,7 @@ import type {ScreenProps} from '../routing';
 
 /** A copy stays with its vehicle. A Quick calc goes to any vehicle, or to a new one. */
 export function SaveAsScreen({navigation, route: {params}}: ScreenProps<'SaveAs'>) {
-  const {calculatorId, inputs} = params;
+  const {calculatorId, entries} = params;
   const calculator = calculatorById(calculatorId);
   const original = useAppSelector(state => selectConfiguration(state, params.configurationId));
   const vehicles = useAppSelector(selectVehicles);
@@ -50,10 +44,14 @@ export function SaveAsScreen({navigation, route: {params}}: ScreenProps<'SaveAs'
       type: 'car',
     };
     const setup = original
-      ? {...original, inputs}
-      : setupFromQuickCalc(calculator, vehicle, inputs);
-    const copy = newConfiguration(vehicle, {...setup, calculator: calculatorId, name: name.trim()});
-    void write(saveConfiguration(vehicle, copy, draftIdOf(params)), () =>
+      ? {...original, ...entries}
+      : setupFromQuickCalc(calculator, vehicle, entries);
+    const copy = newConfiguration(vehicle.id, {
+      ...setup,
+      calculator: calculatorId,
+      name: name.trim(),
+    });
+    void write(saveAs(copy, params, chosen ? undefined : vehicle), () =>
       navigation.popTo('Calculator', {calculatorId, configurationId: copy.id}),
     );
   }

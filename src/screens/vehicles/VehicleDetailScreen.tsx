@@ -83,11 +83,7 @@ export function VehicleDetailScreen({navigation, route}: ScreenProps<'VehicleDet
         )}
       />
       {menuFor && (
-        <ConfigurationMenu
-          vehicle={vehicle}
-          configuration={menuFor}
-          onClose={() => setMenuFor(undefined)}
-        />
+        <ConfigurationMenu configuration={menuFor} onClose={() => setMenuFor(undefined)} />
       )}
     </>
   );

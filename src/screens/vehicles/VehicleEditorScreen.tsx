@@ -12,7 +12,7 @@ import {Fields, keysOf} from '../../component/form/Fields';
 import {FocusChain} from '../../component/form/FocusChain';
 import {NameField} from '../../component/form/NameField';
 import {useNotation} from '../../component/theme';
-import {deleteVehicle, newStamp, saveVehicle} from '../../store/garageActions';
+import {addVehicle, changeVehicle, deleteVehicle, newStamp} from '../../store/garageActions';
 import {useAppSelector} from '../../store/hooks';
 import {selectVehicle} from '../../store/selectors';
 import type {Vehicle} from '../../types/records';
@@ -23,7 +23,7 @@ import {
   measurementForm,
   measurementsOf,
   VEHICLE_TYPES,
-  withMeasurements,
+  vehicleChanges,
 } from '../../utils/vehicles/vehicle';
 import {useHeaderSave} from '../hooks/useHeaderSave';
 import {useLiveInputs} from '../hooks/useLiveInputs';
@@ -64,8 +64,12 @@ export function VehicleEditorScreen({navigation, route}: ScreenProps<'VehicleEdi
 
   useHeaderSave(() => {
     setTried(true);
-    const vehicle = withMeasurements({...original, name: name.trim(), type}, live);
-    if (isValid) void write(saveVehicle(vehicle), () => setEnding('saved'));
+    if (!isValid) return;
+    const changes = vehicleChanges(original, {name: name.trim(), type}, live);
+    const save = isNew
+      ? addVehicle({...original, ...changes})
+      : changeVehicle(original.id, changes);
+    void write(save, () => setEnding('saved'));
   });
 
   return (

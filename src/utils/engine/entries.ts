@@ -18,7 +18,7 @@ export interface Setting {
 /** One choice can reveal another, which can reveal numbers. */
 const MOST_ROUNDS = 4;
 
-const merged = ({inputs, examples}: Entries): Inputs => ({...examples, ...inputs});
+export const merged = ({inputs, examples}: Entries): Inputs => ({...examples, ...inputs});
 
 const isStandard = (field: Field, value: InputValue | undefined) =>
   field.kind === 'choice' || value === '' || (field.standard === true && value === field.default);

@@ -1,42 +1,74 @@
-// Values resolve as: defaults, then what was saved as a fallback, then the vehicle's, then own.
+// Values resolve as: defaults, then examples, then fallbacks, then the vehicle's, then the user's own.
 import type {Calculator} from '../../types/calculator';
 import type {Inputs, InputValue} from '../../types/field';
-import type {Configuration, Vehicle} from '../../types/records';
-import {supplies} from './vehicle';
+import type {Entries, Setup, Vehicle} from '../../types/records';
+import type {UnitSystem} from '../../types/units';
+import {merged, startEntries} from '../engine/entries';
+import {vehicleValues} from './vehicle';
 
-export type Setup = Pick<Configuration, 'inputs' | 'fallbacks'>;
+type Values = Record<string, InputValue | undefined>;
 
-export function resolvedInputs(vehicle: Vehicle, {inputs, fallbacks}: Setup): Inputs {
-  const supplied = Object.entries(supplies(vehicle, inputs.axle));
-  return {
-    ...fallbacks,
-    ...Object.fromEntries(supplied.filter(([, value]) => value !== undefined)),
-    ...inputs,
-  };
+export interface ResolvedSetup {
+  /** Every layer merged, for `evaluate`. */
+  readonly inputs: Inputs;
+  /** By field: the vehicle's value for it, whether or not the user has overridden that. */
+  readonly supplied: Inputs;
+  /** By field: the fallback that it rests on, since its vehicle has lost that value. */
+  readonly kept: Inputs;
 }
 
-/** Writes down every value, so that a later change of a default never alters saved work. */
+export function resolveSetup(
+  calculator: Calculator,
+  vehicle: Vehicle | undefined,
+  setup: Entries & Partial<Setup>,
+): ResolvedSetup {
+  const {inputs, examples, fallbacks = {}} = setup;
+  const known = vehicle ? vehicleValues(vehicle) : {};
+  const supplied: Values = {};
+  const kept: Values = {};
+  for (const [key, name] of Object.entries(calculator.follows(merged(setup)))) {
+    if (known[name] !== undefined) supplied[key] = known[name];
+    else if (fallbacks[name] !== undefined && inputs[key] === undefined)
+      kept[key] = fallbacks[name];
+  }
+  return {inputs: {...examples, ...kept, ...supplied, ...inputs}, supplied, kept};
+}
+
+/** What a new configuration starts on: examples that fit the vehicle, in these units. */
+export function startSetup(calculator: Calculator, vehicle: Vehicle, system: UnitSystem): Setup {
+  const resolve = (entries: Entries) => resolveSetup(calculator, vehicle, entries).inputs;
+  return {...startEntries(calculator, {system, vehicleType: vehicle.type, resolve}), fallbacks: {}};
+}
+
+/** The fallbacks brought up to date with the vehicle, with all that the setup's form follows. */
+export function fallbacksFor(calculator: Calculator, vehicle: Vehicle, setup: Setup): Inputs {
+  const known = vehicleValues(vehicle);
+  const follows = calculator.follows(merged(setup));
+  const {fields} = calculator.form(resolveSetup(calculator, vehicle, setup).inputs);
+  const names = fields.flatMap(({key}) => (key in setup.inputs ? [] : (follows[key] ?? [])));
+  const fallbacks: Values = {...setup.fallbacks};
+  for (const name of [...Object.keys(fallbacks), ...names]) {
+    if (known[name] !== undefined) fallbacks[name] = known[name];
+  }
+  return fallbacks;
+}
+
+/** Writes down every shown value: one that nobody gave is an example, and stays one. */
 export function setupToSave(calculator: Calculator, vehicle: Vehicle, setup: Setup): Setup {
-  const resolved = resolvedInputs(vehicle, setup);
-  const shared = supplies(vehicle, setup.inputs.axle);
-  const inputs: Record<string, InputValue | undefined> = {...setup.inputs};
-  const fallbacks: Record<string, InputValue | undefined> = {};
-  for (const [key, value] of Object.entries(calculator.form(resolved).values)) {
-    if (key in setup.inputs) continue;
-    (key in shared ? fallbacks : inputs)[key] = resolved[key] ?? value;
-  }
-  return {inputs, fallbacks};
+  const {inputs} = resolveSetup(calculator, vehicle, setup);
+  const {fields, values} = calculator.form(inputs);
+  const examples: Values = {...setup.examples};
+  for (const {key} of fields) if (inputs[key] === undefined) examples[key] = values[key];
+  return {inputs: setup.inputs, examples, fallbacks: fallbacksFor(calculator, vehicle, setup)};
 }
 
-/** A Quick calc keeps the numbers on screen: those that differ from the vehicle's override it. */
-export function setupFromQuickCalc(calculator: Calculator, vehicle: Vehicle, typed: Inputs): Setup {
-  const {fields, values} = calculator.form(typed);
-  const shared = supplies(vehicle, values.axle);
-  const inputs = {...typed};
-  for (const {key} of fields) {
-    if (shared[key] === undefined) continue;
-    if (shared[key] === values[key]) delete inputs[key];
-    else inputs[key] = values[key];
-  }
-  return {inputs, fallbacks: {}};
+/** What was typed overrides the vehicle where it differs. An example never does. */
+export function setupFromQuickCalc(
+  calculator: Calculator,
+  vehicle: Vehicle,
+  quick: Entries,
+): Setup {
+  const {supplied} = resolveSetup(calculator, vehicle, quick);
+  const own = Object.entries(quick.inputs).filter(([key, value]) => value !== supplied[key]);
+  return {inputs: Object.fromEntries(own), examples: quick.examples, fallbacks: {}};
 }

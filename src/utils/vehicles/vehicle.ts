@@ -2,7 +2,7 @@ import type {Inputs, Option} from '../../types/field';
 import type {MeasurementKey, Measurements, Vehicle, VehicleType} from '../../types/records';
 import {USUAL} from '../calculators/commonFields';
 import {mass, optional, percent, size} from '../engine/fields';
-import {resolveForm, toFields} from '../engine/form';
+import {fieldIssue, resolveForm, toFields} from '../engine/form';
 
 export const VEHICLE_TYPES: readonly Option<VehicleType>[] = [
   {value: 'car', label: 'Car'},
@@ -42,22 +42,29 @@ export const measurementsOf = (source: Vehicle | Inputs): Measurements =>
     ),
   );
 
-/** The vehicle with exactly these measurements: one that was emptied is gone. */
-export const withMeasurements = (vehicle: Vehicle, inputs: Inputs): Vehicle => ({
-  ...vehicle,
-  ...Object.fromEntries([...MEASUREMENT_KEYS].map(key => [key, undefined])),
-  ...measurementsOf(inputs),
-});
-
-/** The inputs that a vehicle can supply, with undefined for any that it lacks. */
-export function supplies(vehicle: Vehicle, axle: Inputs[string]): Inputs {
-  const trackMm = axle === 'rear' ? vehicle.trackRearMm : vehicle.trackFrontMm;
-  return {
-    wheelbaseMm: vehicle.wheelbaseMm,
-    cgHeightMm: vehicle.cgHeightMm,
-    massKg: vehicle.massKg,
-    frontWeightPct: vehicle.frontWeightPct,
-    trackMm: hasTrack(vehicle.type) ? trackMm : undefined,
-    wheelsOnAxle: hasTrack(vehicle.type) ? 2 : 1,
-  };
+/** What an editor's form changes. A measurement that was emptied, or is hidden and invalid, goes. */
+export function vehicleChanges(
+  original: Vehicle,
+  edited: Pick<Vehicle, 'name' | 'type'>,
+  inputs: Inputs,
+): Partial<Vehicle> {
+  const before: Inputs = {...original};
+  const valid = measurementFields('car').map(field => {
+    const value = inputs[field.key];
+    return [field.key, value === '' || fieldIssue(field, value) ? undefined : value] as const;
+  });
+  return Object.fromEntries(
+    [...Object.entries(edited), ...valid].filter(([key, value]) => value !== before[key]),
+  );
 }
+
+/** All that a field can follow. A track that its type hides is not among them. */
+export const vehicleValues = (vehicle: Vehicle): Inputs =>
+  hasTrack(vehicle.type)
+    ? {...measurementsOf(vehicle), wheelsOnAxle: 2}
+    : {
+        ...measurementsOf(vehicle),
+        wheelsOnAxle: 1,
+        trackFrontMm: undefined,
+        trackRearMm: undefined,
+      };

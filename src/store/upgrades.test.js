@@ -1,0 +1,124 @@
+import {near} from '../utils/testing/support';
+import {keepDraft, selectDraft, selectRestorable} from './draftActions';
+import IN_USE from './fixtures/version-1-in-use.json';
+import VERSION_1 from './fixtures/version-1.json';
+import VERSION_2 from './fixtures/version-2.json';
+import {changeVehicle, renameConfiguration, saveConfiguration} from './garageActions';
+import {selectFinding, selectHasUnwritten, selectSettings} from './selectors';
+import {setPin} from './settingsActions';
+import {sweeps} from './tables';
+import {holding, launch, stocked, typed} from './testing/launch';
+import {refuse} from './testing/memoryStorage';
+
+test.each([
+  [1, VERSION_1, {}],
+  [2, VERSION_2, {'wishbone.camberDeg': true, 'leafSpring.sagMm': false}],
+])('the frozen version %i fixture opens whole, with no write', async (_version, texts, pins) => {
+  const app = await launch({...holding(texts), set: refuse, delete: refuse});
+  expect(app.names('vehicles')).toEqual(['Track car', 'カブ "№1"']);
+  expect(app.results('Front coils').rateNPerMm).toEqual(near(25.6932, 1e-5));
+  expect(app.results('Rear pack').rateNPerMm).toEqual(near(256 / 3));
+  expect(app.results('Full lock')).toMatchObject({
+    turningCircleMm: near(9600),
+    pivotSpacingMm: 1450,
+  });
+  expect(app.results('Twin shocks').frequencyHz).toEqual(near(2.234104, 1e-6));
+  expect(app.select(selectDraft, app.named('Front coils').id).inputs.wireDiameterMm).toBe('5/');
+  expect(app.select(selectDraft, 'quick:strut').inputs).toEqual({rollDeg: 2});
+  expect(app.all('sweeps')).toMatchObject([{variable: 'activeCoils', min: 4, max: 10, steps: 13}]);
+  expect(app.select(selectSettings)).toEqual({
+    unitSystem: 'english',
+    decimals: 3,
+    theme: 'dark',
+    units: {'coilSpring.rateNPerMm': 'kg/mm'},
+    pins,
+  });
+  expect(app.select(selectFinding)).toBeUndefined();
+  expect(app.select(selectHasUnwritten)).toBe(false);
+});
+
+test('version 2 keeps examples, fallbacks and a Quick calc’s earlier entries apart', async () => {
+  const app = await launch(holding(VERSION_2));
+  expect(app.named('Front coils').examples.activeCoils).toBe(8);
+  expect(app.named('Front coils').inputs.activeCoils).toBeUndefined();
+  expect(app.resolve(app.named('Twin shocks').id).kept).toEqual({massKg: 280});
+  expect(app.select(selectRestorable, 'quick:strut')).toEqual([
+    {inputs: {rollDeg: 2}, examples: {trackMm: 1498.6}},
+    typed({travelMm: 25}),
+  ]);
+});
+
+test('every table’s version 1 record is written as version 2 once it changes', async () => {
+  const storage = stocked();
+  const app = await launch(storage);
+  await app.dispatch(changeVehicle(app.named('Track car').id, {name: 'Race car'}));
+  await app.dispatch(renameConfiguration(app.named('Front coils').id, 'Stock'));
+  app.dispatch(keepDraft(app.named('Stock').id, typed({activeCoils: 5})));
+  app.dispatch(sweeps.put({...app.all('sweeps')[0], steps: 7}));
+  app.dispatch(setPin('strut.camberDeg', true));
+  await app.flush();
+  const versions = [...storage.map.values()].map(
+    text => Object.values(JSON.parse(text))[0].version,
+  );
+  expect(versions).toEqual([2, 2, 2, 2, 2]);
+
+  const again = await launch(storage);
+  expect(again.select(selectFinding)).toBeUndefined();
+  expect(again.select(selectSettings)).toMatchObject({
+    decimals: 3,
+    pins: {'strut.camberDeg': true},
+  });
+});
+
+test('version 1 values count as typed, and Rates and frequency gains no track', async () => {
+  const app = await launch(holding(IN_USE.stored));
+  const stored = JSON.parse(IN_USE.stored['suspension.configurations']);
+  for (const {id, inputs} of app.all('configurations')) expect(inputs).toEqual(stored[id].inputs);
+  const ids = app
+    .all('configurations')
+    .filter(({calculator}) => calculator === 'springFrequency')
+    .map(({id}) => id);
+  const records = [...app.all('configurations'), ...app.all('drafts')].filter(({id}) =>
+    [...ids, 'quick:springFrequency'].includes(id),
+  );
+  expect(records.length).toBeGreaterThan(ids.length + 1);
+  for (const {examples} of records) expect(examples).toEqual({trackMm: ''});
+});
+
+// That release's own store wrote this data, from model-written edits, and its formulas the results.
+describe('version 1 data from ordinary use gives the same results', () => {
+  const sameAs = expected =>
+    typeof expected === 'string'
+      ? {status: expected}
+      : {
+          results: Object.fromEntries(
+            Object.entries(expected).map(([key, value]) => [
+              key,
+              typeof value === 'number'
+                ? expect.closeTo(value, 6 - Math.log10(Math.abs(value) + 1))
+                : value,
+            ]),
+          ),
+        };
+
+  function expectSameResults(app) {
+    for (const [id, expected] of Object.entries(IN_USE.saved)) {
+      expect(app.resolve(id)).toMatchObject(sameAs(expected));
+    }
+    for (const [id, expected] of Object.entries(IN_USE.drafts)) {
+      expect(app.resolve(id, app.select(selectDraft, id))).toMatchObject(sameAs(expected));
+    }
+  }
+
+  test('as it opens', async () => expectSameResults(await launch(holding(IN_USE.stored))));
+
+  test('with its configurations rewritten and its drafts still in version 1', async () => {
+    const storage = holding(IN_USE.stored);
+    const app = await launch(storage);
+    for (const configuration of app.all('configurations')) {
+      await app.dispatch(saveConfiguration(configuration.id, configuration));
+    }
+    storage.set('suspension.drafts', IN_USE.stored['suspension.drafts']);
+    expectSameResults(await launch(storage));
+  });
+});
