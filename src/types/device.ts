@@ -1,3 +1,4 @@
+import type {Settings} from './records';
 import type {UnitSystem} from './units';
 
 /** Any method may throw. `set` may also fail silently, so callers read back. */
@@ -18,3 +19,6 @@ export type SharePng = (png: {dataUri: string; name: string}) => Promise<void>;
 
 /** Hands text to the user, and says how. A cancel resolves; a failure rejects. */
 export type ShareText = (text: string) => Promise<'shared' | 'copied'>;
+
+/** Gives the app's theme to what the system draws around it: its bars, sheets and scrollbars. */
+export type SetSystemTheme = (theme: Settings['theme']) => void;
