@@ -1,5 +1,4 @@
 import {useEffect, useState} from 'react';
-import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {deviceLocale} from './src/api/locale';
@@ -15,14 +14,12 @@ export default function App() {
   }, []);
 
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        {store && (
-          <Provider store={store}>
-            <Shell />
-          </Provider>
-        )}
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      {store && (
+        <Provider store={store}>
+          <Shell />
+        </Provider>
+      )}
+    </SafeAreaProvider>
   );
 }

@@ -1,20 +1,15 @@
 import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
+import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {PropsWithChildren} from 'react';
 import {Platform} from 'react-native';
 import {useTheme} from '../component/theme';
 import {FONTS} from '../component/theme/tokens';
 import type {Routes} from '../types/routes';
 import {calculatorById} from '../utils/calculators';
-import {CalculatorScreen} from './calculator/CalculatorScreen';
-import {CatalogScreen} from './CatalogScreen';
-import {GeometryScreen} from './GeometryScreen';
-import {GraphScreen} from './graph/GraphScreen';
-import {HelpScreen} from './HelpScreen';
-import {SettingsScreen} from './SettingsScreen';
+import {Boundary} from './Boundary';
+import * as later from './laterScreens';
 import {HomeScreen} from './vehicles/HomeScreen';
-import {SaveAsScreen} from './vehicles/SaveAsScreen';
-import {VehicleDetailScreen} from './vehicles/VehicleDetailScreen';
-import {VehicleEditorScreen} from './vehicles/VehicleEditorScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -26,6 +21,31 @@ const titled =
   ({route}: {route: {params: {calculatorId: string}}}) => ({
     title: calculatorById(route.params.calculatorId).title + suffix,
   });
+
+/** Only these load the gesture library, and Reanimated with it. */
+const WITH_GESTURES: readonly (keyof Routes)[] = ['Graph', 'Geometry', 'Help'];
+
+interface FrameProps {
+  readonly route: {name: keyof Routes};
+  readonly navigation: Pick<NativeStackNavigationProp<Routes>, 'goBack' | 'setOptions'>;
+}
+
+/** What surrounds each screen. */
+function Frame({route, navigation, children}: PropsWithChildren<FrameProps>) {
+  return (
+    <Boundary
+      onBack={route.name === 'Home' ? undefined : navigation.goBack}
+      // A screen's buttons in the header would outlive it.
+      onError={() => navigation.setOptions({headerRight: undefined})}
+    >
+      {WITH_GESTURES.includes(route.name) ? (
+        <later.GestureHandlerRootView>{children}</later.GestureHandlerRootView>
+      ) : (
+        children
+      )}
+    </Boundary>
+  );
+}
 
 export function Navigator() {
   const {colors, isDark} = useTheme();
@@ -43,6 +63,7 @@ export function Navigator() {
   return (
     <NavigationContainer theme={theme}>
       <Stack.Navigator
+        screenLayout={props => <Frame {...props} />}
         screenOptions={{
           headerTitleStyle: {fontFamily: FONTS.bold, fontWeight: TITLE_WEIGHT, fontSize: 19},
           headerBackButtonDisplayMode: 'minimal',
@@ -57,7 +78,7 @@ export function Navigator() {
         />
         <Stack.Screen
           name="VehicleEditor"
-          component={VehicleEditorScreen}
+          getComponent={() => later.VehicleEditorScreen}
           options={({route}) => ({
             title: route.params.vehicleId ? 'Edit vehicle' : 'New vehicle',
             headerBackButtonMenuEnabled: false,
@@ -65,28 +86,40 @@ export function Navigator() {
         />
         <Stack.Screen
           name="VehicleDetail"
-          component={VehicleDetailScreen}
+          getComponent={() => later.VehicleDetailScreen}
           options={{title: 'Vehicle'}}
         />
         <Stack.Screen
           name="Catalog"
-          component={CatalogScreen}
+          getComponent={() => later.CatalogScreen}
           options={({route}) => ({
             title: route.params.vehicleId ? 'Add configuration' : 'Quick calc',
           })}
         />
-        <Stack.Screen name="Calculator" component={CalculatorScreen} options={titled('')} />
+        <Stack.Screen
+          name="Calculator"
+          getComponent={() => later.CalculatorScreen}
+          options={titled('')}
+        />
         <Stack.Screen
           name="SaveAs"
-          component={SaveAsScreen}
+          getComponent={() => later.SaveAsScreen}
           options={{title: 'Save as configuration'}}
         />
-        <Stack.Screen name="Graph" component={GraphScreen} options={titled(' graph')} />
-        <Stack.Screen name="Geometry" component={GeometryScreen} options={titled(' geometry')} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen
+          name="Graph"
+          getComponent={() => later.GraphScreen}
+          options={titled(' graph')}
+        />
+        <Stack.Screen
+          name="Geometry"
+          getComponent={() => later.GeometryScreen}
+          options={titled(' geometry')}
+        />
+        <Stack.Screen name="Settings" getComponent={() => later.SettingsScreen} />
         <Stack.Screen
           name="Help"
-          component={HelpScreen}
+          getComponent={() => later.HelpScreen}
           options={{presentation: 'transparentModal', animation: 'fade', headerShown: false}}
         />
       </Stack.Navigator>

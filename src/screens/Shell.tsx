@@ -7,6 +7,7 @@ import {
   useWindowDimensions,
   View,
 } from 'react-native';
+import {setSystemTheme} from '../api/appearance';
 import {appliedTextScale} from '../api/textScale';
 import type {Theme} from '../component/theme';
 import {NotationContext, ThemeContext} from '../component/theme';
@@ -14,11 +15,13 @@ import {COLORS, COLUMN_WIDTH} from '../component/theme/tokens';
 import {flush} from '../store/commit';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {selectNotation, selectSettings} from '../store/selectors';
+import {Boundary} from './Boundary';
 import {Navigator} from './Navigator';
 import {StorageNotice} from './StorageNotice';
 
 function useUserTheme(): Theme {
   const choice = useAppSelector(state => selectSettings(state).theme);
+  useEffect(() => setSystemTheme(choice), [choice]);
   const system = useColorScheme();
   const isDark = (choice === 'system' ? system : choice) === 'dark';
   const [fontScale] = useState(appliedTextScale);
@@ -49,7 +52,10 @@ export function Shell() {
           style={{flex: 1, backgroundColor: theme.colors.ground}}
         >
           <View style={{flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center'}}>
-            <Navigator />
+            {/* Each screen has its own. This one is for the headers. */}
+            <Boundary>
+              <Navigator />
+            </Boundary>
             <StorageNotice />
           </View>
         </KeyboardAvoidingView>
