@@ -1,5 +1,5 @@
 import type {Calculator} from '../../types/calculator';
-import type {Inputs, Limits} from '../../types/field';
+import type {Inputs, Limits, NumberField} from '../../types/field';
 import type {Sample} from './solveLeads';
 import {crosses, isAnswer, leadAt, NOISE} from './solveLeads';
 
@@ -25,8 +25,8 @@ const WIDEST_FACTOR = 1e9;
 const MAX_SAMPLES = 90;
 
 /** What must stay above zero moves by factors; the rest by amounts of a size usual for it. */
-function axisOf({min, max, aboveMin, quantity}: Limits, start: number) {
-  const scale = Math.max(Math.abs(start), quantity === 'length' ? 100 : 10);
+function axisOf({min, max, aboveMin, usual}: NumberField, start: number) {
+  const scale = Math.max(Math.abs(start), Math.min(100, (usual[1] - usual[0]) / 10));
   const low = aboveMin ? start / WIDEST_FACTOR : min;
   const high = Math.min(max, (aboveMin ? start : scale) * WIDEST_FACTOR);
   const away = (by: number) => (aboveMin ? start * Math.exp(by) : start + scale * Math.sinh(by));
@@ -54,7 +54,7 @@ function isFlat(samples: readonly Sample[]): boolean {
  * Marches outward, nearest stride first, and follows each lead as it turns up. It ends once
  * nothing is left to try that is nearer than an answer.
  */
-function search(field: Limits, start: number, missAt: MissAt, isZero: boolean) {
+function search(field: NumberField, start: number, missAt: MissAt, isZero: boolean) {
   const {valueAt, march} = axisOf(field, start);
   const distance = (by: number) => Math.abs(valueAt(by) - start);
   march.sort((a, b) => distance(a) - distance(b));
@@ -122,7 +122,9 @@ export function solve(calculator: Calculator, inputs: Inputs, goal: Goal): Solut
     return typeof value === 'number' ? (value - target) / size : NaN;
   };
   const start =
-    field.aboveMin && present <= 0 ? 1 : Math.min(field.max, Math.max(field.min, present));
+    field.aboveMin && present <= 0
+      ? field.usual[1]
+      : Math.min(field.max, Math.max(field.min, present));
   const {samples, best} = field.whole
     ? searchWhole(field, start, missAt)
     : search(field, start, missAt, target === 0);

@@ -1,86 +1,194 @@
-import type {Inputs} from '../../../types/field';
-import {angle, choice, coordinate, count, percent, size} from '../../engine/unconverted/fields';
+import type {Unchecked, Values} from '../../../types/definition';
+import type {End, Usual} from '../../../types/field';
+import {angle, choice, coordinate, count, MORE, percent, size} from '../../engine/fields';
+import {cgHeight, wheelbase} from '../commonFields';
 
-export const isChain = (values: Inputs) => values.axle === 'chain';
+/** The way to the other axle, and its opposite, in the words of someone standing beside this one. */
+export const WAYS = {
+  front: {toward: 'behind', away: 'ahead of'},
+  rear: {toward: 'ahead of', away: 'behind'},
+} as const;
 
-export const knows = (geometry: string) => (values: Inputs) =>
-  !isChain(values) && values.geometry === geometry;
+export const CENTER_X: Usual = [-10_000, 10_000];
+export const CENTER_Z: Usual = [-1000, 2500];
+export const SLOPE_DEG: Usual = [-50, 50];
+const AT_AXLE: Usual = [-350, 350];
+const ON_CHASSIS: Usual = [-1500, 1800];
+const HEIGHT: Usual = [45, 1300];
 
-const usesWheelCenter = (values: Inputs) =>
-  !knows('angle')(values) &&
-  (values.brakes === 'inboard' || values.axle === 'independent' || isChain(values));
+const height = (point: string, initial: number, usual = HEIGHT) =>
+  coordinate(`${point} height`, initial, usual);
 
-/** `ahead` is the way to the other axle, in the words of someone standing beside this one. */
-export function sideViewFields(ahead: 'ahead of' | 'behind', instantCenterZMm: number) {
-  const center = {shown: knows('instantCenter')};
-  const link = {shown: knows('links')};
-  const hint = `Negative if it is ${ahead === 'behind' ? 'ahead of' : 'behind'} the axle`;
+const pivotSpan = (arm: string, initial: number) =>
+  size(`${arm} pivot spacing`, initial, [70, 900], {hint: 'Level, from front pivot to rear pivot'});
+
+function sideViewFields(end: End) {
+  const {toward, away} = WAYS[end];
+  const place = (point: string, initial: number, usual: Usual, heading?: string) =>
+    coordinate(`${point}, ${toward} the axle`, initial, usual, {
+      heading,
+      hint: heading && `Negative if it is ${away} the axle`,
+    });
   return {
-    wheelbaseMm: size('Wheelbase', values => (isChain(values) ? 1400 : 2600)),
-    cgHeightMm: size('Center of gravity height', values => (isChain(values) ? 650 : 500)),
-    tireRadiusMm: size('Wheel center height', 310, {more: values => !usesWheelCenter(values)}),
-    geometry: choice(
-      'What you know',
-      [
-        {value: 'instantCenter', label: 'Instant center'},
-        {value: 'links', label: 'Link bolts'},
-        {value: 'angle', label: 'Angle'},
-      ],
-      {shown: values => !isChain(values)},
-    ),
-    instantCenterXMm: coordinate(`Instant center, ${ahead} the axle`, 3000, center),
-    instantCenterZMm: coordinate('Instant center height', instantCenterZMm, center),
-    armAngleDeg: angle('Side-view arm angle', 5, {
-      shown: knows('angle'),
-      hint: 'Positive if it rises toward the other axle',
+    instantCenterXMm: place('Instant center', 3000, CENTER_X),
+    instantCenterZMm: height('Instant center', end === 'front' ? 250 : 400, CENTER_Z),
+    armAngleDeg: angle('Side-view angle', 5, SLOPE_DEG),
+    lowerAxleXMm: place('Lower axle bolt', 0, AT_AXLE, 'Lower link'),
+    lowerAxleZMm: height('Lower axle bolt', 200),
+    lowerChassisXMm: place('Lower chassis bolt', 600, ON_CHASSIS),
+    lowerChassisZMm: height('Lower chassis bolt', 220),
+    lowerFrontZMm: height('Lower front pivot', 180),
+    lowerRearZMm: height('Lower rear pivot', 192),
+    lowerPivotSpanMm: pivotSpan('Lower', 340),
+    upperAxleXMm: place('Upper axle bolt', 0, AT_AXLE, 'Upper link'),
+    upperAxleZMm: height('Upper axle bolt', 450),
+    upperChassisXMm: place('Upper chassis bolt', 400, ON_CHASSIS),
+    upperChassisZMm: height('Upper chassis bolt', 420),
+    upperFrontZMm: height('Upper front pivot', 420),
+    upperRearZMm: height('Upper rear pivot', 404),
+    upperPivotSpanMm: pivotSpan('Upper', 240),
+    strutTopXMm: place('Top mount', 45, AT_AXLE, 'Strut'),
+    strutTopZMm: height('Top mount', 790, [250, 1700]),
+    strutLeanDeg: angle('Strut lean', 4, [-25, 25], {
+      hint: 'From upright, positive when its top leans toward the rear',
     }),
-    lowerAxleXMm: coordinate(`Lower axle bolt, ${ahead} the axle`, 0, {
-      ...link,
-      heading: 'Lower link',
-      hint,
-    }),
-    lowerAxleZMm: coordinate('Lower axle bolt height', 200, link),
-    lowerChassisXMm: coordinate(`Lower chassis bolt, ${ahead} the axle`, 600, link),
-    lowerChassisZMm: coordinate('Lower chassis bolt height', 220, link),
-    upperAxleXMm: coordinate(`Upper axle bolt, ${ahead} the axle`, 0, {
-      ...link,
-      heading: 'Upper link',
-    }),
-    upperAxleZMm: coordinate('Upper axle bolt height', 450, link),
-    upperChassisXMm: coordinate(`Upper chassis bolt, ${ahead} the axle`, 400, link),
-    upperChassisZMm: coordinate('Upper chassis bolt height', 420, link),
   };
 }
 
-export const brakeFields = {
+const body = {
+  wheelbaseMm: wheelbase,
+  cgHeightMm: cgHeight,
+  tireRadiusMm: size('Wheel center height', 310, [110, 750]),
+};
+
+const GEOMETRIES = [
+  {value: 'instantCenter', label: 'Instant center'},
+  {value: 'angle', label: 'Angle'},
+  {value: 'wishbones', label: 'Wishbones'},
+  {value: 'strut', label: 'Strut'},
+  {value: 'links', label: 'Four-link'},
+] as const;
+
+const travel = {
+  travelMm: coordinate('Wheel travel', 0, [-400, 400], {
+    heading: 'Away from ride height',
+    hint: 'Bump is positive. The points above stay as measured',
+    standard: true,
+  }),
+};
+
+const brakes = {
   brakes: choice('Brakes', [
     {value: 'outboard', label: 'Outboard'},
     {value: 'inboard', label: 'Inboard'},
   ]),
-  frontBrakePct: percent('Braking done by the front', 65),
+  frontBrakePct: percent('Front brake bias', 65, [10, 100], {
+    hint: 'The front tires’ share of all braking',
+  }),
 };
 
-export const driveFields = {
+const rear = {
+  ...body,
+  geometry: choice('What you know', [...GEOMETRIES, {value: 'torqueArm', label: 'Torque arm'}]),
+  ...sideViewFields('rear'),
+  torqueArmXMm: coordinate('Front mount, ahead of the axle', 1200, [400, 2800], {
+    heading: 'Torque arm',
+    hint: 'Its height does not matter',
+  }),
+};
+
+export const diveFields = {
+  ...brakes,
+  ...body,
+  geometry: choice('What you know', GEOMETRIES),
+  ...sideViewFields('front'),
+  ...travel,
+};
+
+export const liftFields = {...brakes, ...rear, ...travel};
+
+const teeth = count(8, 120);
+const ON_FRAME: Usual = [200, 1100];
+
+export const squatFields = {
   axle: choice('Drive', [
     {value: 'independent', label: 'Independent'},
     {value: 'solid', label: 'Solid axle'},
     {value: 'chain', label: 'Chain'},
   ]),
-  rearDrivePct: percent('Drive to the rear', 100, {more: true}),
-};
-
-const chain = {shown: isChain};
-const teeth = count(8, 120);
-
-export const chainFields = {
-  swingarmPivotXMm: coordinate('Swingarm pivot, ahead of the axle', 570, {
-    ...chain,
+  rearDrivePct: percent('Drive to the rear', 100, [10, 100], {fold: MORE, standard: true}),
+  ...rear,
+  swingarmPivotXMm: coordinate('Swingarm pivot, ahead of the axle', 570, ON_FRAME, {
     heading: 'Swingarm and chain',
   }),
-  swingarmPivotZMm: coordinate('Swingarm pivot height', 430, chain),
-  frontSprocketXMm: coordinate('Front sprocket, ahead of the axle', 655, chain),
-  frontSprocketZMm: coordinate('Front sprocket height', 440, chain),
-  frontSprocketTeeth: teeth('Front sprocket teeth', 16, chain),
-  rearSprocketTeeth: teeth('Rear sprocket teeth', 43, chain),
-  chainPitchMm: size('Chain pitch', 15.875, chain),
+  swingarmPivotZMm: height('Swingarm pivot', 430, [100, 750]),
+  frontSprocketXMm: coordinate('Front sprocket, ahead of the axle', 655, ON_FRAME),
+  frontSprocketZMm: height('Front sprocket', 440, [100, 750]),
+  frontSprocketTeeth: teeth('Front sprocket teeth', 16, [8, 40]),
+  rearSprocketTeeth: teeth('Rear sprocket teeth', 43, [20, 120]),
+  chainPitchMm: size('Chain pitch', 15.875, [6, 20], {hint: 'From one pin to the next'}),
+  ...travel,
+};
+
+type SharedFields = Omit<typeof liftFields, keyof typeof brakes | 'torqueArmXMm'>;
+
+/** What all three calculators have. */
+export type Shared = Values<SharedFields>;
+export type Rear = Shared & {readonly torqueArmXMm: number};
+export type Squat = Values<typeof squatFields>;
+
+/** The choices that shape a form. Braking has no `axle`, and driving has no `brakes`. */
+export type Choices = Pick<Shared, 'geometry'> &
+  Partial<Pick<Squat, 'axle'> & Pick<Unchecked<typeof brakes>, 'brakes'>>;
+
+export const layoutOf = ({axle, geometry}: Choices) => (axle === 'chain' ? axle : geometry);
+export type Layout = ReturnType<typeof layoutOf>;
+
+export const isAtHub = (choices: Choices) =>
+  choices.brakes === 'inboard' || choices.axle === 'independent';
+
+const only =
+  (...layouts: Layout[]) =>
+  (choices: Choices) =>
+    layouts.includes(layoutOf(choices));
+
+const lowerJoint = only('links', 'torqueArm', 'wishbones', 'strut');
+const upperJoint = only('links', 'wishbones');
+
+export const shown = {
+  geometry: (choices: Choices) => choices.axle !== 'chain',
+  instantCenterXMm: only('instantCenter'),
+  instantCenterZMm: only('instantCenter'),
+  armAngleDeg: only('angle'),
+  lowerAxleXMm: lowerJoint,
+  lowerAxleZMm: lowerJoint,
+  lowerChassisXMm: only('links', 'torqueArm'),
+  lowerChassisZMm: only('links', 'torqueArm'),
+  lowerFrontZMm: only('wishbones', 'strut'),
+  lowerRearZMm: only('wishbones', 'strut'),
+  lowerPivotSpanMm: only('wishbones', 'strut'),
+  upperAxleXMm: upperJoint,
+  upperAxleZMm: upperJoint,
+  upperChassisXMm: only('links'),
+  upperChassisZMm: only('links'),
+  upperFrontZMm: only('wishbones'),
+  upperRearZMm: only('wishbones'),
+  upperPivotSpanMm: only('wishbones'),
+  strutTopXMm: only('strut'),
+  strutTopZMm: only('strut'),
+  strutLeanDeg: only('strut'),
+  travelMm: only('links', 'chain'),
+};
+
+export const shownAtRear = {...shown, torqueArmXMm: only('torqueArm')};
+
+export const shownForSquat = {
+  ...shownAtRear,
+  swingarmPivotXMm: only('chain'),
+  swingarmPivotZMm: only('chain'),
+  frontSprocketXMm: only('chain'),
+  frontSprocketZMm: only('chain'),
+  frontSprocketTeeth: only('chain'),
+  rearSprocketTeeth: only('chain'),
+  chainPitchMm: only('chain'),
 };

@@ -1,4 +1,3 @@
-// Side view. X runs from this axle toward the other one, and Z up from the ground.
 import type {ResultValue} from '../../../types/calculator';
 import type {Point} from '../../../types/diagram';
 import type {Line} from '../../geometry/plane';
@@ -6,135 +5,76 @@ import {
   areParallel,
   DEGREES_PER_RADIAN,
   intersection,
-  lineThrough,
-  magnitude,
-  minus,
-  plus,
   RADIANS_PER_DEGREE,
-  rotated,
   SAME_POINT_MM,
-  scaled,
 } from '../../geometry/plane';
+import type {Position} from './suspension';
+import {pointAt} from './suspension';
 
-export interface SideView {
+interface SideView {
   readonly wheelbaseMm: number;
   readonly cgHeightMm: number;
   readonly tireRadiusMm: number;
-  readonly geometry: 'instantCenter' | 'links' | 'angle';
+  readonly geometry: string;
   readonly instantCenterXMm: number;
   readonly instantCenterZMm: number;
   readonly armAngleDeg: number;
-  readonly lowerAxleXMm: number;
-  readonly lowerAxleZMm: number;
-  readonly lowerChassisXMm: number;
-  readonly lowerChassisZMm: number;
-  readonly upperAxleXMm: number;
-  readonly upperAxleZMm: number;
-  readonly upperChassisXMm: number;
-  readonly upperChassisZMm: number;
+  readonly travelMm: number;
 }
-
-interface Braked extends SideView {
-  readonly brakes: 'outboard' | 'inboard';
-  readonly frontBrakePct: number;
-}
-
-export interface Driven extends SideView {
-  readonly axle: 'independent' | 'solid' | 'chain';
-  readonly rearDrivePct: number;
-  readonly swingarmPivotXMm: number;
-  readonly swingarmPivotZMm: number;
-  readonly frontSprocketXMm: number;
-  readonly frontSprocketZMm: number;
-  readonly frontSprocketTeeth: number;
-  readonly rearSprocketTeeth: number;
-  readonly chainPitchMm: number;
-}
-
-type LinePair = readonly [Line, Line];
-
-export const linkLines = (view: SideView): LinePair => [
-  lineThrough(
-    {x: view.lowerAxleXMm, y: view.lowerAxleZMm},
-    {x: view.lowerChassisXMm, y: view.lowerChassisZMm},
-  ),
-  lineThrough(
-    {x: view.upperAxleXMm, y: view.upperAxleZMm},
-    {x: view.upperChassisXMm, y: view.upperChassisZMm},
-  ),
-];
-
-const pitchRadius = (pitchMm: number, teeth: number) => pitchMm / (2 * Math.sin(Math.PI / teeth));
-
-export function chainDrive(bike: Driven) {
-  const axle = {x: 0, y: bike.tireRadiusMm};
-  return {
-    swingarm: lineThrough(axle, {x: bike.swingarmPivotXMm, y: bike.swingarmPivotZMm}),
-    toFrontSprocket: minus({x: bike.frontSprocketXMm, y: bike.frontSprocketZMm}, axle),
-    frontRadius: pitchRadius(bike.chainPitchMm, bike.frontSprocketTeeth),
-    rearRadius: pitchRadius(bike.chainPitchMm, bike.rearSprocketTeeth),
-  };
-}
-
-/** The swingarm, and the top run of the chain: the upper tangent of the two pitch circles. */
-function chainLines(bike: Driven): LinePair {
-  const {swingarm, toFrontSprocket, frontRadius, rearRadius} = chainDrive(bike);
-  const span = magnitude(toFrontSprocket);
-  const turn = Math.acos((rearRadius - frontRadius) / span);
-  const up = rotated(scaled(toFrontSprocket, 1 / span), toFrontSprocket.x < 0 ? -turn : turn);
-  const through = plus(swingarm.through, scaled(up, rearRadius));
-  return [swingarm, {through, direction: {x: up.y, y: -up.x}}];
-}
-
-/** NaN, which leaves the results out, for a center straight above or below the axle. */
-const slopeTo = (center: Point, fromHeightMm: number) =>
-  Math.abs(center.x) < SAME_POINT_MM ? NaN : (center.y - fromHeightMm) / center.x;
-
-const slopeAlong = ({direction}: Line) =>
-  areParallel(direction, {x: 0, y: 1}) ? NaN : direction.y / direction.x;
 
 interface Reaction {
-  /** Where the force enters: 0 at the contact patch, or the wheel center's height. */
-  readonly fromHeightMm: number;
+  /** A shaft takes the torque, so the force enters at the wheel center and not at the ground. */
+  readonly isAtHub: boolean;
+  /** This axle's share of all the braking or driving force. */
   readonly sharePct: number;
-  readonly lines?: LinePair;
 }
 
-/** anti % = tan θ ÷ (CG height / wheelbase) × share. It is signed, and never clamped. */
-function antiResults(view: SideView, {fromHeightMm, sharePct, lines}: Reaction) {
-  const transfer = view.cgHeightMm / view.wheelbaseMm;
-  const resultsAt = (slope: number) => ({
-    antiPct: (slope / transfer) * sharePct,
-    sideViewAngleDeg: Math.atan(slope) * DEGREES_PER_RADIAN,
-    fullAntiAngleDeg:
-      sharePct > 0 ? Math.atan((100 * transfer) / sharePct) * DEGREES_PER_RADIAN : undefined,
-  });
+/** Null for a center straight above or below the axle. */
+const slopeTo = (center: Point, start: Point) =>
+  Math.abs(center.x) < SAME_POINT_MM ? null : (center.y - start.y) / center.x;
 
-  const pair = lines ?? (view.geometry === 'links' ? linkLines(view) : undefined);
-  if (!pair) {
-    return resultsAt(
-      view.geometry === 'angle'
-        ? Math.tan(view.armAngleDeg * RADIANS_PER_DEGREE)
-        : slopeTo({x: view.instantCenterXMm, y: view.instantCenterZMm}, fromHeightMm),
-    );
+const slopeAlong = ({direction}: Line) =>
+  areParallel(direction, pointAt(0, 1)) ? null : direction.y / direction.x;
+
+/** The instant center, where there is one, and the slope of the force's line toward it. */
+function sightOf(view: SideView, start: Point, position: Position | undefined) {
+  if (position) {
+    const center = intersection(position.lower, position.upper);
+    return {center, slope: center ? slopeTo(center, start) : slopeAlong(position.lower)};
   }
-  const center = intersection(pair[0], pair[1]);
-  const linkCenterXMm: ResultValue = center?.x ?? 'atInfinity';
-  const linkCenterZMm: ResultValue = center?.y ?? 'atInfinity';
-  const slope = center ? slopeTo(center, fromHeightMm) : slopeAlong(pair[0]);
-  return {...resultsAt(slope), linkCenterXMm, linkCenterZMm};
+  if (view.geometry === 'angle') return {slope: Math.tan(view.armAngleDeg * RADIANS_PER_DEGREE)};
+  const center = pointAt(view.instantCenterXMm, view.instantCenterZMm);
+  return {center, slope: slopeTo(center, start)};
 }
 
-const underBraking = (view: Braked, sharePct: number) =>
-  antiResults(view, {fromHeightMm: view.brakes === 'inboard' ? view.tireRadiusMm : 0, sharePct});
+const degreesOf = (slope: number | null) =>
+  slope === null ? null : Math.atan(slope) * DEGREES_PER_RADIAN;
 
-export const antiDiveResults = (view: Braked) => underBraking(view, view.frontBrakePct);
+/**
+ * A force F moves F × CG height ÷ wheelbase of load between the axles. This axle's share of F acts
+ * along the line to the instant center, which holds up share × F × tan θ of that without the springs.
+ * So anti % = tan θ ÷ (CG height ÷ wheelbase) × share. It is signed, and never clamped.
+ */
+export function antiOf(view: SideView, {isAtHub, sharePct}: Reaction, position?: Position) {
+  const wheelbaseMm = view.wheelbaseMm - (position?.shiftMm ?? 0);
+  const cgHeightMm = view.cgHeightMm - view.travelMm;
+  const transfer = cgHeightMm / wheelbaseMm;
+  const start = pointAt(0, isAtHub ? view.tireRadiusMm : 0);
+  const {center, slope} = sightOf(view, start, position);
+  const fullSlope = sharePct > 0 ? (100 * transfer) / sharePct : null;
+  const crossing = (mm: number | undefined): ResultValue | undefined =>
+    position && (mm ?? 'atInfinity');
+  const rotation = position?.rotationRadians;
+  const results = {
+    antiPct: slope === null ? null : (slope / transfer) * sharePct,
+    sideViewAngleDeg: degreesOf(slope),
+    fullAntiAngleDeg: degreesOf(fullSlope),
+    linkCenterXMm: crossing(center?.x),
+    linkCenterZMm: crossing(center?.y),
+    axleShiftMm: position?.shiftMm,
+    axleRotationDeg: rotation === undefined ? undefined : rotation * DEGREES_PER_RADIAN,
+  };
+  return {results, position, start, center, wheelbaseMm, cgHeightMm};
+}
 
-export const antiLiftResults = (view: Braked) => underBraking(view, 100 - view.frontBrakePct);
-
-export const antiSquatResults = (view: Driven) =>
-  antiResults(view, {
-    fromHeightMm: view.axle === 'independent' ? view.tireRadiusMm : 0,
-    sharePct: view.rearDrivePct,
-    lines: view.axle === 'chain' ? chainLines(view) : undefined,
-  });
+export type Anti = ReturnType<typeof antiOf>;

@@ -1,0 +1,86 @@
+// Likely slips, and parts that cannot be real.
+import {note, withFix} from '../../engine/definition';
+import {areParallel, magnitude, minus} from '../../geometry/plane';
+import type {Choices, Rear, Shared, Squat} from './fields';
+import {layoutOf} from './fields';
+import {fourLink, sprocketsOf} from './suspension';
+
+/** Seen from the side, a wishbone's pivot is this close to its ball joint, and a link's is not. */
+const SHORTEST_LINK_MM = 330;
+/** A motorcycle's girder fork does have links that short. */
+const LONGEST_BIKE_MM = 1800;
+
+/** A ball joint and one pivot, typed as a link, give a believable answer that is far out. */
+function wishboneNote(view: Shared) {
+  const {lower, upper} = fourLink(view).atRest;
+  const areShort = [lower, upper].every(({direction}) => Math.abs(direction.x) < SHORTEST_LINK_MM);
+  const message =
+    'Links this short from the side are usually A-arms, which swing about the line through their two pivots';
+  return (
+    areShort &&
+    view.wheelbaseMm > LONGEST_BIKE_MM &&
+    !areParallel(lower.direction, upper.direction) &&
+    withFix(note('lowerChassisXMm', message), 'Choose Wishbones', {geometry: 'wishbones'})
+  );
+}
+
+const HEIGHTS = [
+  'lowerAxleZMm',
+  'lowerChassisZMm',
+  'lowerFrontZMm',
+  'lowerRearZMm',
+  'upperAxleZMm',
+  'upperChassisZMm',
+  'upperFrontZMm',
+  'upperRearZMm',
+  'strutTopZMm',
+] as const;
+
+const buried = <Key extends string>(view: Readonly<Record<Key, number>>, keys: readonly Key[]) =>
+  keys.map(
+    key => view[key] <= 0 && note(key, 'This is not above the ground. Measure up from the floor'),
+  );
+
+/** A hidden field holds its default, which gets no note. */
+export function notesOf(view: Shared & Choices) {
+  const layout = layoutOf(view);
+  const hasUpperArm = layout === 'links' || layout === 'wishbones';
+  return [
+    ...buried(view, HEIGHTS),
+    hasUpperArm &&
+      view.upperAxleZMm < view.lowerAxleZMm &&
+      note('upperAxleZMm', 'This is below the lower one. Are the two swapped?'),
+    layout === 'strut' &&
+      view.strutTopZMm <= view.lowerAxleZMm &&
+      note('strutTopZMm', 'The top mount is not above the ball joint'),
+    layout === 'links' && wishboneNote(view),
+  ];
+}
+
+/** No front suspension rises this steeply, but it is the rake of a fork. */
+const LEAST_RAKE_DEG = 20;
+
+export const forkNote = ({armAngleDeg}: Shared) =>
+  armAngleDeg >= LEAST_RAKE_DEG &&
+  withFix(
+    note('armAngleDeg', 'If this is a fork’s rake, the angle is {0}', -armAngleDeg),
+    'Use {0}',
+    {armAngleDeg: -armAngleDeg},
+  );
+
+export const torqueArmNote = (view: Rear) =>
+  view.geometry === 'torqueArm' &&
+  (view.torqueArmXMm <= 0 || view.torqueArmXMm > view.wheelbaseMm) &&
+  note('torqueArmXMm', 'A torque arm’s front mount lies between the two axles');
+
+export function chainNotes(bike: Squat) {
+  if (bike.axle !== 'chain') return [];
+  const {hub, pivot} = sprocketsOf(bike);
+  return [
+    ...buried(bike, ['swingarmPivotZMm', 'frontSprocketZMm']),
+    magnitude(minus(pivot, hub)) < bike.tireRadiusMm &&
+      note('swingarmPivotXMm', 'This puts the pivot inside the tire'),
+    bike.frontSprocketTeeth > bike.rearSprocketTeeth &&
+      note('rearSprocketTeeth', 'The rear sprocket is the smaller one. Are the two swapped?'),
+  ];
+}

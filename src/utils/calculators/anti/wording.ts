@@ -1,0 +1,99 @@
+// Labels and hints that follow the choices.
+import type {End} from '../../../types/field';
+import type {VehicleType} from '../../../types/records';
+import {MORE} from '../../engine/fields';
+import type {Choices, Layout} from './fields';
+import {CENTER_X, CENTER_Z, isAtHub, layoutOf, SLOPE_DEG, WAYS} from './fields';
+
+const ABOUT: Partial<Record<Layout, string>> = {
+  instantCenter: 'The point that the wheel swings about, such as a trailing arm’s pivot',
+  wishbones: 'Two A-arms, each with a ball joint and two chassis pivots',
+  strut: 'A MacPherson strut over an A-arm',
+  links: 'Links that run fore and aft. For A-arms choose Wishbones',
+  torqueArm: 'A long arm bolted to the axle, and two lower links',
+};
+
+function angleHint(choices: Choices, isFork: boolean) {
+  if (isFork) return 'A fork’s is minus its rake: −25° for 25°. It starts at the contact patch';
+  const start = isAtHub(choices) ? 'wheel center' : 'contact patch';
+  const choice = choices.brakes ? 'the brakes' : 'the drive';
+  return `From the ${start} up to the instant center. The choice of ${choice} moves only where you measure it from`;
+}
+
+export function wordingOf(end: End) {
+  const {toward} = WAYS[end];
+  const hasBallJoints = (choices: Choices) => ['wishbones', 'strut'].includes(layoutOf(choices));
+  const jointPlace = (arm: string) => (choices: Choices) =>
+    hasBallJoints(choices)
+      ? {label: `${arm} ball joint, ${toward} the axle`, heading: `${arm} wishbone`}
+      : undefined;
+  const jointHeight = (arm: string) => (choices: Choices) =>
+    hasBallJoints(choices) ? {label: `${arm} ball joint height`} : undefined;
+  return {
+    wheelbaseMm: (_: Choices, vehicleType: VehicleType | undefined) =>
+      vehicleType === 'boat' ? {label: 'Hitch to axle'} : undefined,
+    tireRadiusMm(choices: Choices) {
+      const layout = layoutOf(choices);
+      const matters =
+        ['links', 'chain'].includes(layout) || (layout !== 'angle' && isAtHub(choices));
+      return matters
+        ? undefined
+        : {fold: MORE, standard: true, hint: 'Here it only sizes the drawing'};
+    },
+    geometry: (choices: Choices) => ({hint: ABOUT[layoutOf(choices)]}),
+    armAngleDeg: (choices: Choices, vehicleType: VehicleType | undefined) => ({
+      hint: angleHint(choices, end === 'front' && vehicleType === 'motorcycle'),
+    }),
+    lowerAxleXMm: jointPlace('Lower'),
+    lowerAxleZMm: jointHeight('Lower'),
+    upperAxleXMm: jointPlace('Upper'),
+    upperAxleZMm: jointHeight('Upper'),
+    axleRotationDeg: ({axle}: Choices) =>
+      axle === 'independent' ? {label: 'Hub rotation'} : undefined,
+  };
+}
+
+const way = (positive: string, negative: string) => (value: number) =>
+  Math.abs(value) < 1e-6 ? '' : value > 0 ? positive : negative;
+
+export function resultsOf(label: string, end: End) {
+  const isFront = end === 'front';
+  const missing = 'The instant center is straight above or below the axle';
+  const angle = {quantity: 'angle', usual: SLOPE_DEG} as const;
+  const center = {
+    quantity: 'length',
+    signed: true,
+    infinity: 'IC at infinity',
+    group: 'Instant center',
+  } as const;
+  const group = 'Change from ride height';
+  return {
+    antiPct: {label, quantity: 'percent', usual: [-200, 300], missing},
+    sideViewAngleDeg: {...angle, label: 'Side-view angle', missing, plotWith: 'fullAntiAngleDeg'},
+    fullAntiAngleDeg: {
+      ...angle,
+      label: 'Angle for 100 %',
+      missing: 'This axle has no share of the force',
+    },
+    linkCenterXMm: {
+      ...center,
+      label: `Instant center, ${WAYS[end].toward} the axle`,
+      usual: CENTER_X,
+    },
+    linkCenterZMm: {...center, label: 'Instant center height', usual: CENTER_Z},
+    axleShiftMm: {
+      label: 'Axle shift',
+      quantity: 'length',
+      usual: [-150, 150],
+      signed: true,
+      word: isFront ? way('rearward', 'forward') : way('forward', 'rearward'),
+      group,
+    },
+    axleRotationDeg: {
+      ...angle,
+      label: isFront ? 'Caster change' : 'Pinion angle change',
+      word: isFront ? undefined : way('nose down', 'nose up'),
+      group,
+    },
+  } as const;
+}
