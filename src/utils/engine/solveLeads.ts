@@ -46,7 +46,10 @@ export function isAnswer(samples: readonly Sample[], at: number, isZero: boolean
   if (!(sizeOf(here) <= TOLERANCE)) return false;
   const beside = [samples[at - 1] ?? NONE, samples[at + 1] ?? NONE];
   if (here.miss === 0) return true;
-  if (!meets(here) && beside.some(other => sizeOf(other) < sizeOf(here))) return false;
+  const mayImprove = (other: Sample) =>
+    sizeOf(other) < sizeOf(here) ||
+    (crosses(here, other) && Math.abs(other.by - here.by) >= WIDTH.settled);
+  if (!meets(here) && beside.some(mayImprove)) return false;
   // Zero must be crossed: a rate only nears it as a size shrinks.
   return !isZero || beside.some(other => crosses(here, other));
 }
