@@ -7,7 +7,10 @@ import storedKeys from './reference/stored-keys.json';
 /** The defaults, and the defaults with each choice changed in turn. */
 const everyChoice = ({fields}) => [
   {},
-  ...fields.flatMap(({key, options = []}) => options.map(({value}) => ({[key]: value}))),
+  ...fields.flatMap(({key, options = []}) =>
+    // A torque arm needs a solid axle.
+    options.map(({value}) => ({[key]: value, ...(value === 'torqueArm' && {axle: 'solid'})})),
+  ),
 ];
 
 const extreme = (field, usual) =>
