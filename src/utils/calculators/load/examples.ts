@@ -1,0 +1,37 @@
+import type {VehicleType} from '../../../types/records';
+import type {TypedLoad} from './fields';
+
+/** Model-written. `place` is the added load's, as a share of the wheelbase. */
+const STARTS = {
+  car: {massKg: 1300, frontWeightPct: 55, wheelbaseMm: 2600, unsprungKg: 40, place: -0.45},
+  truck: {massKg: 2300, frontWeightPct: 58, wheelbaseMm: 3500, unsprungKg: 70, place: 0.35},
+  motorcycle: {massKg: 200, frontWeightPct: 50, wheelbaseMm: 1400, unsprungKg: 18, place: -0.32},
+  boat: {massKg: 900, frontWeightPct: 10, wheelbaseMm: 4000, unsprungKg: 30, place: -0.1},
+};
+
+const numberOr = (value: number | string, otherwise: number) =>
+  typeof value === 'number' && value > 0 ? value : otherwise;
+
+const twoDigits = (value: number) => Number(value.toPrecision(2));
+
+/** Examples that fit the vehicle, and `cornerKg` for the calculator's own corner mass. */
+export function loadExamples(load: TypedLoad, vehicleType: VehicleType) {
+  const {unsprungKg, place, ...start} = STARTS[vehicleType];
+  const massKg = numberOr(load.massKg, start.massKg);
+  const frontWeightPct = numberOr(load.frontWeightPct, start.frontWeightPct);
+  const wheelsOnAxle = vehicleType === 'motorcycle' ? 1 : 2;
+  const axle = vehicleType === 'boat' ? 'rear' : load.axle;
+  const axleKg = (massKg * (axle === 'front' ? frontWeightPct : 100 - frontWeightPct)) / 100;
+  const unsprungMassKg = Math.min(unsprungKg, twoDigits(massKg / 10));
+  return {
+    cornerKg: twoDigits((0.85 * axleKg) / wheelsOnAxle),
+    examples: {
+      ...start,
+      ...(vehicleType === 'boat' && {axle}),
+      wheelsOnAxle,
+      axleMassKg: twoDigits(axleKg),
+      unsprungMassKg,
+      addedBehindAxleMm: twoDigits(place * numberOr(load.wheelbaseMm, start.wheelbaseMm)),
+    } as const,
+  };
+}
