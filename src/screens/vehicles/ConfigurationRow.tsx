@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, useMemo} from 'react';
 import {IconButton} from '../../component/controls/Button';
 import {ListRow} from '../../component/controls/ListRow';
 import {useNotation} from '../../component/theme';
@@ -6,10 +6,16 @@ import {selectDraft} from '../../store/draftActions';
 import {useAppSelector} from '../../store/hooks';
 import type {Configuration, Vehicle} from '../../types/records';
 import {calculatorById} from '../../utils/calculators';
+import {exampleFields} from '../../utils/engine/entries';
 import {resultLine} from '../../utils/units/resultText';
 import {resolveSetup} from '../../utils/vehicles/inheritance';
 import {useOutcome} from '../hooks/useOutcome';
 import {useUnits} from '../hooks/useUnits';
+
+const ENDS = {front: 'Front', rear: 'Rear'};
+
+const examplesLine = (count: number) =>
+  count === 0 ? '' : `\nRests on ${count} example ${count === 1 ? 'value' : 'values'}`;
 
 interface Props {
   readonly vehicle: Vehicle;
@@ -27,21 +33,29 @@ export const ConfigurationRow = memo(function ConfigurationRow({
 }: Props) {
   const calculator = calculatorById(configuration.calculator);
   const [headline] = calculator.results;
-  const {results, trouble: status} = useOutcome(
-    calculator,
-    resolveSetup(calculator, vehicle, configuration).inputs,
+  const {inputs, supplied, kept} = useMemo(
+    () => resolveSetup(calculator, vehicle, configuration),
+    [calculator, vehicle, configuration],
   );
+  const outcome = useOutcome(calculator, inputs, vehicle.type);
+  const examples = exampleFields(calculator, outcome, {own: configuration.inputs, supplied, kept});
+  const end = calculator.end(inputs);
   const hasDraft = useAppSelector(state => selectDraft(state, configuration.id) !== undefined);
   const figure = resultLine(
     headline,
-    results?.[headline.key],
+    outcome.results[headline.key],
     useUnits(calculator.id).unitOf(headline),
     useNotation(),
   );
+  const summary = [
+    end && ENDS[end],
+    outcome.trouble ?? `${headline.label} ${figure}`,
+    hasDraft && 'has unsaved changes',
+  ].filter(Boolean);
   return (
     <ListRow
       title={configuration.name}
-      detail={`${status ?? `${headline.label} ${figure}`}${hasDraft ? ' · has unsaved changes' : ''}`}
+      detail={summary.join(' · ') + examplesLine(examples.length)}
       testID="configuration-row"
       onPress={() => onOpen(configuration)}
       end={

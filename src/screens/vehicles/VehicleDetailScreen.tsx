@@ -1,7 +1,7 @@
 import {useCallback, useMemo, useState} from 'react';
 import {SectionList} from 'react-native';
 import {Button} from '../../component/controls/Button';
-import {Heading, Hint, Row, Stack, useScrolling} from '../../component/controls/layout';
+import {Heading, Hint, Page, Row, Stack, useScrolling} from '../../component/controls/layout';
 import {Text} from '../../component/controls/Text';
 import {SPACE} from '../../component/theme/tokens';
 import {useAppSelector} from '../../store/hooks';
@@ -12,6 +12,7 @@ import {typeLabel} from '../../utils/vehicles/vehicle';
 import type {ScreenProps} from '../routing';
 import {ConfigurationMenu} from './ConfigurationMenu';
 import {ConfigurationRow} from './ConfigurationRow';
+import {MeasurementList} from './MeasurementList';
 
 export function VehicleDetailScreen({navigation, route}: ScreenProps<'VehicleDetail'>) {
   const {vehicleId} = route.params;
@@ -34,7 +35,12 @@ export function VehicleDetailScreen({navigation, route}: ScreenProps<'VehicleDet
       navigation.navigate('Calculator', {calculatorId: calculator, configurationId: id}),
     [navigation],
   );
-  if (!vehicle) return null;
+  if (!vehicle)
+    return (
+      <Page>
+        <Text tone="muted">This vehicle has been deleted.</Text>
+      </Page>
+    );
 
   const count = configurations.length;
   return (
@@ -51,6 +57,7 @@ export function VehicleDetailScreen({navigation, route}: ScreenProps<'VehicleDet
             <Hint testID="configuration-count">
               {typeLabel(vehicle.type)} · {count} {count === 1 ? 'configuration' : 'configurations'}
             </Hint>
+            <MeasurementList vehicle={vehicle} />
             <Row>
               <Button
                 kind="primary"

@@ -16,13 +16,30 @@ export const typeLabel = (type: VehicleType) =>
 
 const hasTrack = (type: VehicleType) => type !== 'motorcycle';
 
+/** A trailer's front is its hitch. */
+function lengthwiseFields(type: VehicleType) {
+  return type === 'boat'
+    ? {
+        wheelbase: size('Hitch to axle', '', USUAL.wheelbaseMm, {
+          hint: 'From the ball to the middle of its axles',
+        }),
+        front: percent('Weight on the tongue', '', [3, 25], {hint: 'About 10 % is usual'}),
+      }
+    : {
+        wheelbase: size('Wheelbase', '', USUAL.wheelbaseMm),
+        front: percent('Weight on the front', '', [20, 80]),
+      };
+}
+
 function measurementFields(type: VehicleType) {
+  const {wheelbase, front} = lengthwiseFields(type);
+  const rear = {hint: type === 'boat' ? 'A trailer’s axle counts as its rear' : undefined};
   return toFields({
-    wheelbaseMm: optional(size('Wheelbase', '', USUAL.wheelbaseMm)),
+    wheelbaseMm: optional(wheelbase),
     trackFrontMm: optional(size('Front track', '', USUAL.trackMm)),
-    trackRearMm: optional(size('Rear track', '', USUAL.trackMm)),
+    trackRearMm: optional(size('Rear track', '', USUAL.trackMm, rear)),
     massKg: optional(mass('Total mass', '', USUAL.massKg)),
-    frontWeightPct: optional(percent('Weight on the front', '', USUAL.frontWeightPct)),
+    frontWeightPct: optional(front),
     cgHeightMm: optional(size('Center of gravity height', '', USUAL.cgHeightMm)),
   } satisfies Record<MeasurementKey, unknown>).filter(
     ({key}) => hasTrack(type) || !key.startsWith('track'),

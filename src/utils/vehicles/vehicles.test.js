@@ -1,8 +1,11 @@
 import {calculatorById} from '../calculators';
+import {fieldStates, judgeFields} from '../engine/fieldState';
+import {displayUnit} from '../units/units';
+import {differences} from './differences';
 import {resolveSetup, setupFromQuickCalc, setupToSave} from './inheritance';
 import {freeName, nameProblem} from './names';
 import {isSameWork} from './sameWork';
-import {vehicleChanges} from './vehicle';
+import {measurementForm, vehicleChanges} from './vehicle';
 
 const bare = {name: 'Bare', type: 'car'};
 const MEASURED = {
@@ -14,6 +17,11 @@ const MEASURED = {
   cgHeightMm: 460,
 };
 const car = {...bare, ...MEASURED};
+
+const READER = {
+  unitOf: ({quantity}) => displayUnit(quantity ?? 'number', 'metric'),
+  notation: {decimals: 2, decimalSeparator: '.'},
+};
 
 const saved = (id, vehicle, inputs = {}, examples = {}) =>
   setupToSave(calculatorById(id), vehicle, {inputs, examples, fallbacks: {}});
@@ -106,7 +114,53 @@ test.each([
   expect(isSameWork(calculatorById('springFrequency'), edited, start)).toBe(expected);
 });
 
+test('Save as names each shown value that is not the vehicle’s, and says which is saved', () => {
+  const calculator = calculatorById('springFrequency');
+  const bike = {...bare, type: 'motorcycle', massKg: 210, frontWeightPct: 48};
+  const named = inputs => {
+    const quick = {inputs, examples: {massKg: 900}};
+    const setup = setupFromQuickCalc(calculator, bike, quick);
+    return differences(
+      calculator,
+      {onScreen: {massKg: 900, ...inputs}, vehicle: bike, setup},
+      READER,
+    );
+  };
+  expect(named({frontWeightPct: 50})).toEqual([
+    'Total mass becomes the vehicle’s 210 kg, not 900 kg.',
+    'Weight on the front stays 50 %. The vehicle has 48 %.',
+    expect.stringMatching(/^Wheels .* becomes the vehicle’s One, not Two/),
+  ]);
+  expect(named({massKg: 210, frontWeightPct: 48, wheelsOnAxle: 1})).toEqual([]);
+  expect(named({massFrom: 'corner', frontWeightPct: 50})).toEqual([]);
+});
+
 describe('the vehicle editor', () => {
+  const noted = (type, inputs) => {
+    const form = measurementForm(type, inputs);
+    const states = fieldStates(form, judgeFields(form), READER.unitOf, READER.notation);
+    return states.filter(({note}) => note).map(({field}) => field.label);
+  };
+
+  // Model-written, in the order of the form.
+  test.each([
+    ['car', 1040, 1100, 1380, 75, 43, 230],
+    ['truck', 6200, 2050, 1850, 20_000, 28, 1700],
+    ['motorcycle', 1200, '', '', 70, 48, 500],
+    ['boat', 4500, '', 1900, 900, 7, 800],
+  ])('has no note on a real %s', (type, ...values) => {
+    const inputs = Object.keys(MEASURED).map((key, index) => [key, values[index]]);
+    expect(noted(type, Object.fromEntries(inputs))).toEqual([]);
+  });
+
+  test.each([
+    ['car', {trackFrontMm: 59, massKg: 1e30}, ['Front track', 'Total mass']],
+    ['car', {frontWeightPct: 10}, ['Weight on the front']],
+    ['boat', {wheelbaseMm: 180, frontWeightPct: 55}, ['Hitch to axle', 'Weight on the tongue']],
+  ])('notes what no %s has: %j', (type, inputs, labels) => {
+    expect(noted(type, inputs)).toEqual(labels);
+  });
+
   test('changes only what was edited', () => {
     const changes = vehicleChanges(car, bare, {...MEASURED, massKg: '', cgHeightMm: 470});
     expect(changes).toStrictEqual({massKg: undefined, cgHeightMm: 470});
