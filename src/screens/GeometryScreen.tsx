@@ -12,6 +12,7 @@ import {Stepper} from '../component/form/Stepper';
 import {describe} from '../component/results/resultView';
 import {useNotation} from '../component/theme';
 import {calculatorById} from '../utils/calculators';
+import {layOut} from '../utils/drawing/layout';
 import {fieldStates} from '../utils/engine/fieldState';
 import {FITTED, zoomed} from '../utils/geometry/viewport';
 import {formatMeasure} from '../utils/units/format';
@@ -70,7 +71,11 @@ export function GeometryScreen({route}: ScreenProps<'Geometry'>) {
             {diagram ? (
               <View role="img" accessible aria-label={diagram.caption}>
                 {width > 0 && (
-                  <DiagramView diagram={diagram} zoom={zoom} width={width} height={HEIGHT} />
+                  <DiagramView
+                    layout={layOut(diagram, {width, height: HEIGHT, zoom})}
+                    width={width}
+                    height={HEIGHT}
+                  />
                 )}
               </View>
             ) : (

@@ -137,3 +137,12 @@ export interface Diagram<Key extends string = string> {
   readonly caption: string;
   readonly views: readonly View<Key>[];
 }
+
+/** A key's label, and its value with its unit. `text` is empty for an empty box. */
+export interface Reading {
+  readonly label: string;
+  readonly text: string;
+}
+
+/** Undefined for a key that is not on screen. */
+export type Describe = (key: string) => Reading | undefined;

@@ -1,81 +1,81 @@
-import {memo} from 'react';
-import type {PathProps} from 'react-native-svg';
-import Svg, {Circle, Path} from 'react-native-svg';
-import type {Diagram, Point, Role} from '../../types/diagram';
-import type {Size, Zoom} from '../../utils/geometry/viewport';
-import {clipped, FITTED, projection} from '../../utils/geometry/viewport';
-import {useTheme} from '../theme';
-import type {Colors} from '../theme/tokens';
-import {CenterMarks} from './CenterMarks';
-import {pathThrough} from './svg';
+import {Text, View} from 'react-native';
+import Svg, {G} from 'react-native-svg';
+import type {Box, Label, Layout} from '../../types/layout';
+import {LETTERING} from '../../utils/drawing/layout/lettering';
+import type {Size} from '../../utils/geometry/box';
+import {sizeOf} from '../../utils/geometry/box';
+import {themed, useTheme} from '../theme';
+import {FONTS, RADIUS} from '../theme/tokens';
+import {Paths} from './Paths';
+import {focusPensOf, pensOf} from './pens';
 
-/** Room for the labels, which do not scale. */
-const PADDING = {x: 10, y: 22};
+const STALE_OPACITY = 0.3;
 
-const paints = (colors: Colors): Partial<Record<Role, PathProps>> => ({
-  frame: {},
-  ground: {stroke: colors.ink, strokeWidth: 2},
-  body: {stroke: colors.border, strokeWidth: 1.5, fill: colors.ground},
-  tire: {stroke: colors.border, strokeWidth: 1.5, fill: colors.rule},
-  link: {stroke: colors.accentLine, strokeWidth: 3.5},
-  upright: {stroke: colors.ink, strokeWidth: 2.5},
-  construction: {stroke: colors.muted, strokeWidth: 1, strokeDasharray: [5, 4]},
-  centerline: {stroke: colors.muted, strokeWidth: 1},
-  steel: {stroke: colors.surface, strokeWidth: 0.5, fill: colors.ink},
-  overloadLeaf: {stroke: colors.surface, strokeWidth: 0.5, fill: colors.accentLine},
-  clamp: {stroke: colors.accentLine, strokeWidth: 1.5},
-});
+const placed = (box: Box) =>
+  ({position: 'absolute', left: box.left, top: box.top, ...sizeOf(box)}) as const;
 
-interface Props extends Size {
-  readonly diagram: Diagram;
-  readonly zoom?: Zoom;
+interface WordsProps extends Label {
+  readonly isFocused?: boolean;
+  readonly testID?: string;
 }
 
-/** Draws any diagram to scale. */
-export const DiagramView = memo(function DiagramView({diagram, zoom = FITTED, ...size}: Props) {
-  const {colors} = useTheme();
-  const paint = paints(colors);
-  const items = diagram.views[0]?.items ?? [];
-  const parts = items.filter(item => item.kind === 'part');
-  const project = projection(parts, size, PADDING, zoom);
-  // A construction line can run for kilometers, and dashing all of that would stall the renderer.
-  const inView = ([from, to]: Point[]) => (from && to && clipped(from, to, size)) || [];
-
+/** The layout has made room for these sizes, so they do not follow the phone's text size. */
+function Words({box, lines, isFocused, testID}: WordsProps) {
+  const styles = useStyles();
   return (
-    <Svg {...size}>
-      {parts.map(({role, points}, index) => {
-        const onScreen = points.map(project);
-        const d = pathThrough(role === 'construction' ? inView(onScreen) : onScreen);
-        return (
-          <Path
-            key={index}
-            testID={`stroke-${role}`}
-            d={d}
-            fill="none"
-            strokeLinejoin="round"
-            {...paint[role]}
-          />
-        );
-      })}
-      {items
-        .flatMap(item => (item.kind === 'joint' ? project(item.at) : []))
-        .map(({x, y}, index) => (
-          <Circle
-            key={index}
-            cx={x}
-            cy={y}
-            r={3.5}
-            fill={colors.surface}
-            stroke={colors.ink}
-            strokeWidth={1.5}
-          />
-        ))}
-      <CenterMarks
-        marks={items.flatMap(item =>
-          item.kind === 'center' ? {...item, at: project(item.at)} : [],
-        )}
-        size={size}
-      />
-    </Svg>
+    <View testID={testID} style={[placed(box), styles.label, isFocused && styles.tag]}>
+      {lines.map(({lettering, text}) => (
+        <Text
+          key={lettering}
+          allowFontScaling={false}
+          style={[styles[lettering], isFocused && styles.onTag]}
+        >
+          {text}
+        </Text>
+      ))}
+    </View>
   );
-});
+}
+
+interface Props extends Size {
+  readonly layout: Layout;
+  /** Dims all but the highlighted dimension. */
+  readonly isStale?: boolean;
+}
+
+/** Paints a diagram that has been laid out. It takes no touches. */
+export function DiagramView({layout: {strokes, labels, focus}, isStale, ...size}: Props) {
+  const theme = useTheme();
+  const styles = useStyles();
+  const opacity = isStale ? STALE_OPACITY : 1;
+  return (
+    <View style={[styles.paper, size]}>
+      <Svg {...size}>
+        <G opacity={opacity}>
+          <Paths strokes={strokes} pens={pensOf(theme)} />
+        </G>
+        <Paths strokes={strokes} pens={focusPensOf(theme)} />
+      </Svg>
+      <View style={[styles.labels, {opacity}]}>
+        {labels.map((label, index) => (
+          <Words key={index} {...label} />
+        ))}
+      </View>
+      {focus && (
+        <Words box={focus.box} lines={focus.lines} isFocused testID={`focused-${focus.key}`} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themed(({colors}) => ({
+  paper: {pointerEvents: 'none', userSelect: 'none', direction: 'ltr'},
+  labels: {position: 'absolute', inset: 0},
+  label: {alignItems: 'center', justifyContent: 'center'},
+  tag: {borderRadius: RADIUS, backgroundColor: colors.accent},
+  title: {...LETTERING.title, fontFamily: FONTS.bold, color: colors.muted},
+  name: {...LETTERING.name, fontFamily: FONTS.regular, color: colors.muted},
+  value: {...LETTERING.value, fontFamily: FONTS.regular, color: colors.ink},
+  focus: {...LETTERING.focus, fontFamily: FONTS.bold},
+  onTag: {color: colors.onAccent},
+}));

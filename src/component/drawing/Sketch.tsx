@@ -1,39 +1,74 @@
-import {memo, useState} from 'react';
+import {memo, useMemo, useRef, useState} from 'react';
+import type {GestureResponderEvent} from 'react-native';
 import {View} from 'react-native';
-import type {Diagram} from '../../types/diagram';
+import type {Describe, Diagram} from '../../types/diagram';
+import {layOut} from '../../utils/drawing/layout';
+import {pick} from '../../utils/drawing/layout/pick';
 import {Hint} from '../controls/layout';
+import {Tap} from '../controls/Tap';
 import {themed} from '../theme';
-import {RADIUS, SPACE} from '../theme/tokens';
 import {DiagramView} from './DiagramView';
 import {useWidth} from './svg';
 
-const HEIGHT = 112;
+const WAITING = 'The drawing waits for valid inputs';
 
-/** A small live drawing of what is being measured. It fades while the inputs are invalid. */
-export const Sketch = memo(function Sketch({diagram}: {diagram: Diagram | undefined}) {
+interface Props {
+  readonly diagram: Diagram | undefined;
+  readonly isStale?: boolean;
+  readonly focusedKey?: string;
+  readonly describe?: Describe;
+  readonly onPick?: (key: string) => void;
+  readonly height?: number;
+}
+
+/** The live drawing of what is being measured. The last good one stays, dimmed, while there is none. */
+export const Sketch = memo(function Sketch(props: Props) {
+  const {diagram, isStale, focusedKey, describe, onPick, height = 160} = props;
   const styles = useStyles();
   const {width, onLayout} = useWidth();
   const [last, setLast] = useState(diagram);
-  if (diagram && diagram !== last) setLast(diagram);
+  if (diagram && !(isStale && last) && diagram !== last) setLast(diagram);
+  const layout = useMemo(
+    () => (last && width > 0 ? layOut(last, {width, height, describe, focusedKey}) : undefined),
+    [last, width, height, describe, focusedKey],
+  );
+
+  // The choice is made as the finger lands: a browser then blurs the box, and the labels move.
+  const touched = useRef<string>(undefined);
+  function aim({nativeEvent: {locationX, locationY}}: GestureResponderEvent) {
+    touched.current = layout && pick(layout, {x: locationX, y: locationY});
+    return false;
+  }
+
   return (
-    <View style={styles.card}>
-      <View
+    <View
+      testID="sketch"
+      onLayout={onLayout}
+      onStartShouldSetResponderCapture={aim}
+      style={styles.paper}
+    >
+      <Tap
         role="img"
-        accessible
-        aria-label={last?.caption ?? 'No sketch'}
-        testID="sketch"
-        onLayout={onLayout}
-        style={[styles.picture, !diagram && styles.stale]}
+        aria-label={last?.caption ?? WAITING}
+        tabIndex={-1}
+        onPress={() => touched.current && onPick?.(touched.current)}
+        style={[styles.picture, {height}]}
       >
-        {last && width > 0 && <DiagramView diagram={last} width={width} height={HEIGHT} />}
-      </View>
-      <Hint>{diagram?.caption ?? 'The sketch waits for valid inputs'}</Hint>
+        {layout && (
+          <DiagramView
+            layout={layout}
+            isStale={isStale || !diagram}
+            width={width}
+            height={height}
+          />
+        )}
+        {!last && <Hint>{WAITING}</Hint>}
+      </Tap>
     </View>
   );
 });
 
 const useStyles = themed(({colors}) => ({
-  card: {padding: SPACE.small, borderRadius: RADIUS, backgroundColor: colors.surface},
-  picture: {height: HEIGHT},
-  stale: {opacity: 0.25},
+  paper: {backgroundColor: colors.surface},
+  picture: {alignItems: 'center', overflow: 'hidden'},
 }));

@@ -3,11 +3,10 @@ import type {LayoutChangeEvent} from 'react-native';
 import {Platform} from 'react-native';
 import type {TextProps} from 'react-native-svg';
 import {Text} from 'react-native-svg';
-import type {Point} from '../../types/diagram';
 import {useTheme} from '../theme';
 import {FONTS} from '../theme/tokens';
 
-export const LABEL_SIZE = 13;
+const LABEL_SIZE = 13;
 
 // A browser draws an exported SVG without the page's fonts, so it needs a second choice.
 const FAMILY = Platform.select({web: `${FONTS.regular}, sans-serif`, default: FONTS.regular});
@@ -15,11 +14,6 @@ const FAMILY = Platform.select({web: `${FONTS.regular}, sans-serif`, default: FO
 export const SvgLabel = (props: TextProps) => (
   <Text fontFamily={FAMILY} fontSize={LABEL_SIZE} fill={useTheme().colors.ink} {...props} />
 );
-
-export const pathThrough = (points: readonly Point[]) =>
-  points
-    .map(({x, y}, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`)
-    .join('');
 
 /** The width of the view that is given `onLayout`. It is 0 until that view is first laid out. */
 export function useWidth() {

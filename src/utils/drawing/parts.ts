@@ -2,6 +2,7 @@
 import type {Part, Point, Role} from '../../types/diagram';
 import {
   arc,
+  bearingDeg,
   minus,
   normalTo,
   plus,
@@ -11,6 +12,7 @@ import {
   scaled,
   unit,
 } from '../geometry/plane';
+import {offset} from '../geometry/polyline';
 import {part} from './items';
 
 export const circle = (role: Role, at: Point, diameterMm: number) =>
@@ -23,19 +25,14 @@ export const ground = (fromX: number, toX: number, y = 0) =>
   ]);
 
 /** A bar of even width that follows `path`, with mitered bends. */
-export function band(role: Role, path: readonly Point[], widthMm: number) {
-  const across = path.map((point, index) => {
-    const before = unit(minus(point, path[index - 1] ?? point));
-    const after = unit(minus(path[index + 1] ?? point, point));
-    const sum = plus(before, after);
-    const isEnd = index === 0 || index === path.length - 1;
-    const stretch = isEnd ? 1 : Math.min(2, 2 / Math.hypot(sum.x, sum.y));
-    return {point, offset: scaled(normalTo(unit(sum)), (stretch * widthMm) / 2)};
-  });
-  return part(role, [
-    ...across.map(({point, offset}) => plus(point, offset)),
-    ...across.map(({point, offset}) => minus(point, offset)).reverse(),
-  ]);
+export const band = (role: Role, path: readonly Point[], widthMm: number) =>
+  part(role, [...offset(path, widthMm / 2), ...offset(path, -widthMm / 2).reverse()]);
+
+/** A bar with round ends, centered on two points. */
+export function roundedBar(role: Role, from: Point, to: Point, widthMm: number) {
+  const heading = bearingDeg(from, to);
+  const end = (at: Point, fromDeg: number) => arc(at, widthMm / 2, fromDeg, 180, 36);
+  return part(role, [...end(from, heading + 90), ...end(to, heading - 90)]);
 }
 
 const TURNS = 6;
@@ -58,7 +55,7 @@ export function coil(from: Point, to: Point, diameterMm: number): Part[] {
 
 export const tireFromSide = (hub: Point, radiusMm: number): Part[] => [
   circle('tire', hub, 2 * radiusMm),
-  circle('farSteel', hub, 1.25 * radiusMm),
+  circle('tire', hub, 1.25 * radiusMm),
 ];
 
 /** A tire edge on, from the front or from above, turned counterclockwise about its hub. */

@@ -81,3 +81,5 @@ export function arc(
     polar(center, radius, fromDeg + (sweepDeg * step) / steps),
   );
 }
+
+export const distance = (a: Point, b: Point) => magnitude(minus(a, b));

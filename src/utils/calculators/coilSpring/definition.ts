@@ -3,6 +3,7 @@ import {broken, note} from '../../engine/definition';
 import {amount, choice, MORE, optional, size} from '../../engine/fields';
 import {SAME_POINT_MM} from '../../geometry/plane';
 import {shearModulus, USUAL} from '../commonFields';
+import {drawCoil} from './drawing';
 import type {CoilSpring} from './formula';
 import {meanDiameterOf, solidHeightOf, solveCoil, WIRES_TO_MEAN} from './formula';
 import {help} from './help';
@@ -112,5 +113,6 @@ export const coilSpring = defineCalculator(fields, {
       max: 1.25 * wireDiameterMm,
     },
   ],
+  draw: drawCoil,
   help,
 });

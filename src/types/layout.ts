@@ -1,0 +1,59 @@
+// A diagram laid out on the screen. All is in points, with y pointing down.
+import type {Point, Role} from './diagram';
+
+export interface Box {
+  readonly left: number;
+  readonly top: number;
+  readonly right: number;
+  readonly bottom: number;
+}
+
+export type Outline = readonly Point[];
+
+/** The pens. Each makes one path, however many outlines it draws. */
+export type Ink =
+  | Exclude<Role, 'frame'>
+  | 'hatch'
+  /** Hides the parts of a close-up that reach the titles. */
+  | 'strip'
+  | 'witness'
+  | 'dimension'
+  | 'arrowhead'
+  /** Clears the paper under a label. */
+  | 'paper'
+  | 'joint'
+  | 'solid'
+  | 'center'
+  | 'focusGlow'
+  | 'focusWitness'
+  | 'focus'
+  | 'focusArrowhead';
+
+export type Lettering = 'title' | 'name' | 'value' | 'focus';
+
+export interface TextLine {
+  readonly lettering: Lettering;
+  readonly text: string;
+}
+
+export interface Label {
+  readonly box: Box;
+  readonly lines: readonly TextLine[];
+}
+
+/** Where a tap reaches a dimension. One that found no room has no label. */
+export interface Target {
+  readonly key: string;
+  readonly line: Outline;
+  readonly label?: Box;
+}
+
+export type Strokes = Partial<Record<Ink, Outline[]>>;
+
+export interface Layout {
+  readonly strokes: Strokes;
+  readonly labels: readonly Label[];
+  /** The highlighted dimension's label. */
+  readonly focus?: Label & {readonly key: string};
+  readonly targets: readonly Target[];
+}

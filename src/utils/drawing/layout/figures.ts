@@ -1,0 +1,178 @@
+// The ways in which each kind of dimension can be drawn. The layout takes the one that is cleanest.
+import type {Measure, Point, Side} from '../../../types/diagram';
+import type {Outline} from '../../../types/layout';
+import {
+  arc,
+  distance,
+  dot,
+  minus,
+  normalTo,
+  plus,
+  polar,
+  RADIANS_PER_DEGREE,
+  scaled,
+  unit,
+} from '../../geometry/plane';
+import {lengthOf, offset} from '../../geometry/polyline';
+import type {Pane} from './panes';
+import {footOf} from './panes';
+import {arrowhead, ring} from './symbols';
+
+export interface Figure {
+  /** The dimension line, with its tails if it has any. A callout's is one point. */
+  readonly line: Outline;
+  readonly heads: readonly Outline[];
+  readonly witnesses: readonly Outline[];
+  /** How much worse it is than the best, on an empty sheet. */
+  readonly cost: number;
+}
+
+/** A line shorter than this has its arrows outside, on tails. */
+const ROOM_FOR_ARROWS = 17;
+const TAIL = 12;
+const OVERSHOOT = 3;
+const GAPS = [9, 17, 26, 37, 50, 66, 86];
+const WRONG_SIDE = 45;
+const RADII = [26, 38, 52, 70, 92];
+const BEARINGS = [-40, 40, 0, 90, -65, 65, -20, 20];
+const AXES = {x: {x: 1, y: 0}, y: {x: 0, y: -1}};
+const SIDES = {above: AXES.y, below: {x: 0, y: 1}, left: {x: -1, y: 0}, right: AXES.x};
+
+const moved = (from: Point, heading: Point, by: number) => plus(from, scaled(heading, by));
+
+/** `heading` is the line's direction, which a line of no length cannot tell. */
+function arrowed(line: Outline, heading: Point): Pick<Figure, 'line' | 'heads'> {
+  const [start, second, beforeEnd, end] = [line[0], line[1], line.at(-2), line.at(-1)];
+  if (!start || !second || !beforeEnd || !end) return {line, heads: []};
+  if (lengthOf(line) >= ROOM_FOR_ARROWS) {
+    return {line, heads: [arrowhead(second, start), arrowhead(beforeEnd, end)]};
+  }
+  const [before, after] = [moved(start, heading, -TAIL), moved(end, heading, TAIL)];
+  return {line: [before, ...line, after], heads: [arrowhead(before, start), arrowhead(after, end)]};
+}
+
+/** From a measured point to just past the dimension line. */
+const witness = (from: Point, to: Point): Outline => [
+  from,
+  moved(to, unit(minus(to, from)), OVERSHOOT),
+];
+
+const sideCost = (toward: Point, side?: Side) =>
+  side && dot(toward, SIDES[side]) < 0 ? WRONG_SIDE : 0;
+
+function straight(from: Point, to: Point, axis?: Point, side?: Side): Figure[] {
+  const span = minus(to, from);
+  const along = axis ?? (distance(from, to) > 0 ? unit(span) : AXES.x);
+  const heading = dot(span, along) < 0 ? scaled(along, -1) : along;
+  const normal = normalTo(along);
+  const skew = dot(span, normal);
+  /** `shift` is the line's distance from `from`, along the normal. */
+  const figure = (shift: number, cost: number): Figure => {
+    const [start, end] = [moved(from, normal, shift), moved(to, normal, shift - skew)];
+    return {
+      ...arrowed([start, end], heading),
+      witnesses: [witness(from, start), witness(to, end)],
+      cost,
+    };
+  };
+  const direct = side ? WRONG_SIDE / 2 : 0;
+  return [
+    figure(skew, direct),
+    ...(Math.abs(skew) > 1 ? [figure(0, direct)] : []),
+    ...GAPS.flatMap(gap => [
+      figure(Math.min(0, skew) - gap, gap + sideCost(scaled(normal, -1), side)),
+      figure(Math.max(0, skew) + gap, gap + sideCost(normal, side)),
+    ]),
+  ];
+}
+
+function curved(points: Outline, side?: Side): Figure[] {
+  const [start, end] = [points[0], points.at(-1)];
+  if (!start || !end) return [];
+  const heading = unit(minus(end, start));
+  return GAPS.slice(0, 4).flatMap(gap =>
+    [-1, 1].map(way => {
+      const line = offset(points, way * gap);
+      return {
+        ...arrowed(line, heading),
+        witnesses: [witness(start, line[0] ?? start), witness(end, line.at(-1) ?? end)],
+        cost: gap + sideCost(scaled(normalTo(heading), way), side),
+      };
+    }),
+  );
+}
+
+/** A small angle is drawn farther from its corner, where its legs have parted. */
+function angular(at: Point, fromDeg: number, sweepDeg: number): Figure[] {
+  const heading = polar({x: 0, y: 0}, 1, fromDeg + sweepDeg / 2 + (sweepDeg < 0 ? -90 : 90));
+  return RADII.map(radius => ({
+    ...arrowed(arc(at, radius, fromDeg, sweepDeg), heading),
+    witnesses: [fromDeg, fromDeg + sweepDeg].map(leg => [
+      at,
+      polar(at, radius + 2 * OVERSHOOT, leg),
+    ]),
+    cost:
+      Math.abs(radius - 42) / 3 +
+      2 * Math.max(0, ROOM_FOR_ARROWS - radius * Math.abs(sweepDeg) * RADIANS_PER_DEGREE),
+  }));
+}
+
+const across = (at: Point, radius: number): Figure[] =>
+  BEARINGS.map((bearing, cost) => ({
+    ...arrowed(
+      [polar(at, -radius, bearing), polar(at, radius, bearing)],
+      polar({x: 0, y: 0}, 1, bearing),
+    ),
+    witnesses: [],
+    cost,
+  }));
+
+export function figuresOf(measure: Measure, {project, scale}: Pane): Figure[] {
+  switch (measure.type) {
+    case 'length': {
+      const axis = measure.axis && AXES[measure.axis];
+      return straight(project(measure.from), project(measure.to), axis, measure.side);
+    }
+    case 'coordinate':
+      return straight(project(footOf(measure)), project(measure.at), AXES[measure.axis]);
+    case 'curve':
+      return curved(measure.points.map(project), measure.side);
+    case 'angle':
+      return angular(project(measure.at), -measure.fromDeg, -measure.sweepDeg % 360);
+    case 'diameter':
+      return across(project(measure.at), (scale * measure.diameterMm) / 2);
+    case 'callout':
+      return [{line: [project(measure.at)], heads: [], witnesses: [], cost: 0}];
+  }
+}
+
+const SPOT = 2.5;
+
+/** What lights up with focus: the thing that is measured, and its datum. */
+export function highlightsOf(measure: Measure, {project, scale, box}: Pane) {
+  const spots = (...points: Point[]) => points.map(point => ring(project(point), SPOT));
+  switch (measure.type) {
+    case 'length':
+      return {glows: spots(measure.from, measure.to), datums: []};
+    case 'coordinate': {
+      const {x, y} = project(footOf(measure));
+      const upright = [box.top, box.bottom].map(edge => ({x, y: edge}));
+      const level = [box.left, box.right].map(edge => ({x: edge, y}));
+      return {glows: spots(measure.at), datums: [measure.axis === 'x' ? upright : level]};
+    }
+    case 'curve':
+      return {glows: [measure.points.map(project)], datums: []};
+    case 'angle':
+      return {glows: spots(measure.at), datums: []};
+    case 'diameter':
+      return {
+        glows: [arc(project(measure.at), (scale * measure.diameterMm) / 2, 0, 360)],
+        datums: [],
+      };
+    case 'callout':
+      return {
+        glows: [...spots(measure.at), ...measure.outlines.map(line => line.map(project))],
+        datums: [],
+      };
+  }
+}

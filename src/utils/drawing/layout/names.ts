@@ -1,0 +1,99 @@
+// Titles, centers, notes and arrows.
+import type {Arrow, Name} from '../../../types/diagram';
+import type {Box, TextLine} from '../../../types/layout';
+import {boxAbout, clipped, contains, grown, middleOf} from '../../geometry/box';
+import {minus, plus, polar, scaled, unit} from '../../geometry/plane';
+import {lettered, sizeOfText} from './lettering';
+import {reserve} from './paint';
+import type {Pane} from './panes';
+import {STRIP} from './panes';
+import type {Place} from './places';
+import {NEAR, occupy, placeAnywhere, placeInStrip, placeNear} from './places';
+import type {Sheet} from './sheet';
+import {DIMENSION, LABEL, PART} from './sheet';
+import {arrowhead, ring} from './symbols';
+
+const EDGE = 15;
+const CENTER_RADIUS = 4.5;
+const ARROW_LENGTH = 20;
+/** The room at one end of a label for its pointer to a center that is out of view. */
+const POINTER = 17;
+
+export function write(sheet: Sheet, place: Place, lines: readonly TextLine[], box = place.box) {
+  occupy(sheet, place);
+  if (place.leader) sheet.draw('witness', [place.leader]);
+  sheet.labels.push({box, lines});
+}
+
+export function drawTitle(sheet: Sheet, {view, box}: Pane) {
+  const lines = lettered('title', view.title.toUpperCase());
+  if (lines.length === 0) return;
+  const size = sizeOfText(lines);
+  const x =
+    box.left === 0
+      ? EDGE + size.width / 2
+      : Math.min(middleOf(box).x, box.right - size.width / 2 - 2);
+  const place = {box: boxAbout({x, y: STRIP / 2 + 1}, size)};
+  if (sheet.isFree(place.box, LABEL | DIMENSION)) write(sheet, place, lines);
+}
+
+const roomFor = (pane: Pane): Box => grown(pane.box, -CENTER_RADIUS);
+
+/** Dots and arrows go on the sheet before any label, so that none covers them. */
+export function drawSymbol(sheet: Sheet, pane: Pane, item: Name | Arrow) {
+  const at = pane.project(item.at);
+  if (!contains(roomFor(pane), at)) return;
+  if (item.kind === 'center') {
+    sheet.draw('center', [ring(at, CENTER_RADIUS)]);
+    reserve(sheet, at, CENTER_RADIUS);
+  } else if (item.kind === 'arrow') {
+    const tail = polar(at, -ARROW_LENGTH, -item.towardDeg);
+    const head = arrowhead(tail, at, 8, 3.5);
+    sheet.draw('solid', [[tail, at], head]);
+    for (const line of [[tail, at], head]) sheet.markLine(line, PART);
+  }
+}
+
+/** A center that is out of view gets a pointer inside its label, so that the two cannot be parted. */
+function drawPointer(sheet: Sheet, pane: Pane, {text, at}: Name) {
+  const [middle, far] = [middleOf(pane.box), pane.project(at)];
+  const exit = clipped(middle, far, roomFor(pane))?.[1] ?? middle;
+  const lines = lettered('value', text);
+  const {width, height} = sizeOfText(lines);
+  const size = {width: width + POINTER, height};
+  const found = placeAnywhere(sheet, {line: [exit], size}) ?? placeInStrip(sheet, exit, size);
+  if (!found) return;
+  const {box} = found;
+  const isLeft = far.x < middle.x;
+  const words = isLeft ? {...box, left: box.left + POINTER} : {...box, right: box.right - POINTER};
+  const spot = {x: isLeft ? box.left + POINTER / 2 : box.right - POINTER / 2, y: middleOf(box).y};
+  const tip = plus(spot, scaled(unit(minus(far, middle)), 6));
+  sheet.draw('center', [arrowhead(spot, tip, 12, 4)]);
+  write(sheet, {box}, lines, words);
+}
+
+export function drawCenter(sheet: Sheet, pane: Pane, center: Name) {
+  const at = pane.project(center.at);
+  if (!contains(roomFor(pane), at)) return drawPointer(sheet, pane, center);
+  const lines = lettered('value', center.text);
+  const size = sizeOfText(lines);
+  const place = placeAnywhere(sheet, {line: [at], size}) ?? placeInStrip(sheet, at, size);
+  if (place) write(sheet, place, lines);
+}
+
+/** Left out when there is no room. */
+export function drawNote(sheet: Sheet, pane: Pane, item: Name | Arrow) {
+  const at = pane.project(item.at);
+  const lines = lettered('name', item.text);
+  if (lines.length === 0 || !contains(pane.box, at)) return;
+  const size = sizeOfText(lines);
+  const place =
+    item.kind === 'arrow'
+      ? placeNear(sheet, {
+          line: [polar(at, -ARROW_LENGTH, -item.towardDeg), at],
+          size,
+          gaps: NEAR.slice(0, 2),
+        })
+      : placeNear(sheet, {line: [at], size, gaps: NEAR.slice(1)});
+  if (place) write(sheet, place, lines);
+}

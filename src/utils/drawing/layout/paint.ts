@@ -1,0 +1,86 @@
+// Puts a view's parts and symbols on the sheet.
+import type {Mark, Part, Point, Role} from '../../../types/diagram';
+import type {Box, Outline} from '../../../types/layout';
+import {boxAbout, clipped, contains} from '../../geometry/box';
+import {cross} from '../../geometry/plane';
+import {eachSegment, offset} from '../../geometry/polyline';
+import type {Pane} from './panes';
+import type {Sheet} from './sheet';
+import {GUIDE, PART, TINT} from './sheet';
+import {HATCH_DEPTH, hatching, quarters, ring} from './symbols';
+
+const JOINT_RADIUS = 3;
+const GRAVITY_RADIUS = 6;
+
+/** What each filled role's inside counts as. */
+const FILLS: Partial<Record<Role, number>> = {
+  body: 0,
+  tire: TINT,
+  farSteel: PART,
+  steel: PART,
+  overloadLeaf: PART,
+  addedLeaf: PART,
+  pulledLeaf: PART,
+  clamp: PART,
+  hole: 0,
+};
+const GUIDES: readonly Role[] = ['centerline', 'construction', 'sightline'];
+
+/** Closed, and always wound one way, so that overlapping outlines in one path leave no hole. */
+function closed(points: Point[]) {
+  const outline = [...points, ...points.slice(0, 1)];
+  let area = 0;
+  eachSegment(outline, (from, to) => (area += cross(from, to)));
+  return area < 0 ? outline.reverse() : outline;
+}
+
+/** A line can run for kilometers, and dashing all of that would stall the renderer. */
+export function within(line: Outline, box: Box): Outline[] {
+  if (line.every(point => contains(box, point))) return [line];
+  const pieces: Outline[] = [];
+  eachSegment(line, (from, to) => {
+    const piece = clipped(from, to, box);
+    if (piece) pieces.push(piece);
+  });
+  return pieces;
+}
+
+export function outlinesOf({role, points}: Part, {project, box}: Pane): Outline[] {
+  const onScreen = points.map(project);
+  return role in FILLS ? [closed(onScreen)] : within(onScreen, box);
+}
+
+function paintPart(sheet: Sheet, pane: Pane, part: Part) {
+  const {role} = part;
+  if (role === 'frame') return;
+  const outlines = outlinesOf(part, pane);
+  sheet.draw(role, outlines);
+  const fill = FILLS[role];
+  for (const outline of outlines) {
+    sheet.markLine(outline, GUIDES.includes(role) ? GUIDE : PART);
+    if (fill) sheet.markInside(outline, fill);
+    if (role !== 'ground') continue;
+    eachSegment(outline, (from, to) => sheet.draw('hatch', hatching(from, to)));
+    for (const depth of [HATCH_DEPTH / 2, HATCH_DEPTH])
+      sheet.markLine(offset(outline, depth), PART);
+  }
+}
+
+export const reserve = (sheet: Sheet, at: Point, radius: number) =>
+  sheet.markBox(boxAbout(at, {width: 2 * radius, height: 2 * radius}), PART);
+
+function paintMark(sheet: Sheet, pane: Pane, mark: Mark) {
+  const at = pane.project(mark.at);
+  if (!contains(pane.box, at)) return;
+  const radius = mark.kind === 'joint' ? JOINT_RADIUS : GRAVITY_RADIUS;
+  sheet.draw('joint', [ring(at, radius)]);
+  if (mark.kind === 'gravity') sheet.draw('solid', quarters(at, radius));
+  reserve(sheet, at, radius);
+}
+
+export function paint(sheet: Sheet, pane: Pane) {
+  for (const item of pane.view.items) {
+    if (item.kind === 'part') paintPart(sheet, pane, item);
+    else if (item.kind === 'joint' || item.kind === 'gravity') paintMark(sheet, pane, item);
+  }
+}

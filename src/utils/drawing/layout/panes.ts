@@ -1,0 +1,115 @@
+// Shares the width among a diagram's views, and fits each into its share.
+import type {Dimension, Item, Measure, Point, View} from '../../../types/diagram';
+import type {Box, Outline} from '../../../types/layout';
+import type {Size} from '../../geometry/box';
+import {boundsOf, boxAbout, cornersOf, grown, middleOf, sizeOf} from '../../geometry/box';
+import type {Projection, Zoom} from '../../geometry/viewport';
+import {projection} from '../../geometry/viewport';
+
+/** No part enters this strip along the top. It holds titles, and labels with no other place. */
+export const STRIP = 19;
+/** Room for dimension lines around the parts. */
+const MARGIN = {x: 16, y: 12};
+const LEAST_WIDTH = 88;
+/** A view after the first takes at most this share of the height. */
+const DETAIL_HEIGHT = 0.8;
+const MOST_MAGNIFIED = 12;
+
+export interface Pane extends Projection {
+  readonly view: View;
+  readonly box: Box;
+}
+
+export const footOf = ({at, axis, zero}: Extract<Measure, {type: 'coordinate'}>): Point => ({
+  ...at,
+  [axis]: zero,
+});
+
+/** The points that must be in view for a dimension to be drawn. */
+export function pointsOf(measure: Measure): Outline {
+  switch (measure.type) {
+    case 'length':
+      return [measure.from, measure.to];
+    case 'coordinate':
+      return [footOf(measure), measure.at];
+    case 'curve':
+      return measure.points;
+    case 'diameter':
+      return cornersOf(
+        boxAbout(measure.at, {width: measure.diameterMm, height: measure.diameterMm}),
+      );
+    default:
+      return [measure.at];
+  }
+}
+
+export const isEndless = (item: Item) =>
+  item.kind === 'part' && (item.role === 'construction' || item.role === 'sightline');
+
+function extentOf(item: Item, focused?: Dimension): Outline {
+  if (item.kind === 'part') return isEndless(item) ? [] : item.points;
+  if (item.kind === 'dimension') return item === focused ? pointsOf(item.measure) : [];
+  return item.kind === 'center' || item.kind === 'closeUp' ? [] : [item.at];
+}
+
+const boundsOfView = ({items}: View, focused?: Dimension) =>
+  boundsOf(items.map(item => extentOf(item, focused)));
+
+function closeUpPane(view: View, focused: Dimension, box: Box): Pane | undefined {
+  const closeUp = view.items
+    .filter(item => item.kind === 'closeUp')
+    .find(({keys}) => keys.includes(focused.key));
+  if (!closeUp) return undefined;
+  const framed = boundsOf([closeUp.points, pointsOf(focused.measure)]);
+  const least = sizeOf(boundsOfView(view)).width / MOST_MAGNIFIED;
+  const floor = boxAbout(middleOf(framed), {width: least, height: 0});
+  const bounds = boundsOf([cornersOf(framed), cornersOf(floor)]);
+  return {view, box, ...projection(bounds, grown(box, -MARGIN.x, -MARGIN.y))};
+}
+
+/** The views after the first are squeezed in proportion, but never to a sliver. */
+function widthsFor(wanted: readonly number[], width: number) {
+  const sum = wanted.reduce((total, each) => total + each, 0);
+  if (sum <= width) return wanted.map(each => each + (width - sum) / wanted.length);
+  const even = width / wanted.length;
+  const rest = wanted
+    .slice(1)
+    .map(each => Math.max(Math.min(LEAST_WIDTH, even), Math.min(even, (each * width) / sum)));
+  return [rest.reduce((left, each) => left - each, width), ...rest];
+}
+
+export function panesOf(
+  views: readonly View[],
+  size: Size,
+  focused?: Dimension,
+  zoom?: Zoom,
+): Pane[] {
+  const whole = {left: 0, top: STRIP, right: size.width, bottom: size.height};
+  const home = focused && views.find(({items}) => items.includes(focused));
+  const closeUp = home && closeUpPane(home, focused, whole);
+  if (closeUp) return [closeUp];
+
+  const height = size.height - STRIP - 2 * MARGIN.y;
+  const heightOf = (index: number) => (index === 0 ? height : DETAIL_HEIGHT * height);
+  const wanted = views.map((view, index) => {
+    const shape = sizeOf(boundsOfView(view));
+    const width = (heightOf(index) * shape.width) / shape.height || 0;
+    return Math.min(size.width, width + 2 * MARGIN.x);
+  });
+  const widths = widthsFor(wanted, size.width);
+
+  let left = 0;
+  return views.map((view, index) => {
+    const width = widths[index] ?? 0;
+    const box = {...whole, left, right: left + width};
+    left += width;
+    const room = boxAbout(middleOf(box), {width: width - 2 * MARGIN.x, height: heightOf(index)});
+    return {view, box, ...projection(boundsOfView(view, focused), room, zoom)};
+  });
+}
+
+/** A view alone, with no room for labels. */
+export function barePane(view: View, size: Size): Pane {
+  const box = {left: 0, top: 0, right: size.width, bottom: size.height};
+  return {view, box, ...projection(boundsOfView(view), grown(box, -2))};
+}
