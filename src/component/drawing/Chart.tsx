@@ -12,11 +12,11 @@ import {formatInput} from '../../utils/units/format';
 import {useNotation, useTheme} from '../theme';
 import {SvgLabel, useWidth} from './svg';
 
-const HEIGHT = 260;
-const [TOP, BOTTOM] = [10, HEIGHT - 24];
+export const CHART_HEIGHT = 260;
+const [TOP, BOTTOM] = [10, CHART_HEIGHT - 24];
 const DIGIT_WIDTH = 7.5;
 /** Keeps a stroke toward a pole within what a renderer can handle. */
-const FARTHEST = 100 * HEIGHT;
+const FARTHEST = 100 * CHART_HEIGHT;
 
 interface Props {
   readonly plot: Plot;
@@ -48,7 +48,8 @@ function layOut(
   const yTicks = ticks(yShown.ticks(5), yUnit);
   const left = widest(yTicks) + 8;
   const xShown = shown(plot.xRange, xUnit);
-  const xTicks = ticks(xShown.ticks(widest(ticks(xShown.ticks(5), xUnit)) > 35 ? 3 : 5), xUnit);
+  const xValues = xShown.ticks(widest(ticks(xShown.ticks(5), xUnit)) > 35 ? 3 : 5);
+  const xTicks = ticks(plot.isWhole ? xValues.filter(Number.isInteger) : xValues, xUnit);
   const right = width - widest(xTicks) / 2 - 4;
   const yDomain = yShown.domain().map(end => end * yUnit.factor);
   const y = scaleLinear(yDomain, [BOTTOM, TOP]);
@@ -119,7 +120,7 @@ const Curves = memo(function Curves({
             testID="chart-point"
             cx={x(point.x)}
             cy={y(point.y)}
-            r={2.2}
+            r={plot.isMeasured ? 5 : 2.2}
             fill={colors.accentLine}
           />
         ))}
@@ -147,8 +148,7 @@ export function Chart({plot, xUnit, yUnit, label, cursor, onRead}: Props) {
       .onUpdate(read);
   }, [plot, layout, onRead]);
   const cursorX = cursor && layout.x(cursor.x);
-  const cursorY =
-    cursor?.y === undefined ? undefined : Math.min(BOTTOM, Math.max(TOP, layout.y(cursor.y)));
+  const cursorY = layout.y(cursor?.y ?? NaN);
 
   return (
     <GestureDetector gesture={drag} touchAction="pan-y">
@@ -162,10 +162,10 @@ export function Chart({plot, xUnit, yUnit, label, cursor, onRead}: Props) {
         style={styles.chart}
       >
         {width > 0 && (
-          <Svg width={width} height={HEIGHT}>
+          <Svg width={width} height={CHART_HEIGHT}>
             <Curves plot={plot} layout={layout} />
             {cursor && <Line x1={cursorX} x2={cursorX} y1={TOP} y2={BOTTOM} stroke={colors.ink} />}
-            {cursorY !== undefined && (
+            {cursorY >= TOP - 1 && cursorY <= BOTTOM + 1 && (
               <Circle
                 cx={cursorX}
                 cy={cursorY}
@@ -182,4 +182,4 @@ export function Chart({plot, xUnit, yUnit, label, cursor, onRead}: Props) {
   );
 }
 
-const styles = StyleSheet.create({chart: {height: HEIGHT}});
+const styles = StyleSheet.create({chart: {height: CHART_HEIGHT}});

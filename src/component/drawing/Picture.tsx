@@ -36,9 +36,9 @@ interface Reading {
 export function Readout({readings, testID}: {readings: readonly Reading[]; testID: string}) {
   const styles = useStyles();
   return (
-    <View testID={testID} aria-live="polite">
-      {readings.map(({label, text}) => (
-        <Row key={label} style={styles.reading}>
+    <View testID={testID} aria-live="polite" collapsable={false}>
+      {readings.map(({label, text}, index) => (
+        <Row key={index} style={styles.reading}>
           <Text style={styles.words}>{label}</Text>
           <Text variant="strong" style={styles.words}>
             {text}

@@ -1,59 +1,43 @@
+import {useMemo} from 'react';
 import {Banner} from '../../component/controls/Banner';
 import {Page} from '../../component/controls/layout';
-import {Segments} from '../../component/controls/Segments';
 import {Select} from '../../component/controls/Select';
 import {Vacancy} from '../../component/drawing/Picture';
 import {Fields, keysOf} from '../../component/form/Fields';
 import {FocusChain} from '../../component/form/FocusChain';
 import {useNotation} from '../../component/theme';
-import type {NumberField} from '../../types/field';
 import {calculatorById} from '../../utils/calculators';
 import {fieldStates} from '../../utils/engine/fieldState';
-import {rangeAround, rangeForm} from '../../utils/graph/range';
+import {rangeForm} from '../../utils/graph/reading';
 import {useUnits} from '../hooks/useUnits';
 import type {ScreenProps} from '../routing';
 import {PlotCard} from './PlotCard';
+import {Presets} from './Presets';
 import {useGraph} from './useGraph';
 
 export function GraphScreen({route}: ScreenProps<'Graph'>) {
   const {calculatorId, configurationId, inputs} = route.params;
-  const calculator = calculatorById(calculatorId);
-  const {presets, live, edit, reading, plot} = useGraph(calculator, inputs, configurationId);
+  const subject = useMemo(
+    () => ({calculator: calculatorById(calculatorId), inputs}),
+    [calculatorId, inputs],
+  );
   const {unitOf, pickUnit, unitDialog} = useUnits(calculatorId);
+  const {presets, live, edit, reading, plot, show} = useGraph(subject, unitOf, configurationId);
   const notation = useNotation();
   if (!reading) return <Banner>Go back and mend the marked inputs first.</Banner>;
 
-  const {values} = calculator.form(inputs);
-  const states = fieldStates(rangeForm(reading.variable, live), reading, unitOf, notation);
-  const chooseVariable = (field: NumberField) => {
-    const range =
-      presets.find(({variable}) => variable === field.key) ?? rangeAround(field, values[field.key]);
-    edit.replace(({result}) => ({...range, variable: field.key, result}));
-  };
+  // A range may rightly run past what is usual, so its ends get no note.
+  const states = fieldStates(rangeForm(reading.variable, live), reading, unitOf, notation).map(
+    state => (state.error ? state : {...state, note: undefined, fixes: undefined}),
+  );
 
   return (
     <Page>
-      {presets.length > 1 && (
-        <Segments
-          label="Preset"
-          options={presets.map(({variable, label}) => ({value: variable, label}))}
-          value={reading.variable.key}
-          testID="graph-by"
-          onChoose={key =>
-            chooseVariable(reading.variables.find(field => field.key === key) ?? reading.variable)
-          }
-        />
-      )}
+      <Presets presets={presets} reading={reading} show={show} />
       {plot ? (
-        <PlotCard
-          calculator={calculator}
-          reading={reading}
-          plot={plot}
-          start={Number(values[reading.variable.key])}
-          unitOf={unitOf}
-        />
+        <PlotCard subject={subject} reading={reading} plot={plot} unitOf={unitOf} />
       ) : (
-        <Vacancy height={480}>The graph waits for a valid From, To and Points.</Vacancy>
+        <Vacancy height={480}>The graph waits for a valid range.</Vacancy>
       )}
       <Select
         label="Result"
@@ -67,7 +51,7 @@ export function GraphScreen({route}: ScreenProps<'Graph'>) {
         items={reading.variables}
         chosen={reading.variable}
         testID="graph-input"
-        onChoose={chooseVariable}
+        onChoose={({key}) => show(key, reading.result.key)}
       />
       <FocusChain order={keysOf(states)}>
         <Fields states={states} actions={{...edit, pickUnit}} />

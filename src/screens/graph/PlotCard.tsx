@@ -1,51 +1,39 @@
-import {useCallback, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {IconButton} from '../../component/controls/Button';
 import {Hint, Row} from '../../component/controls/layout';
 import {Text} from '../../component/controls/Text';
-import {Chart} from '../../component/drawing/Chart';
-import {Picture, Readout} from '../../component/drawing/Picture';
+import {Chart, CHART_HEIGHT} from '../../component/drawing/Chart';
+import {Picture, Readout, Vacancy} from '../../component/drawing/Picture';
 import {useNotation} from '../../component/theme';
-import type {Calculator} from '../../types/calculator';
 import type {Measured} from '../../types/field';
 import type {Plot} from '../../utils/graph/plot';
-import {nearestPoint} from '../../utils/graph/plot';
-import type {GraphReading} from '../../utils/graph/range';
+import {isBlank, nearestPoint} from '../../utils/graph/plot';
+import type {GraphReading, Subject} from '../../utils/graph/reading';
+import {summaryOf, whyBlank} from '../../utils/graph/summary';
 import {formatMeasure} from '../../utils/units/format';
 import {resultLine} from '../../utils/units/resultText';
 import {useExport} from '../hooks/useExport';
 import type {Units} from '../hooks/useUnits';
 
 interface Props {
-  readonly calculator: Calculator;
+  readonly subject: Subject;
   readonly reading: GraphReading;
   readonly plot: Plot;
-  /** The swept input's present value, where the cursor starts. */
-  readonly start: number;
   readonly unitOf: Units['unitOf'];
 }
 
-function summaryOf({points, hasPole}: Plot, steps: number): string {
-  const dropped = steps - points.length;
-  return [
-    `${points.length} ${points.length === 1 ? 'point' : 'points'}.`,
-    dropped > 0 && `${dropped} of ${steps} dropped: invalid or cannot be assembled.`,
-    hasPole && 'The line breaks where it passes through infinity, and may leave the chart there.',
-  ]
-    .filter(Boolean)
-    .join(' ');
-}
-
 /** The chart with its readout. The cursor lives here, so that a drag redraws nothing else. */
-export function PlotCard({calculator, reading, plot, start, unitOf}: Props) {
-  const {variable, result} = reading;
+export function PlotCard({subject, reading, plot, unitOf}: Props) {
+  const {calculator} = subject;
+  const {variable, result, partner, present = plot.xRange[0]} = reading;
   const notation = useNotation();
   const {pictureRef, exportButton, exportError} = useExport(
     `${calculator.id}-graph`,
-    plot.points.length > 0,
+    !isBlank(plot),
   );
   const [cursor, setCursor] = useState<{plot: Plot; index: number}>();
-  const index = cursor?.plot === plot ? cursor.index : nearestPoint(plot.points, start);
+  const index = cursor?.plot === plot ? cursor.index : nearestPoint(plot.points, present);
   const read = useCallback((at: number) => setCursor({plot, index: at}), [plot]);
   const point = plot.points[index];
   const y = point?.results[result.key];
@@ -54,7 +42,10 @@ export function PlotCard({calculator, reading, plot, start, unitOf}: Props) {
     const {symbol} = unitOf(item);
     return symbol ? `${item.label} (${symbol})` : item.label;
   };
-  const partner = reading.results.find(({key}) => key === result.plotWith);
+  const summary = useMemo(
+    () => summaryOf(subject, reading, plot, {unitOf, notation}),
+    [subject, reading, plot, unitOf, notation],
+  );
   const alsoRead = reading.results.filter(({key}) => calculator.graphReadout.includes(key));
   const readings = point && [
     {label: variable.label, text: formatMeasure(point.x, unitOf(variable), notation)},
@@ -69,19 +60,21 @@ export function PlotCard({calculator, reading, plot, start, unitOf}: Props) {
       <Picture ref={pictureRef}>
         <Text variant="strong">{titled(result)}</Text>
         {partner && <Hint>Dashed: {partner.label}</Hint>}
-        <Chart
-          plot={plot}
-          xUnit={unitOf(variable)}
-          yUnit={unitOf(result)}
-          label={`${result.label} by ${variable.label}, ${plot.points.length} points`}
-          cursor={point && {x: point.x, y: typeof y === 'number' ? y : undefined}}
-          onRead={read}
-        />
+        {isBlank(plot) ? (
+          <Vacancy height={CHART_HEIGHT}>{`Nothing to plot. ${whyBlank(reading, plot)}`}</Vacancy>
+        ) : (
+          <Chart
+            plot={plot}
+            xUnit={unitOf(variable)}
+            yUnit={unitOf(result)}
+            label={`${result.label} by ${variable.label}. ${summary}`}
+            cursor={point && {x: point.x, y: typeof y === 'number' ? y : undefined}}
+            onRead={read}
+          />
+        )}
         <Text style={styles.axis}>{titled(variable)}</Text>
         <Readout testID="chart-readout" readings={readings ?? []} />
-        <Hint testID="chart-summary">
-          {calculator.title}. {summaryOf(plot, reading.graph?.steps ?? 0)}
-        </Hint>
+        <Hint testID="chart-summary">{summary}</Hint>
       </Picture>
       <Row>
         <IconButton

@@ -1,39 +1,50 @@
 import {useCallback, useMemo, useState} from 'react';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {sweeps} from '../../store/tables';
-import type {Calculator} from '../../types/calculator';
+import type {GraphPreset} from '../../types/calculator';
 import type {Inputs} from '../../types/field';
+import {numberFields} from '../../utils/engine/form';
 import {plotOf} from '../../utils/graph/plot';
-import {readGraph} from '../../utils/graph/range';
+import {firstRange} from '../../utils/graph/range';
+import type {Subject} from '../../utils/graph/reading';
+import {readGraph} from '../../utils/graph/reading';
 import {useLiveInputs} from '../hooks/useLiveInputs';
+import type {Units} from '../hooks/useUnits';
 
 /** The graph's choices as a form. A configuration remembers them whenever they are valid. */
-export function useGraph(calculator: Calculator, inputs: Inputs, configurationId?: string) {
+export function useGraph(subject: Subject, unitOf: Units['unitOf'], configurationId?: string) {
   const dispatch = useAppDispatch();
-  const presets = useMemo(() => calculator.outcome(inputs).graphs(), [calculator, inputs]);
+  const {presets, fields} = useMemo(() => {
+    const outcome = subject.calculator.outcome(subject.inputs, subject.vehicleType);
+    return {presets: outcome.graphs(), fields: numberFields(outcome)};
+  }, [subject]);
+
+  function choicesFor(variable?: string, result?: string): Inputs {
+    const field = fields.find(({key}) => key === variable);
+    const fitting = presets.filter(preset => preset.variable === variable);
+    const preset: GraphPreset | undefined = fitting.find(it => it.result === result) ?? fitting[0];
+    return field ? {...firstRange(subject, field, unitOf(field), preset), result} : {};
+  }
+
   const remembered = useAppSelector(state => state.sweeps.records[configurationId ?? '']);
   const [initial] = useState((): Inputs => {
-    const stillFits = remembered && readGraph(calculator, inputs, {...remembered})?.graph;
-    return {...(stillFits ?? presets[0])};
+    const stillFits = remembered && readGraph(subject, {...remembered})?.graph;
+    return stillFits ? {...stillFits} : choicesFor(presets[0]?.variable, presets[0]?.result);
   });
 
   const remember = useCallback(
     (choices: Inputs) => {
       if (!configurationId) return;
-      const graph = readGraph(calculator, inputs, choices)?.graph;
+      const graph = readGraph(subject, choices)?.graph;
       if (graph) dispatch(sweeps.put({...graph, id: configurationId}));
     },
-    [calculator, inputs, configurationId, dispatch],
+    [subject, configurationId, dispatch],
   );
   const {live, settled, edit} = useLiveInputs(initial, remember);
 
-  const reading = useMemo(
-    () => readGraph(calculator, inputs, settled),
-    [calculator, inputs, settled],
-  );
-  const plot = useMemo(
-    () => reading?.graph && plotOf(calculator, inputs, reading.graph),
-    [calculator, inputs, reading],
-  );
-  return {presets, live, edit, reading, plot};
+  const reading = useMemo(() => readGraph(subject, settled), [subject, settled]);
+  const plot = useMemo(() => reading && plotOf(subject, reading), [subject, reading]);
+  const show = (variable: string, result: string) =>
+    edit.replace(() => choicesFor(variable, result));
+  return {presets, live, edit, reading, plot, show};
 }

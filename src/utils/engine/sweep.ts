@@ -8,7 +8,7 @@ const MAX_STEPS = 10_000;
 export const allFields = ({fields, rowSet}: Calculator) => fields.concat(...(rowSet?.rows ?? []));
 
 /** The `index`th of the range's evenly spaced values. Both ends are exact. */
-const stepValue = ({min, max, steps}: SweepRange, index: number) =>
+export const stepValue = ({min, max, steps}: Omit<SweepRange, 'variable'>, index: number) =>
   index === steps - 1 ? max : min + ((max - min) * index) / (steps - 1);
 
 /** One point for each step that is valid and assembles. */

@@ -1,53 +1,33 @@
-import type {Calculator, Graph, SweepPoint} from '../../types/calculator';
-import type {Point} from '../../types/diagram';
-import type {Inputs} from '../../types/field';
-import {sweepCalculator} from '../engine/sweep';
-
-/** Unbroken runs of one result, in base units. */
-type Curve = readonly (readonly Point[])[];
+import type {Results, SweepPoint} from '../../types/calculator';
+import type {Curve} from './curve';
+import {curveOf, NOISE} from './curve';
+import {stepValues} from './range';
+import type {GraphReading, Subject} from './reading';
 
 export interface Plot {
+  /** Those that are valid and assemble. */
   readonly points: readonly SweepPoint[];
+  /** How many others were tried. */
+  readonly dropped: number;
   /** The graph's own result first. */
   readonly curves: readonly Curve[];
   readonly xRange: readonly [number, number];
   readonly yRange: readonly [number, number];
   /** The result passes through infinity, and the y range leaves out the points nearest to it. */
   readonly hasPole: boolean;
+  /** The swept input takes only whole numbers. */
+  readonly isWhole: boolean;
+  /** The result rests on a measurement, and so has one point. */
+  readonly isMeasured: boolean;
 }
 
-const PROBES = 10;
 /** Anything larger could overflow on its way to the screen. */
 const LARGEST = 1e300;
-/** Differences under this share of the value, or under this outright, are rounding. */
-const NOISE = 1e-8;
+/** A result that varies by less than this share of itself is drawn flat. */
+const FLAT = 1e-5;
 /** Beside a pole, the view covers the middle of the values and this much again either side. */
 const CORE = [0.1, 0.9];
 const MARGIN = 0.25;
-
-/** Closes in on the steepest part of a gap. A smooth change shrinks; a jump stays; a pole grows. */
-function probe(valueAt: (x: number) => number, from: Point, to: Point): 'smooth' | 'jump' | 'pole' {
-  const change = Math.abs(to.y - from.y);
-  if (change < NOISE * Math.max(1, Math.abs(from.y))) return 'smooth';
-  for (let round = 0; round < PROBES; round++) {
-    const x = (from.x + to.x) / 2;
-    const middle = {x, y: valueAt(x)};
-    if (Number.isNaN(middle.y)) return 'pole';
-    if (Math.abs(middle.y - from.y) > Math.abs(to.y - middle.y)) to = middle;
-    else from = middle;
-  }
-  const growth = Math.abs(to.y - from.y) / change;
-  return growth > 4 ? 'pole' : growth > 0.5 ? 'jump' : 'smooth';
-}
-
-/** Only a gap in which the curve changes sign or runs against a neighbor can hide a break. */
-function isSuspect(before: Point | undefined, from: Point, to: Point, after: Point | undefined) {
-  const change = to.y - from.y;
-  const against = (other: number) => change * other < 0;
-  return (
-    from.y * to.y < 0 || against(from.y - (before ?? from).y) || against((after ?? to).y - to.y)
-  );
-}
 
 function yRangeOf(curves: readonly Curve[], hasPole: boolean): [number, number] {
   const ys = curves.flatMap(curve => curve.flat().map(({y}) => y)).sort((a, b) => a - b);
@@ -55,51 +35,61 @@ function yRangeOf(curves: readonly Curve[], hasPole: boolean): [number, number] 
   const [low = 0, high = 0] = CORE.map(at);
   const margin = hasPole ? MARGIN * (high - low) : Infinity;
   const [min, max] = [Math.max(at(0), low - margin), Math.min(at(1), high + margin)];
-  if (max - min > NOISE * Math.max(Math.abs(max), 1e-3)) return [min, max];
+  if (max - min > Math.max(FLAT * Math.abs(max), NOISE)) return [min, max];
   const room = Math.abs(max) > NOISE ? Math.abs(max) / 10 : 1;
   return [min - room, max + room];
 }
 
-/** Sweeps once, and breaks each line at dropped points, missing results, jumps and poles. */
-export function plotOf(calculator: Calculator, inputs: Inputs, graph: Graph): Plot {
-  const points = sweepCalculator(calculator, inputs, graph);
-  const resultsAt = calculator.vary(inputs, graph.variable);
-  const variable = calculator.form(inputs).fields.find(({key}) => key === graph.variable);
-  const isWhole = variable?.kind === 'number' && variable.whole;
-  const widestGap = isWhole ? Infinity : (1.5 * (graph.max - graph.min)) / (graph.steps - 1);
-  let hasPole = false;
+function plottable(results: Results | undefined, key: string): number {
+  const value = Number(results?.[key]);
+  return Math.abs(value) < LARGEST ? value : NaN;
+}
 
-  function curveOf(key: string): Curve {
-    const valueAt = (x: number) => Number(resultsAt(x)?.[key]);
-    const known = points
-      .map(({x, results}) => ({x, y: Number(results[key])}))
-      .filter(({y}) => Math.abs(y) < LARGEST);
-    const runs: Point[][] = [];
-    known.forEach((point, at) => {
-      const previous = known[at - 1];
-      let joins = previous !== undefined && point.x - previous.x < widestGap;
-      if (previous && !isWhole && isSuspect(known[at - 2], previous, point, known[at + 1])) {
-        const gap = probe(valueAt, previous, point);
-        hasPole ||= gap === 'pole';
-        joins &&= gap === 'smooth';
-      }
-      if (!joins) runs.push([]);
-      runs[runs.length - 1]?.push(point);
-    });
-    hasPole ||= known.length > 0 && points.some(({results}) => results[key] === 'atInfinity');
-    return runs;
+/** Undefined until the range is valid. */
+export function plotOf({calculator, inputs}: Subject, reading: GraphReading): Plot | undefined {
+  const {graph, variable, result, partner, present} = reading;
+  if (!graph) return undefined;
+  const measured = reading.results.filter(({measuredAt}) => measuredAt === variable.key);
+  const varied = calculator.vary(inputs, variable.key);
+  function resultsAt(x: number): Results | undefined {
+    const results = varied(x);
+    if (!results || x === present || measured.length === 0) return results;
+    return {...results, ...Object.fromEntries(measured.map(({key}) => [key, undefined]))};
   }
 
-  const partner = calculator.results.find(({key}) => key === graph.result)?.plotWith;
-  const curves = (partner ? [graph.result, partner] : [graph.result]).map(curveOf);
+  let xs = stepValues(graph);
+  const isMeasured = measured.includes(result);
+  if (isMeasured && present !== undefined && present >= graph.min && present <= graph.max) {
+    const others = xs.filter(x => Math.abs(x - present) > NOISE);
+    xs = [...others, present].sort((a, b) => a - b);
+  }
+  const steps = xs.map(x => ({x, results: resultsAt(x)}));
+  const points = steps.flatMap(({x, results}) => (results ? {x, results} : []));
+
+  const isWhole = variable.whole === true;
+  const drawn = (partner ? [result, partner] : [result]).map(({key}) => {
+    const {runs, hasPole} = curveOf(
+      steps.map(({x, results}) => ({x, y: plottable(results, key)})),
+      isWhole ? undefined : x => plottable(resultsAt(x), key),
+    );
+    const reachesInfinity = points.some(({results}) => results[key] === 'atInfinity');
+    return {runs, hasPole: hasPole || (runs.length > 0 && reachesInfinity)};
+  });
+  const curves = drawn.map(({runs}) => runs);
+  const hasPole = drawn.some(each => each.hasPole);
   return {
     points,
+    dropped: steps.length - points.length,
     curves,
     xRange: [graph.min, graph.max],
     yRange: yRangeOf(curves, hasPole),
     hasPole,
+    isWhole,
+    isMeasured,
   };
 }
+
+export const isBlank = ({curves}: Plot) => curves.every(runs => runs.length === 0);
 
 /** The index of the point whose x is nearest. */
 export function nearestPoint(points: readonly SweepPoint[], x: number): number {

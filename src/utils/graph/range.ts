@@ -1,68 +1,69 @@
-import type {Calculator, Form, Graph} from '../../types/calculator';
-import type {Inputs, NumberField} from '../../types/field';
-import {count} from '../engine/fields';
-import {fieldIssues, numberFields, resolveForm, toFields} from '../engine/form';
-import {DEFAULT_STEPS} from '../engine/sweep';
+// The range that a graph starts on, and its steps.
+import type {GraphPreset} from '../../types/calculator';
+import type {NumberField} from '../../types/field';
+import type {Unit} from '../../types/units';
+import {isWithin} from '../engine/form';
+import {DEFAULT_STEPS, stepValue} from '../engine/sweep';
+import type {Subject} from './reading';
 
-const MAX_STEPS = 200;
+type Ends = Pick<GraphPreset, 'min' | 'max'>;
 
-/** The results that there are to plot, including any that an empty `variable` would add. */
-function plottableResults(calculator: Calculator, inputs: Inputs, variable: NumberField) {
-  const filled = variable.optional ? {...inputs, [variable.key]: variable.max} : inputs;
-  return calculator.outcome(filled).listed;
+const TRIAL_STEPS = 25;
+
+export const stepValues = (range: Ends & {readonly steps: number}) =>
+  Array.from({length: range.steps}, (_, index) => stepValue(range, index));
+
+/** The part of an empty input's usual range that the other inputs allow. */
+function workingRange({calculator, inputs}: Subject, field: NumberField): Ends {
+  const [low, high] = [Math.max(field.min, field.usual[0]), Math.min(field.max, field.usual[1])];
+  const xs =
+    low > 0
+      ? stepValues({min: Math.log(low), max: Math.log(high), steps: TRIAL_STEPS}).map(Math.exp)
+      : stepValues({min: low, max: high, steps: TRIAL_STEPS});
+  const working = xs.filter(calculator.vary(inputs, field.key));
+  return working.length > 1
+    ? {min: Math.min(...working), max: Math.max(...working)}
+    : {min: low, max: high};
 }
 
-/** A first range for an input that has no preset. */
-export function rangeAround(field: NumberField, value: Inputs[string]) {
-  const {min, max, whole, aboveMin, quantity} = field;
-  if (whole) return {min, max, steps: max - min + 1};
-  const middle = typeof value === 'number' ? value : 400;
-  const reach = Math.max(Math.abs(middle) / 4, aboveMin ? 0 : quantity === 'length' ? 50 : 5);
-  return {
-    min: Math.max(min, middle - reach),
-    max: Math.min(max, middle + reach),
-    steps: DEFAULT_STEPS,
-  };
+function rangeAround(subject: Subject, field: NumberField, present: number | undefined): Ends {
+  const {min, max, whole, aboveMin, usual} = field;
+  if (present === undefined) return workingRange(subject, field);
+  const least = whole ? 5 : aboveMin ? 0 : Math.min(50, (usual[1] - usual[0]) / 10);
+  const reach = Math.max(Math.abs(present) / 4, least);
+  return {min: Math.max(min, present - reach), max: Math.min(max, present + reach)};
 }
 
-/** From, To and Points, as a form in the swept input's own unit and limits. */
-export function rangeForm(variable: NumberField, range: Inputs): Form {
-  const {quantity, min, max, topic, usual} = variable;
-  const end = (key: string, label: string): NumberField => ({
-    kind: 'number',
-    default: '',
-    key,
-    label,
-    topic,
-    usual,
-    quantity,
-    min,
-    max,
-  });
-  const steps = toFields({steps: count(2, MAX_STEPS)('Points', DEFAULT_STEPS, [2, MAX_STEPS])});
-  return resolveForm([end('min', 'From'), end('max', 'To'), ...steps], range);
+/** The largest of 1, 2 or 5 times a power of ten that is at most `size`. */
+function roundStep(size: number): number {
+  const power = 10 ** Math.floor(Math.log10(size));
+  return power * ([5, 2].find(digit => digit * power <= size) ?? 1);
 }
 
-/**
- * Reads a graph's choices: a variable, a result, min, max and steps. `graph` is there when they
- * are valid. Undefined means that the variable is not one of the present inputs.
- */
-export function readGraph(calculator: Calculator, inputs: Inputs, choices: Inputs) {
-  const variables = numberFields(calculator.form(inputs));
-  const variable = variables.find(({key}) => key === choices.variable);
-  if (!variable) return undefined;
-  const results = plottableResults(calculator, inputs, variable);
-  const result = results.find(({key}) => key === choices.result) ?? calculator.results[0];
-
-  const form = rangeForm(variable, choices);
-  const issues = fieldIssues(form);
-  const [min, max, steps] = [Number(choices.min), Number(choices.max), Number(choices.steps)];
-  if (issues.length === 0 && max <= min) {
-    issues.push({key: 'max', message: 'Must be more than From, {0}', limits: [min]});
+/** Moves each end to a round number of the unit shown, and loses neither a limit nor the present value. */
+function rounded({min, max}: Ends, field: NumberField, {factor}: Unit, present = NaN): Ends {
+  const coarsest = field.whole ? 1 : roundStep((max - min) / factor / 8);
+  function round(end: number, outward: 1 | -1): number {
+    const shown = end / factor;
+    if (!field.whole && Math.abs(Number(shown.toPrecision(2)) - shown) < 1e-9) return end;
+    const holdsPresent = outward * (end - present) >= 0;
+    for (const step of [coarsest, coarsest / 10, coarsest / 100]) {
+      // It goes outward only a little way, since a preset may end where the linkage does.
+      const inner = outward * Math.floor((outward * shown) / step + 0.3);
+      const fitting = [inner, inner + outward]
+        .map(steps => Number((steps * step).toPrecision(12)) * factor)
+        .find(x => isWithin(field, x) && !(holdsPresent && outward * (x - present) < 0));
+      if (fitting !== undefined) return fitting;
+    }
+    return end;
   }
-  const graph: Graph | undefined =
-    issues.length === 0 ? {variable: variable.key, result: result.key, min, max, steps} : undefined;
-  return {variables, variable, results, result, values: form.values, issues, graph};
+  return {min: round(min, -1), max: round(max, 1)};
 }
 
-export type GraphReading = NonNullable<ReturnType<typeof readGraph>>;
+/** A preset's range, or else one around the present value. */
+export function firstRange(subject: Subject, field: NumberField, unit: Unit, preset?: Ends) {
+  const held = subject.calculator.form(subject.inputs).values[field.key];
+  const present = typeof held === 'number' ? held : undefined;
+  const ends = rounded(preset ?? rangeAround(subject, field, present), field, unit, present);
+  return {variable: field.key, ...ends, steps: DEFAULT_STEPS};
+}
