@@ -15,23 +15,30 @@ const ABRUPT = 3;
 /** A pole often lies exactly midway between two steps, where it has no value. */
 const OFF_CENTER = 0.47;
 
-/** Closes in on the steepest part of a gap. A smooth change shrinks; a jump stays; a pole grows. */
-function probe(valueAt: ValueAt, from: Point, to: Point): 'smooth' | 'break' | 'pole' {
-  const rounding = NOISE * Math.max(1, Math.abs(from.y));
+type Gap = 'smooth' | 'break' | 'pole';
+
+/**
+ * Closes in on the steepest part of a gap. A smooth change shrinks; a jump stays; a pole grows.
+ * `changes` are those across the wider gaps around this one.
+ */
+function probe(valueAt: ValueAt, from: Point, to: Point, changes: readonly number[] = []): Gap {
   const change = Math.abs(to.y - from.y);
-  const steps: number[] = [];
-  while (steps.length < PROBES) {
-    const x = from.x + OFF_CENTER * (to.x - from.x);
-    const middle = {x, y: valueAt(x)};
-    if (Number.isNaN(middle.y)) return 'break';
-    if (Math.abs(middle.y - from.y) > Math.abs(to.y - middle.y)) to = middle;
-    else from = middle;
-    const step = Math.abs(to.y - from.y);
-    if (step < Math.max(rounding, change / 8)) return 'smooth';
-    steps.push(step);
+  const least = Math.max(NOISE, NOISE * Math.abs(from.y), ...changes.slice(0, 2).map(it => it / 8));
+  if (changes.length > 0 && change < least) return 'smooth';
+  if (changes.length === PROBES) {
+    if (change > 4 * Math.min(...changes.slice(1))) return 'pole';
+    return change > (changes[PROBES / 2] ?? 0) / 2 ? 'break' : 'smooth';
   }
-  const [last = 0, earlier = 0] = [steps[PROBES - 1], steps[PROBES / 2]];
-  return last > 4 * Math.min(...steps) ? 'pole' : last > earlier / 2 ? 'break' : 'smooth';
+  const x = from.x + OFF_CENTER * (to.x - from.x);
+  const middle = {x, y: valueAt(x)};
+  if (Number.isNaN(middle.y)) return 'break';
+  const [left, right] = [middle.y - from.y, to.y - middle.y];
+  const closer = (a: Point, b: Point) => probe(valueAt, a, b, [...changes, change]);
+  const isLeft = Math.abs(left) > Math.abs(right);
+  const steeper = isLeft ? closer(from, middle) : closer(middle, to);
+  // A peak may be on either side of the middle.
+  if (steeper !== 'smooth' || left * right >= 0) return steeper;
+  return isLeft ? closer(middle, to) : closer(from, middle);
 }
 
 /** A break shows as a change of sign, a turn, or a step unlike those beside it. */

@@ -41,8 +41,16 @@ function ray({start, wheelbaseMm}: Anti, degrees: number, topMm: number): Point 
 /** The two lines to compare: the force's own, and the one that would give 100 %. */
 function sightlines(model: Anti, topMm: number) {
   const {start, position, center: crossing, results, wheelbaseMm} = model;
-  const own =
-    results.sideViewAngleDeg === null ? start : ray(model, results.sideViewAngleDeg, topMm);
+  const degrees = results.sideViewAngleDeg;
+  const own = degrees === null ? start : ray(model, degrees, topMm);
+  // One stroke runs through the start and the center. One that falls is also shown rising ahead.
+  const ends = [
+    start,
+    own,
+    crossing ?? start,
+    polar(start, (degrees ?? 0) < 0 ? -topMm / 2 : 0, degrees ?? 0),
+  ];
+  ends.sort((a, b) => a.x - b.x);
   const full = results.fullAntiAngleDeg !== null && ray(model, results.fullAntiAngleDeg, topMm);
   const isNear =
     crossing &&
@@ -50,8 +58,8 @@ function sightlines(model: Anti, topMm: number) {
     Math.abs(crossing.y) < 1.5 * topMm;
   return [
     full && [part('centerline', [start, full]), note('100 %', between(start, full, 0.7))],
-    part('sightline', [start, own]),
-    crossing && [part('sightline', [own, crossing]), center('Instant center', crossing)],
+    part('sightline', ends),
+    crossing && center('Instant center', crossing),
     isNear && part('frame', [crossing]),
     position &&
       crossing &&
@@ -80,7 +88,7 @@ function sideView<const Key extends string>(
       centerOfGravity(dropped),
       arrow('Front', pointAt(isFront ? -radius : wheelbaseMm + radius, topMm), isFront ? 180 : 0),
       coordinate('cgHeightMm', gravity, 'y', {...FROM_GROUND, name: 'CG'}),
-      length('wheelbaseMm', hub, otherHub, {
+      length('wheelbaseMm', pointAt(0, 0), pointAt(wheelbaseMm, 0), {
         axis: 'x',
         side: 'below',
         datum: 'between wheel centers',
@@ -101,12 +109,14 @@ function sharedParts(given: Shared, model: Anti, end: End) {
     case 'strut':
       return strutParts(given, end);
     case 'angle':
-      return angle('armAngleDeg', model.start, 0, given.armAngleDeg, {
+      return angle('armAngleDeg', model.start, given.armAngleDeg < 0 ? 180 : 0, given.armAngleDeg, {
         datum: `from level, at the ${model.start.y > 0 ? 'wheel center' : 'contact patch'}`,
       });
     default:
       return [
-        part('link', [pointAt(0, given.tireRadiusMm), at]),
+        // A center this close is a real pivot, with an arm to it.
+        Math.abs(at.x) < given.wheelbaseMm / 2 &&
+          part('link', [pointAt(0, given.tireRadiusMm), at]),
         coordinate('instantCenterXMm', at, 'x', FROM_AXLE),
         coordinate('instantCenterZMm', at, 'y', FROM_GROUND),
       ];
