@@ -85,6 +85,14 @@ test('version 1 values count as typed, and Rates and frequency gains no track', 
   for (const {examples} of records) expect(examples).toEqual({trackMm: ''});
 });
 
+test('a version 1 track stays measured at its own end, and is an example at the other', async () => {
+  const app = await launch(holding(IN_USE.stored));
+  const {id} = app.all('configurations').findLast(({calculator}) => calculator === 'antiRollBar');
+  expect(app.resolve(id).kept).toEqual({trackMm: 1560});
+  const front = app.resolve(id, app.select(selectDraft, id));
+  expect([front.inputs.axle, front.inputs.trackMm, front.kept]).toEqual(['front', 1560, {}]);
+});
+
 // That release's own store wrote this data, from model-written edits, and its formulas the results.
 describe('version 1 data from ordinary use gives the same results', () => {
   const sameAs = expected =>
