@@ -58,7 +58,7 @@ export function SaveAsScreen(props: ScreenProps<'SaveAs'>) {
       />
       <SafeAreaView edges={['bottom']} style={styles.footer}>
         {differences.length > 0 && (
-          <ScrollView style={styles.differences}>
+          <ScrollView tabIndex={0} style={styles.differences}>
             <Banner testID="differences">{differences.join('\n')}</Banner>
           </ScrollView>
         )}

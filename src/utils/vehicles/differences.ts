@@ -5,6 +5,8 @@ import type {Reader} from '../engine/messages';
 import {formatMeasure} from '../units/format';
 import {resolveSetup} from './inheritance';
 
+const AT_HITCH = 'This is for the front, which on a trailer is the hitch. Its axle is the rear.';
+
 export function valueText(field: Field, value: InputValue | undefined, {unitOf, notation}: Reader) {
   if (field.kind === 'choice') return field.options.find(option => option.value === value)?.label;
   return typeof value === 'number' ? formatMeasure(value, unitOf(field), notation) : 'empty';
@@ -18,7 +20,7 @@ export function differences(
 ): string[] {
   const {inputs, supplied} = resolveSetup(calculator, vehicle, setup);
   const before = calculator.form(onScreen);
-  return calculator.form(inputs, vehicle.type).fields.flatMap(field => {
+  const sentences = calculator.form(inputs, vehicle.type).fields.flatMap(field => {
     const {key, label} = field;
     const wasShown = before.fields.some(shown => shown.key === key);
     if (supplied[key] === undefined || !wasShown) return [];
@@ -30,4 +32,6 @@ export function differences(
       ? `${label} stays ${own}. The vehicle has ${theirs}.`
       : `${label} becomes the vehicle’s ${theirs}, not ${own}.`;
   });
+  const isAtHitch = vehicle.type === 'boat' && calculator.end(inputs) === 'front';
+  return isAtHitch ? [AT_HITCH, ...sentences] : sentences;
 }

@@ -135,6 +135,15 @@ test('Save as names each shown value that is not the vehicle’s, and says which
   expect(named({massFrom: 'corner', frontWeightPct: 50})).toEqual([]);
 });
 
+test.each([
+  ['front', [expect.stringMatching(/hitch/)]],
+  ['rear', []],
+])('Save as says when the %s is a trailer’s hitch', (axle, expected) => {
+  const setup = {inputs: {axle}, examples: {}, fallbacks: {}};
+  const saving = {onScreen: setup.inputs, vehicle: {...bare, type: 'boat'}, setup};
+  expect(differences(calculatorById('springFrequency'), saving, READER)).toEqual(expected);
+});
+
 describe('the vehicle editor', () => {
   const noted = (type, inputs) => {
     const form = measurementForm(type, inputs);
