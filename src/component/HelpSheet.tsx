@@ -1,8 +1,9 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
-import {Pressable, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import Markdown, {MarkdownIt} from 'react-native-markdown-display';
 import {IconButton} from './controls/Button';
 import {Spread, useScrolling} from './controls/layout';
+import {Backdrop} from './controls/Tap';
 import {font, Text} from './controls/Text';
 import {themed} from './theme';
 import {FONTS, RADIUS, SPACE} from './theme/tokens';
@@ -23,7 +24,7 @@ export function HelpSheet({title, body, onClose}: Props) {
   const {height} = useWindowDimensions();
   return (
     <View style={styles.scrim}>
-      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+      <Backdrop onPress={onClose} />
       <BottomSheet
         enablePanDownToClose
         maxDynamicContentSize={0.85 * height}

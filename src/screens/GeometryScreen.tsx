@@ -9,14 +9,13 @@ import {useWidth} from '../component/drawing/svg';
 import {useZoom} from '../component/drawing/useZoom';
 import {FocusChain} from '../component/form/FocusChain';
 import {Stepper} from '../component/form/Stepper';
-import {describe} from '../component/results/resultView';
 import {useNotation} from '../component/theme';
 import {calculatorById} from '../utils/calculators';
 import {layOut} from '../utils/drawing/layout';
 import {fieldStates} from '../utils/engine/fieldState';
 import {FITTED, zoomed} from '../utils/geometry/viewport';
 import {formatMeasure} from '../utils/units/format';
-import {NO_RESULT} from '../utils/units/resultText';
+import {NO_RESULT, resultLine} from '../utils/units/resultText';
 import {useExport} from './hooks/useExport';
 import {useLiveInputs} from './hooks/useLiveInputs';
 import {useOutcome} from './hooks/useOutcome';
@@ -47,10 +46,10 @@ export function GeometryScreen({route}: ScreenProps<'Geometry'>) {
   );
   const readings = calculator.results
     .filter(({key}) => readout.includes(key))
-    .map(result => {
-      const {text} = describe(result, {results: outcome.results, unitOf}, notation);
-      return {label: result.label, text: text.figure + text.suffix};
-    });
+    .map(result => ({
+      label: result.label,
+      text: resultLine(result, outcome.raw[result.key], unitOf(result), notation),
+    }));
   const position = movers
     .map(
       ({state: {field, unit}}) =>

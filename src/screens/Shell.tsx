@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import {setSystemTheme} from '../api/appearance';
 import {appliedTextScale} from '../api/textScale';
+import {TapShield} from '../component/controls/doubleTap';
 import type {Theme} from '../component/theme';
 import {NotationContext, ThemeContext} from '../component/theme';
 import {COLORS, COLUMN_WIDTH} from '../component/theme/tokens';
@@ -59,6 +60,7 @@ export function Shell() {
             <StorageNotice />
           </View>
         </KeyboardAvoidingView>
+        <TapShield />
       </NotationContext>
     </ThemeContext>
   );

@@ -53,7 +53,10 @@ export type Shown<Specs> = {readonly [Key in keyof Specs]?: (values: Unchecked<S
 export interface Adaptation<Key extends string = string>
   extends
     Partial<
-      Pick<NumberSpec, 'label' | 'hint' | 'heading' | 'fold' | 'vehicleOnly' | 'usual' | 'accepts'>
+      Pick<
+        NumberSpec,
+        'label' | 'hint' | 'heading' | 'fold' | 'vehicleOnly' | 'usual' | 'standard' | 'accepts'
+      >
     >,
     Pick<ResultSpec<Key>, 'missing' | 'pinned' | 'withheld' | 'measuredAt' | 'solveBy' | 'offers'> {
   /** A choice's options, where only some make sense. */
@@ -111,6 +114,7 @@ interface Presentation<Specs, RowKey extends string, ResultKey extends string, S
   readonly draw?: (
     values: Values<Specs>,
     model: Solved,
+    vehicleType: VehicleType | undefined,
   ) => Diagram<KeyOf<Specs> | RowKey | ResultKey>;
   readonly geometry?: GeometryView<KeyOf<Specs>, ResultKey> & {
     readonly draw: (values: Values<Specs>, model: Solved) => Diagram<KeyOf<Specs> | ResultKey>;

@@ -148,6 +148,8 @@ export interface FieldActions {
   readonly type: (key: string, value: InputValue) => void;
   /** A tap. Results follow at once. Undefined hands the field back to its vehicle. */
   readonly choose: (key: string, value: InputValue | undefined) => void;
+  /** A tap on a correction. */
+  readonly fix: (sets: Inputs) => void;
   readonly pickUnit: (item: Measured) => void;
   readonly help?: (topic: string) => void;
   /** The user vouches for an example as it stands. */

@@ -1,5 +1,5 @@
 import type {Inputs} from './field';
-import type {Entries} from './records';
+import type {Entries, VehicleType} from './records';
 
 /** A calculator, tied to a configuration unless it is a Quick calc. */
 export interface Subject {
@@ -9,6 +9,9 @@ export interface Subject {
 
 interface Snapshot extends Subject {
   readonly inputs: Inputs;
+  readonly vehicleType?: VehicleType;
+  /** The fields whose values are still examples. */
+  readonly exampleKeys: readonly string[];
 }
 
 export type Routes = {

@@ -24,11 +24,29 @@ export function Button({label, kind = 'outline', ...props}: Props & {kind?: keyo
   );
 }
 
-export function IconButton({label, icon, tone, ...props}: Props & {icon: IconName; tone?: Tone}) {
+interface IconProps extends Props {
+  readonly icon: IconName;
+}
+
+export function IconButton({label, icon, tone, ...props}: IconProps & {tone?: Tone}) {
   const styles = useStyles();
   return (
-    <Tap aria-label={label} {...props} style={styles.icon}>
+    <Tap aria-label={label} {...props} style={[styles.icon, props.style]}>
       <Icon name={icon} tone={tone} />
+    </Tap>
+  );
+}
+
+/** One of a row of tools: an icon over its name. */
+export function ToolButton({label, icon, isOn, ...props}: IconProps & {isOn?: boolean}) {
+  const styles = useStyles();
+  const tone = isOn ? 'onAccent' : 'ink';
+  return (
+    <Tap {...props} style={[styles.button, isOn ? styles.primary : styles.outline, styles.tool]}>
+      <Icon name={icon} tone={tone} size={20} />
+      <Text variant="small" tone={tone}>
+        {label}
+      </Text>
     </Tap>
   );
 }
@@ -47,5 +65,6 @@ const useStyles = themed(({colors}) => ({
   danger: {borderColor: colors.danger},
   bare: {flexGrow: 0, borderWidth: 0},
   label: {textAlign: 'center'},
+  tool: {alignItems: 'center', paddingHorizontal: SPACE.tight, paddingVertical: 3},
   icon: {alignItems: 'center'},
 }));

@@ -1,13 +1,15 @@
 import type {PropsWithChildren} from 'react';
-import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, Modal, ScrollView, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import type {InputValue, Option} from '../../types/field';
 import {themed} from '../theme';
 import {RADIUS, SPACE} from '../theme/tokens';
 import {Button} from './Button';
+import {TapShield} from './doubleTap';
 import {ErrorText} from './ErrorText';
 import {Row, Stack} from './layout';
 import {ListRow} from './ListRow';
+import {Backdrop} from './Tap';
 import {Text} from './Text';
 
 interface Props {
@@ -30,7 +32,7 @@ export function Dialog({title, onCancel, confirm, error, children}: PropsWithChi
       onRequestClose={onCancel}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onCancel} />
+        <Backdrop onPress={onCancel} />
         <SafeAreaView style={styles.middle}>
           <Stack style={styles.card}>
             <ScrollView keyboardShouldPersistTaps="handled">
@@ -49,12 +51,13 @@ export function Dialog({title, onCancel, confirm, error, children}: PropsWithChi
           </Stack>
         </SafeAreaView>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }
 
 interface ListProps<Value extends InputValue> {
-  readonly options: readonly Option<Value>[];
+  readonly options: readonly (Option<Value> & {readonly detail?: string})[];
   readonly value?: Value;
   readonly onChoose: (value: Value) => void;
 }
@@ -66,6 +69,7 @@ export function OptionList<Value extends InputValue>({options, value, onChoose}:
         <ListRow
           key={option.value}
           title={option.label}
+          detail={option.detail}
           icon={option.value === value ? 'check' : undefined}
           aria-label={option.value === value ? `${option.label}, chosen` : undefined}
           testID={`choose-${option.value}`}

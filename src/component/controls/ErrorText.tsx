@@ -1,11 +1,17 @@
+import {Live} from './Live';
 import {Text} from './Text';
-import {useAnnouncement} from './useAnnouncement';
 
-export function ErrorText({children, testID}: {children: string | undefined; testID?: string}) {
-  useAnnouncement(children);
-  return children ? (
-    <Text role="alert" aria-live="polite" tone="danger" testID={testID}>
-      {children}
-    </Text>
-  ) : null;
+interface Props {
+  readonly children: string | undefined;
+  readonly isSmall?: boolean;
+  readonly testID?: string;
 }
+
+export const ErrorText = ({children, isSmall, testID}: Props) =>
+  children ? (
+    <Live speech={children}>
+      <Text role="alert" variant={isSmall ? 'small' : 'body'} tone="danger" testID={testID}>
+        {children}
+      </Text>
+    </Live>
+  ) : null;

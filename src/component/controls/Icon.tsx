@@ -13,6 +13,12 @@ const PATHS = {
   minus: 'M5 12h14',
   close: 'M6 6l12 12M18 6L6 18',
   check: 'M5 12.5l5 5L19 7',
+  pin: 'M9 3.5h6M10 3.5v6l-3.5 5h11L14 9.5v-6M12 14.5V21',
+  graph: 'M4 4v16h16M7.5 16c4 0 4-8 11.5-9',
+  geometry: 'M4 7l15-2v14L4 16M4 5v13',
+  target: 'M12 5a7 7 0 1 0 0 14a7 7 0 1 0 0-14M12 2v6M12 16v6M2 12h6M16 12h6',
+  flag: 'M6 21V4h12l-3 4.5l3 4.5H6',
+  share: 'M12 15V3M8 7l4-4l4 4M5 12v8h14v-8',
   dots: 'M12 4.5v1M12 11.5v1M12 18.5v1',
 };
 

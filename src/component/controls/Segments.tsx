@@ -24,7 +24,7 @@ export function Segments<Value extends InputValue>({
 }: Props<Value>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role="radiogroup" aria-label={label} collapsable={false} style={styles.group}>
       {options.map(option => {
         const isChosen = option.value === value;
         return (
@@ -32,6 +32,7 @@ export function Segments<Value extends InputValue>({
             key={option.value}
             role="radio"
             aria-checked={isChosen}
+            accessibilityHint={label}
             testID={`${testID}-${option.value}`}
             onPress={() => onChoose(option.value)}
             style={[styles.option, isChosen && styles.chosen]}

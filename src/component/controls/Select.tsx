@@ -5,6 +5,7 @@ import {RADIUS, SPACE} from '../theme/tokens';
 import {Dialog, OptionList} from './Dialog';
 import {Icon} from './Icon';
 import {Hint, Spread} from './layout';
+import type {TapProps} from './Tap';
 import {Tap} from './Tap';
 import {Text} from './Text';
 
@@ -14,6 +15,7 @@ interface Props<Item extends Measured> {
   readonly chosen: Item;
   readonly onChoose: (item: Item) => void;
   readonly testID: string;
+  readonly style?: TapProps['style'];
 }
 
 /** One of a calculator's fields or results, chosen from a list. */
@@ -23,6 +25,7 @@ export function Select<Item extends Measured>({
   chosen,
   onChoose,
   testID,
+  style,
 }: Props<Item>) {
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
@@ -32,7 +35,7 @@ export function Select<Item extends Measured>({
   };
   return (
     <>
-      <Tap testID={testID} onPress={() => setOpen(true)} style={styles.box}>
+      <Tap testID={testID} onPress={() => setOpen(true)} style={[styles.box, style]}>
         <Spread end={<Icon name="down" />}>
           <Hint>{label}</Hint>
           <Text variant="strong">{chosen.label}</Text>

@@ -13,7 +13,7 @@ export const font = (fontSize: number, fontFamily = FONTS.regular): TextStyle =>
 });
 
 const useVariants = themed(({fontScale}) => ({
-  headline: font(40 * Math.min(fontScale, MAX_HEADLINE_SCALE), FONTS.bold),
+  headline: font(36 * Math.min(fontScale, MAX_HEADLINE_SCALE), FONTS.bold),
   title: font(21 * fontScale, FONTS.bold),
   strong: font(17 * fontScale, FONTS.bold),
   body: font(16 * fontScale),

@@ -1,4 +1,4 @@
-import type {PropsWithChildren} from 'react';
+import type {PropsWithChildren, Ref} from 'react';
 import type {ViewProps} from 'react-native';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -14,9 +14,9 @@ export function useScrolling() {
   } as const;
 }
 
-export function Page({children}: PropsWithChildren) {
+export function Page({ref, children}: PropsWithChildren<{ref?: Ref<ScrollView>}>) {
   return (
-    <ScrollView {...useScrolling()}>
+    <ScrollView ref={ref} {...useScrolling()}>
       <Stack>{children}</Stack>
     </ScrollView>
   );

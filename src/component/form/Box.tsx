@@ -1,25 +1,54 @@
 import type {ReactNode} from 'react';
 import type {TextInputProps} from 'react-native';
 import {TextInput, View} from 'react-native';
-import {font} from '../controls/Text';
+import {font, Text} from '../controls/Text';
 import {themed, useTheme} from '../theme';
 import {FONTS, RADIUS, SPACE, TOUCH_SIZE} from '../theme/tokens';
 import {useChainLink} from './FocusChain';
+import {selectAll} from './selectAll';
 
-interface Props extends TextInputProps {
+interface Props extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'onSubmitEditing'> {
   readonly name: string;
+  readonly value: string;
   readonly isFocused: boolean;
   readonly isInvalid: boolean;
+  readonly isExample?: boolean;
+  /** Typing replaces the text. */
+  readonly selectsAll?: boolean;
   readonly end?: ReactNode;
+  readonly onFocusChange: (isFocused: boolean) => void;
+  readonly onNext?: () => void;
 }
 
 /** The frame and text of any box that is typed in. */
-export function Box({name, isFocused, isInvalid, end, ...props}: Props) {
+export function Box(props: Props) {
+  const {name, isFocused, isInvalid, isExample, selectsAll, end, onFocusChange, onNext, ...rest} =
+    props;
   const styles = useStyles();
+  const {ref, focusNext, report} = useChainLink(name);
+
+  function changeFocus(hasFocus: boolean) {
+    if (hasFocus && selectsAll && ref.current) selectAll(ref.current, props.value);
+    onFocusChange(hasFocus);
+    report(hasFocus);
+  }
+
   return (
-    <View style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
+    <View
+      style={[
+        styles.frame,
+        isExample && styles.exampleFrame,
+        isFocused && styles.focused,
+        isInvalid && styles.invalid,
+      ]}
+    >
+      {isExample && (
+        <Text variant="small" tone="muted" testID={`example-${name}`} style={styles.mark}>
+          e.g.
+        </Text>
+      )}
       <TextInput
-        {...useChainLink(name)}
+        ref={ref}
         testID={`input-${name}`}
         aria-invalid={isInvalid}
         autoComplete="off"
@@ -27,8 +56,16 @@ export function Box({name, isFocused, isInvalid, end, ...props}: Props) {
         spellCheck={false}
         disableFullscreenUI
         keyboardAppearance={useTheme().isDark ? 'dark' : 'light'}
-        {...props}
-        style={[styles.text, props.style]}
+        returnKeyType="next"
+        submitBehavior="submit"
+        {...rest}
+        onFocus={() => changeFocus(true)}
+        onBlur={() => changeFocus(false)}
+        onSubmitEditing={() => {
+          onNext?.();
+          focusNext();
+        }}
+        style={[styles.text, isExample && styles.exampleText, props.style]}
       />
       {end}
     </View>
@@ -36,7 +73,8 @@ export function Box({name, isFocused, isInvalid, end, ...props}: Props) {
 }
 
 const useStyles = themed(({colors, fontScale}) => {
-  const ring = (color: string) => ({borderColor: color, boxShadow: `inset 0 0 0 1px ${color}`});
+  const ring = (color: string) =>
+    ({borderStyle: 'solid', borderColor: color, boxShadow: `inset 0 0 0 1px ${color}`}) as const;
   return {
     frame: {
       flexDirection: 'row',
@@ -45,8 +83,10 @@ const useStyles = themed(({colors, fontScale}) => {
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
+    exampleFrame: {borderStyle: 'dashed', backgroundColor: colors.ground},
     focused: ring(colors.accentLine),
     invalid: ring(colors.danger),
+    mark: {alignSelf: 'center', paddingLeft: SPACE.small},
     text: {
       ...font(20 * fontScale, FONTS.bold),
       flex: 1,
@@ -58,5 +98,6 @@ const useStyles = themed(({colors, fontScale}) => {
       outlineStyle: 'solid',
       outlineWidth: 0,
     },
+    exampleText: {fontFamily: FONTS.regular, color: colors.muted},
   };
 });

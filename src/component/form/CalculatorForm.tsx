@@ -1,60 +1,50 @@
-import type {ReactNode} from 'react';
-import {useState} from 'react';
+import type {FormActions} from '../../types/edits';
 import type {FieldState, Inputs} from '../../types/field';
 import type {RowSet} from '../../types/rows';
-import {defaultOf} from '../../utils/engine/form';
+import {MORE} from '../../utils/engine/fields';
 import {shownRows} from '../../utils/engine/rows';
-import {ListRow} from '../controls/ListRow';
 import {Fields, keysOf} from './Fields';
+import type {FocusRequest} from './FocusChain';
 import {FocusChain} from './FocusChain';
-import type {RowActions} from './RowList';
+import {Fold} from './Fold';
 import {RowList} from './RowList';
 
 interface Props {
   readonly states: readonly FieldState[];
   readonly values: Inputs;
   readonly rowSet?: RowSet;
-  readonly actions: RowActions;
-  /** Shown under the rows, where a removal can be undone. */
-  readonly afterRows?: ReactNode;
+  readonly actions: FormActions;
+  readonly request?: FocusRequest;
+  readonly onFocus: (key: string | undefined) => void;
 }
 
-/** The fields that the formula needs, any rows among them, and the rest behind "More". */
-export function CalculatorForm({states, values, rowSet, actions, afterRows}: Props) {
-  const isExtra = ({field}: FieldState) => field.fold;
-  const extras = states.filter(isExtra);
-  const basics = states.filter(state => !isExtra(state));
+/** The fields that nearly everyone needs, any rows among them, and the rest in folds, "More" last. */
+export function CalculatorForm({states, values, rowSet, actions, request, onFocus}: Props) {
+  const inFold = (title: string | undefined) => states.filter(({field}) => field.fold === title);
+  const basics = inFold(undefined);
+  const folds = [...new Set(states.flatMap(({field}) => field.fold ?? []))]
+    .sort((a, b) => Number(a === MORE) - Number(b === MORE))
+    .map(title => ({title, states: inFold(title)}));
 
-  // An error, or a value that is in use, is never out of sight unless the user put it there.
-  const [choseOpen, setChoseOpen] = useState<boolean>();
-  const inUse = extras.some(({field, value}) => value !== defaultOf(field, values));
-  const isOpen = extras.some(({error}) => error) || (choseOpen ?? inUse);
-  if (isOpen && choseOpen !== true) setChoseOpen(true);
-
-  const rowFields = rowSet ? shownRows(rowSet, values) : [];
-  const cells = rowFields.flat();
-  const start = cells[0] ? basics.findIndex(({field}) => field === cells[0]) : basics.length;
-  const rows = rowFields.map(({length}, index) =>
-    basics.slice(start + index * length, start + (index + 1) * length),
+  const byKey = new Map(basics.map(state => [state.field.key, state]));
+  const rows = (rowSet ? shownRows(rowSet, values) : []).map(row =>
+    row.flatMap(({key}) => byKey.get(key) ?? []),
   );
+  const cells = rows.flat();
+  const start = cells[0] ? basics.indexOf(cells[0]) : basics.length;
 
   return (
-    <FocusChain order={keysOf([...basics, ...extras])}>
+    <FocusChain
+      order={keysOf([...basics, ...folds.flatMap(fold => fold.states)])}
+      request={request}
+      onFocus={onFocus}
+    >
       <Fields states={basics.slice(0, start)} actions={actions} />
       {rowSet && rows.length > 0 && <RowList set={rowSet} rows={rows} actions={actions} />}
-      {afterRows}
       <Fields states={basics.slice(start + cells.length)} actions={actions} />
-      {extras.length > 0 && (
-        <ListRow
-          title="More"
-          detail={isOpen ? undefined : extras.map(({field}) => field.label).join(' · ')}
-          icon={isOpen ? 'up' : 'down'}
-          aria-expanded={isOpen}
-          testID="more"
-          onPress={() => setChoseOpen(!isOpen)}
-        />
-      )}
-      {isOpen && <Fields states={extras} actions={actions} />}
+      {folds.map(fold => (
+        <Fold key={fold.title} {...fold} request={request} actions={actions} />
+      ))}
     </FocusChain>
   );
 }

@@ -1,9 +1,10 @@
+import type {PropsWithChildren} from 'react';
 import {memo} from 'react';
 import {View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import type {ChoiceField, FieldActions, FieldState, NumberField} from '../../types/field';
 import {formatMeasure} from '../../utils/units/format';
-import {Banner} from '../controls/Banner';
+import {localizeFigures} from '../../utils/units/grouping';
 import {Button} from '../controls/Button';
 import {ErrorText} from '../controls/ErrorText';
 import {HelpButton} from '../controls/HelpButton';
@@ -12,6 +13,7 @@ import {Segments} from '../controls/Segments';
 import {Text} from '../controls/Text';
 import {themed, useNotation} from '../theme';
 import {SPACE} from '../theme/tokens';
+import {Advice} from './Advice';
 import {useNumberBox} from './useNumberBox';
 
 interface Props {
@@ -19,12 +21,23 @@ interface Props {
   readonly actions: FieldActions;
 }
 
-function Label({state: {field, origin}, actions}: Props) {
+const Label = ({state: {field}, actions}: Props) => (
+  <Spread end={<HelpButton about={field} onHelp={actions.help} />}>
+    <Text>{field.label}</Text>
+  </Spread>
+);
+
+/** The line under a field. A message covers the hint and takes no more room, so the form stays put. */
+function Underline({hint, children}: PropsWithChildren<{hint: string | undefined}>) {
+  const styles = useStyles();
+  const notation = useNotation();
   return (
-    <Spread end={<HelpButton about={field} onHelp={actions.help} />}>
-      <Text>{field.label}</Text>
-      {origin === 'vehicle' && <Hint testID={`inherited-${field.key}`}>From the vehicle</Hint>}
-    </Spread>
+    <View style={styles.underline}>
+      <View aria-hidden={!!children} style={[styles.layer, !!children && styles.covered]}>
+        <Hint>{hint ? localizeFigures(hint, notation) : '\u00a0'}</Hint>
+      </View>
+      {children && <View style={[styles.layer, styles.cover]}>{children}</View>}
+    </View>
   );
 }
 
@@ -33,7 +46,13 @@ function NumberRow({field, state, actions}: Props & {field: NumberField}) {
   const notation = useNotation();
   const {box, error, echo} = useNumberBox(field, state, actions);
   const {key, presets, reciprocal} = field;
+  const {unit, origin, supplied} = state;
   const inverse = 1 / Number(state.value);
+  const aside = (words: string, testID: string) => (
+    <Text variant="small" testID={testID} style={styles.aside}>
+      {words}
+    </Text>
+  );
   return (
     <>
       <Row style={styles.line}>
@@ -42,16 +61,21 @@ function NumberRow({field, state, actions}: Props & {field: NumberField}) {
         </View>
         <View style={styles.box}>{box}</View>
       </Row>
-      {echo ? (
-        <Text testID={`echo-${key}`} style={styles.echo}>
-          {echo}
-        </Text>
-      ) : null}
-      <ErrorText testID={`error-${key}`}>{error}</ErrorText>
+      <Underline hint={field.hint}>
+        {(error || echo || origin === 'vehicle') && (
+          <>
+            {origin === 'vehicle' && aside('From the vehicle', `inherited-${key}`)}
+            {echo && aside(echo, `echo-${key}`)}
+            <ErrorText isSmall testID={`error-${key}`}>
+              {error}
+            </ErrorText>
+          </>
+        )}
+      </Underline>
       {reciprocal && (
         <Hint>
           {reciprocal} ={' '}
-          {inverse > 0 && inverse < Infinity ? formatMeasure(inverse, state.unit, notation) : '—'}
+          {inverse > 0 && inverse < Infinity ? formatMeasure(inverse, unit, notation) : '—'}
         </Hint>
       )}
       {presets && (
@@ -63,11 +87,27 @@ function NumberRow({field, state, actions}: Props & {field: NumberField}) {
           onChoose={value => actions.choose(key, value)}
         />
       )}
+      {origin === 'typed' && typeof supplied === 'number' && (
+        <Button
+          label={`Use the vehicle’s ${formatMeasure(supplied, unit, notation)}`}
+          testID={`inherit-${key}`}
+          onPress={() => actions.choose(key, undefined)}
+        />
+      )}
+      {state.canBorrow && (
+        <Button
+          label="Take from your other work"
+          aria-label={`Take from your other work: ${field.label}`}
+          testID={`borrow-${key}`}
+          onPress={() => actions.borrow?.(field)}
+        />
+      )}
     </>
   );
 }
 
 function ChoiceRow({field, state, actions}: Props & {field: ChoiceField}) {
+  const notation = useNotation();
   return (
     <>
       <Label state={state} actions={actions} />
@@ -76,9 +116,13 @@ function ChoiceRow({field, state, actions}: Props & {field: ChoiceField}) {
         options={field.options}
         value={state.value}
         testID={`option-${field.key}`}
-        onChoose={value => actions.choose(field.key, value)}
+        // Choosing what the vehicle has hands the field back to it.
+        onChoose={value => actions.choose(field.key, value === state.supplied ? undefined : value)}
       />
-      <ErrorText testID={`error-${field.key}`}>{state.error}</ErrorText>
+      <Hint>{field.hint && localizeFigures(field.hint, notation)}</Hint>
+      <ErrorText isSmall testID={`error-${field.key}`}>
+        {state.error}
+      </ErrorText>
     </>
   );
 }
@@ -86,25 +130,16 @@ function ChoiceRow({field, state, actions}: Props & {field: ChoiceField}) {
 export const FieldRow = memo(
   function FieldRow({state, actions}: Props) {
     const styles = useStyles();
-    const notation = useNotation();
-    const {field, note, supplied} = state;
+    const {field, note, fixes} = state;
     return (
-      <View style={styles.field}>
+      <View style={[styles.field, field.kind === 'choice' && styles.choice]}>
         {field.heading && <Heading>{field.heading}</Heading>}
         {field.kind === 'number' ? (
           <NumberRow field={field} state={state} actions={actions} />
         ) : (
           <ChoiceRow field={field} state={state} actions={actions} />
         )}
-        <Hint>{field.hint}</Hint>
-        {note && <Banner testID={`note-${field.key}`}>{note}</Banner>}
-        {state.origin === 'typed' && typeof supplied === 'number' && (
-          <Button
-            label={`Use the vehicle’s ${formatMeasure(supplied, state.unit, notation)}`}
-            testID={`inherit-${field.key}`}
-            onPress={() => actions.choose(field.key, undefined)}
-          />
-        )}
+        <Advice about={field.key} note={note} fixes={fixes} onFix={actions.fix} />
       </View>
     );
   },
@@ -113,8 +148,13 @@ export const FieldRow = memo(
 
 const useStyles = themed(({layoutScale}) => ({
   field: {gap: SPACE.tight},
+  choice: {marginBottom: SPACE.small},
   line: {columnGap: 0, rowGap: SPACE.tight},
   label: {flexGrow: 100, flexShrink: 1, flexBasis: 150 * layoutScale},
   box: {flexGrow: 1, flexShrink: 1, flexBasis: 168 * layoutScale},
-  echo: {textAlign: 'right'},
+  underline: {flexDirection: 'row', marginTop: -2},
+  layer: {width: '100%'},
+  covered: {opacity: 0},
+  cover: {marginLeft: '-100%'},
+  aside: {textAlign: 'right'},
 }));

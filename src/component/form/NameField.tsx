@@ -25,8 +25,7 @@ export function NameField({name = 'name', label, value, error, onChange}: Props)
         isFocused={isFocused}
         isInvalid={error !== undefined}
         onChangeText={onChange}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        onFocusChange={setFocused}
       />
       <ErrorText testID={`error-${name}`}>{error}</ErrorText>
     </View>

@@ -1,8 +1,10 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import {shallowEqual} from 'react-redux';
+import type {FormActions} from '../../types/edits';
 import type {FieldActions, FieldState, NumberField} from '../../types/field';
 import type {RowSet} from '../../types/rows';
+import {withRowAdded, withRowRemoved} from '../../utils/engine/rows';
 import {Button, IconButton} from '../controls/Button';
 import {ErrorText} from '../controls/ErrorText';
 import {HelpButton} from '../controls/HelpButton';
@@ -12,11 +14,6 @@ import {Text} from '../controls/Text';
 import {themed} from '../theme';
 import {SPACE} from '../theme/tokens';
 import {useNumberBox} from './useNumberBox';
-
-export interface RowActions extends FieldActions {
-  readonly addRow: () => void;
-  readonly removeRow: (index: number) => void;
-}
 
 function Cell({
   field,
@@ -46,7 +43,7 @@ interface ItemProps {
   readonly index: number;
   readonly cells: readonly FieldState[];
   readonly isOnly: boolean;
-  readonly actions: RowActions;
+  readonly actions: FormActions;
 }
 
 const RowItem = memo(
@@ -59,7 +56,15 @@ const RowItem = memo(
         label={`Remove ${name}`}
         testID={`remove-row-${index}`}
         disabled={isOnly}
-        onPress={() => actions.removeRow(index)}
+        onPress={() =>
+          actions.editUndoably(`${name} removed`, now => ({
+            after: {
+              ...now,
+              inputs: withRowRemoved(set, now.inputs, {...now.examples, ...now.inputs}, index),
+            },
+            undo: () => now,
+          }))
+        }
       />
     );
     return (
@@ -141,7 +146,7 @@ const ColumnHelp = memo(function ColumnHelp({
 interface Props {
   readonly set: RowSet;
   readonly rows: readonly (readonly FieldState[])[];
-  readonly actions: RowActions;
+  readonly actions: FormActions;
 }
 
 /** A repeated group of fields, such as the leaves of a pack. Typing redraws only its own row. */
@@ -163,7 +168,12 @@ export function RowList({set, rows, actions}: Props) {
         label={`Add a ${set.noun.toLowerCase()}`}
         testID="add-row"
         disabled={rows.length === set.rows.length}
-        onPress={actions.addRow}
+        onPress={() =>
+          actions.edit(now => ({
+            ...now,
+            inputs: withRowAdded(set, now.inputs, {...now.examples, ...now.inputs}),
+          }))
+        }
       />
     </Stack>
   );

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {Platform, StyleSheet, View} from 'react-native';
 import type {FieldActions, FieldState, InputValue, NumberField} from '../../types/field';
 import type {Unit} from '../../types/units';
+import {boxContext} from '../../utils/engine/fieldState';
 import {echoOf, inputValueOf} from '../../utils/typedNumber';
 import {formatInput} from '../../utils/units/format';
 import {hasOtherUnits} from '../../utils/units/units';
@@ -11,7 +12,6 @@ import {Text} from '../controls/Text';
 import {useNotation} from '../theme';
 import {SPACE} from '../theme/tokens';
 import {Box} from './Box';
-import {selectOnFocus} from './selectOnFocus';
 
 // The number pads lack a slash or a minus. These have digits, signs, a space and letters for units.
 const KEYBOARD = Platform.select({
@@ -65,8 +65,10 @@ export function useNumberBox(field: NumberField, state: FieldState, actions: Fie
   // never parsed back, so switching units cannot change a value.
   const remembered = typed?.value === value && typed.unit === unit ? typed.text : undefined;
   const text =
-    remembered ?? (typeof value === 'string' ? value : formatInput(value, unit, notation));
-  const context = {quantity: field.quantity, unit, decimalSeparator: notation.decimalSeparator};
+    remembered ??
+    (typeof value === 'string' ? value : formatInput(value, unit, notation, field.usual));
+  const context = boxContext(field, unit, notation);
+  const isExample = state.origin === 'example';
   const error = isFocused && state.isUnfinished ? undefined : state.error;
 
   function onChangeText(next: string) {
@@ -78,15 +80,17 @@ export function useNumberBox(field: NumberField, state: FieldState, actions: Fie
   const box = (
     <Box
       name={field.key}
-      aria-label={unit.symbol ? `${field.label}, ${unit.symbol}` : field.label}
+      aria-label={[field.label, unit.symbol, isExample && 'an example'].filter(Boolean).join(', ')}
+      isExample={isExample}
       value={text}
       isFocused={isFocused}
       isInvalid={error !== undefined}
       keyboardType={KEYBOARD}
       autoCapitalize="none"
       onChangeText={onChangeText}
-      {...selectOnFocus(() => setFocused(true))}
-      onBlur={() => setFocused(false)}
+      selectsAll
+      onFocusChange={setFocused}
+      onNext={() => isExample && actions.accept?.(field.key)}
       style={styles.digits}
       end={<UnitTag field={field} unit={unit} onPick={actions.pickUnit} />}
     />
@@ -95,7 +99,8 @@ export function useNumberBox(field: NumberField, state: FieldState, actions: Fie
 }
 
 const styles = StyleSheet.create({
-  digits: {textAlign: 'right', paddingLeft: SPACE.tight},
+  // On Android a drag that starts on a right-aligned box does not scroll the page.
+  digits: {textAlign: Platform.OS === 'android' ? 'left' : 'right', paddingLeft: SPACE.tight},
   unit: {flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.tight},
   fixedUnit: {paddingRight: SPACE.medium},
 });

@@ -1,13 +1,14 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import type {ResultField} from '../../types/calculator';
-import {equivalents, NO_RESULT, resultLine} from '../../utils/units/resultText';
+import {equivalents} from '../../utils/units/resultText';
 import {HelpButton} from '../controls/HelpButton';
 import {Spread} from '../controls/layout';
+import {Live} from '../controls/Live';
+import {Tap} from '../controls/Tap';
 import {Text} from '../controls/Text';
-import {useAnnouncement} from '../controls/useAnnouncement';
 import {themed, useNotation} from '../theme';
-import {SPACE} from '../theme/tokens';
+import {RADIUS, SPACE} from '../theme/tokens';
 import {Figure} from './Figure';
 import type {ResultView} from './resultView';
 import {describe} from './resultView';
@@ -15,58 +16,127 @@ import {describe} from './resultView';
 /** Holds a line's height, so that the form does not jump under the user's thumb. */
 const BLANK = '\u00a0';
 
-interface Props {
-  readonly result: ResultField;
-  readonly bound?: ResultField;
-  readonly view: ResultView;
-  /** Why there is no result. It takes the label's place. */
-  readonly status?: string;
-  /** Leads the line that has the difference from the baseline. */
-  readonly comparison?: string;
+const Line = ({children, testID}: {children: string | undefined; testID?: string}) => (
+  <Text variant="small" tone="onPanel" testID={testID}>
+    {children ?? BLANK}
+  </Text>
+);
+
+function Pinned({result, view}: {result: ResultField; view: ResultView}) {
+  const styles = useStyles();
+  const {text, difference} = describe(result, view, useNotation());
+  return (
+    <View testID={`pinned-${result.key}`} style={styles.pinned}>
+      <Text variant="small" tone="onPanel" style={styles.pinnedLabel}>
+        {result.label}
+      </Text>
+      {difference && <Line>{difference.replace(/ \(.*/, '')}</Line>}
+      <Text variant="strong" tone="accent">
+        {text.figure + text.suffix}
+        {text.word && <Text variant="strong" tone="onPanel">{` ${text.word}`}</Text>}
+      </Text>
+    </View>
+  );
 }
 
-/** The first result, pinned above the form so that it stays in sight with the keyboard up. */
-export const Headline = memo(function Headline({result, bound, view, status, comparison}: Props) {
+function ExamplesLeft({count, onPress}: {count: number; onPress: () => void}) {
+  const styles = useStyles();
+  return (
+    <Tap
+      testID="examples-left"
+      accessibilityHint="Goes to the first box that is not yet your number"
+      onPress={onPress}
+      style={styles.examples}
+    >
+      <Text variant="small" tone="onPanel" style={styles.centered}>
+        {`${count} ${count === 1 ? 'example' : 'examples'}\nleft`}
+      </Text>
+    </Tap>
+  );
+}
+
+interface Props {
+  readonly result: ResultField;
+  readonly pinned: readonly ResultField[];
+  readonly view: ResultView;
+  /** Why there is no result. It takes the label's place. */
+  readonly trouble?: string;
+  /** Leads the line that has the difference from the baseline. */
+  readonly comparison?: string;
+  /** Whether the work is saved, where the comparison does not say. */
+  readonly savedState?: string;
+  readonly examplesLeft: number;
+  readonly onFindExample: () => void;
+}
+
+/** The readout: the first result and any that are pinned, in sight with the keyboard up. */
+export const Headline = memo(function Headline(props: Props) {
+  const {result, pinned, view, trouble, comparison, savedState, examplesLeft} = props;
   const styles = useStyles();
   const notation = useNotation();
-  const {unit, value, text, difference} = describe(result, view, notation);
-  const caption = status ?? text.why ?? result.label;
-  useAnnouncement(view.results ? `${caption} ${text.figure}${text.suffix}` : status);
-
-  const limit = bound ? resultLine(bound, view.results?.[bound.key], unit, notation) : NO_RESULT;
-  const range = !bound?.bound?.name
-    ? `Range ${limit.replace(text.suffix, '')} to ${text.figure}${text.suffix}`
-    : `Upper bound ${limit}`;
-  const line = (words: string | undefined, testID: string) => (
-    <Text variant="small" tone="onPanel" testID={testID}>
-      {words ?? BLANK}
-    </Text>
-  );
+  const {unit, value, text, isBounded, range, difference} = describe(result, view, notation);
+  const caption =
+    trouble ?? text.why ?? (text.word ? `${result.label}: ${text.word}` : result.label);
 
   return (
     <View style={styles.panel} testID="headline">
-      <View aria-live="polite">
-        {line(caption, 'headline-caption')}
+      <Live speech={trouble ?? `${caption} ${text.figure}${text.suffix}`}>
+        <Line testID="headline-caption">{caption}</Line>
         <Spread end={<HelpButton about={result} onHelp={view.onHelp} tone="onPanel" />}>
-          <Figure result={result} text={text} isHeadline onPickUnit={view.onPickUnit} />
+          <View style={styles.figure}>
+            <Figure result={result} text={text} isHeadline onPickUnit={view.onPickUnit} />
+            {examplesLeft > 0 && (
+              <ExamplesLeft count={examplesLeft} onPress={props.onFindExample} />
+            )}
+          </View>
         </Spread>
-      </View>
-      {result.quantity === 'rate' &&
-        line(equivalents(result, value, unit, notation), 'equivalents')}
-      {bound && line(view.results && range, 'headline-range')}
-      {comparison &&
-        line(difference ? `${comparison}: ${difference}` : comparison, `difference-${result.key}`)}
+      </Live>
+      {result.quantity === 'rate' && (
+        <Line testID="equivalents">{equivalents(result, value, unit, notation)}</Line>
+      )}
+      {isBounded && <Line testID="headline-range">{range}</Line>}
+      {comparison && (
+        <Line testID={`difference-${result.key}`}>
+          {difference ? `${comparison}: ${difference}` : comparison}
+        </Line>
+      )}
+      {savedState && <Line testID="saved-state">{savedState}</Line>}
+      {pinned.map(item => (
+        <Pinned key={item.key} result={item} view={view} />
+      ))}
     </View>
   );
 });
 
 const useStyles = themed(({colors}) => ({
   panel: {
-    paddingVertical: SPACE.small,
+    paddingVertical: SPACE.tight + 2,
     paddingLeft: SPACE.edge,
     paddingRight: SPACE.tight,
     borderBottomWidth: 3,
     borderColor: colors.accent,
     backgroundColor: colors.panel,
   },
+  figure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  examples: {
+    paddingHorizontal: SPACE.tight,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderRadius: RADIUS,
+    borderColor: colors.border,
+  },
+  centered: {textAlign: 'center'},
+  pinned: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACE.small,
+    paddingRight: SPACE.medium,
+  },
+  pinnedLabel: {flexGrow: 1, flexShrink: 1},
 }));

@@ -1,134 +1,125 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
+import type {ScrollView} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Button} from '../../component/controls/Button';
 import {Heading, Hint, Page, Row} from '../../component/controls/layout';
 import {SaveError} from '../../component/controls/SaveError';
 import {Text} from '../../component/controls/Text';
-import {Sketch} from '../../component/drawing/Sketch';
+import type {FocusRequest} from '../../component/form/FocusChain';
 import {Headline} from '../../component/results/Headline';
 import {ResultList} from '../../component/results/ResultList';
-import type {Results} from '../../types/calculator';
-import {calculatorById} from '../../utils/calculators';
-import {useHelp} from '../hooks/useHelp';
-import {useOutcome} from '../hooks/useOutcome';
-import {useUnits} from '../hooks/useUnits';
+import {useNotation} from '../../component/theme';
+import {SPACE} from '../../component/theme/tokens';
+import {localizeFigures} from '../../utils/units/grouping';
 import type {ScreenProps} from '../routing';
 import {UnitSwitch} from '../UnitSwitch';
+import {Drawing} from './Drawing';
 import {InputSection} from './InputSection';
 import {RestoreOffer} from './RestoreOffer';
 import {SolvePanel} from './SolvePanel';
+import {Tools} from './Tools';
+import {UndoBar} from './UndoBar';
+import {useResults} from './useResults';
 import {useSaving} from './useSaving';
-import {useSession} from './useSession';
+import {useWorkbench} from './useWorkbench';
 
-function Workbench(props: ScreenProps<'Calculator'>) {
-  const {navigation, route} = props;
-  const calculator = calculatorById(route.params.calculatorId);
-  const session = useSession(route.params);
-  const {configuration, vehicle, inputs, settledInputs, isDirty, resolve, edit} = session;
-  const outcome = useOutcome(calculator, settledInputs);
-  // The sketch is drawn after the numbers, so that a large pack does not hold them up.
-  const drawn = useDeferredValue(outcome);
-  const sketch = useMemo(() => drawn.draw(), [drawn]);
-  const saving = useSaving(props, calculator, session);
-  const units = useUnits(calculator.id);
-  const onHelp = useHelp(calculator.id);
+function Calculation({navigation, route}: ScreenProps<'Calculator'>) {
+  const bench = useWorkbench(route.params);
+  const {session, outcome, headline, exampleKeys} = bench;
+  const {configuration, vehicle, edits} = session;
+  const {view, pinned, onPin, hasBaseline, toggleBaseline, ...comparing} = useResults(bench);
+  const saving = useSaving(navigation, bench);
+  const notation = useNotation();
+
+  const [focusedKey, setFocusedKey] = useState<string>();
+  const [request, setRequest] = useState<FocusRequest>();
+  const focus = useCallback((key: string) => setRequest({key}), []);
+  const [firstExample] = exampleKeys;
+  const findExample = useCallback(() => firstExample && focus(firstExample), [firstExample, focus]);
+  const [room, setRoom] = useState(Infinity);
+
+  const page = useRef<ScrollView>(null);
+  const toolsY = useRef(0);
   const [isSolving, setSolving] = useState(false);
-
-  // A baseline that the user set comes first; failing that, a draft is compared with what is saved.
-  const [kept, setKept] = useState<Results>();
-  const saved = useMemo(
-    () => configuration && calculator.outcome(resolve(configuration.inputs)).results,
-    [calculator, configuration, resolve],
-  );
-  const baseline = kept ?? (isDirty ? saved : undefined);
-  const savedState = configuration && (isDirty ? 'Unsaved changes' : 'Saved');
-
-  const {results} = outcome;
-  const {unitOf, pickUnit: onPickUnit} = units;
-  const view = useMemo(
-    () => ({results, baseline, unitOf, onPickUnit, onHelp}),
-    [results, baseline, unitOf, onPickUnit, onHelp],
-  );
-  const parts = {calculator, session, outcome, units};
-  const viewButton = (label: 'Graph' | 'Geometry') => (
-    <Button
-      label={label}
-      testID={`open-${label.toLowerCase()}`}
-      disabled={outcome.issues.length > 0}
-      onPress={() => navigation.navigate(label, {...route.params, inputs})}
-    />
-  );
+  useEffect(() => {
+    if (isSolving) page.current?.scrollTo({y: toolsY.current + SPACE.small, animated: false});
+  }, [isSolving]);
 
   return (
     <>
       <Headline
-        result={calculator.results[0]}
-        bound={outcome.listed.find(({bound}) => bound)}
+        result={headline}
+        pinned={pinned}
         view={view}
-        status={outcome.trouble}
-        comparison={kept ? 'From baseline' : savedState}
+        trouble={outcome.trouble}
+        examplesLeft={exampleKeys.length}
+        onFindExample={findExample}
+        {...comparing}
       />
       <SaveError>{saving.error}</SaveError>
-      <Page>
-        {configuration && (
-          <Text variant="strong" testID="configuration-name">
-            {configuration.name} <Text tone="muted">· {vehicle?.name}</Text>
-          </Text>
-        )}
-        <Row>
-          <UnitSwitch />
-          {viewButton('Graph')}
-          {calculator.geometry && viewButton('Geometry')}
-        </Row>
-        <RestoreOffer session={session} />
-        {sketch && <Sketch diagram={sketch} />}
-        <InputSection {...parts} />
-
-        <Heading>Results</Heading>
-        <ResultList list={outcome.listed.slice(1)} view={view} />
-        {outcome.cautions.map(caution => (
-          <Hint key={caution}>{caution}</Hint>
-        ))}
-        <Row>
-          {kept ? (
-            <Button
-              label="Clear baseline"
-              testID="clear-baseline"
-              onPress={() => setKept(undefined)}
-            />
+      <View
+        style={styles.rest}
+        // A screen that is covered by another reports no height.
+        onLayout={({nativeEvent: {layout}}) => layout.height > 0 && setRoom(layout.height)}
+      >
+        <Drawing bench={bench} room={room} focusedKey={focusedKey} onPick={focus} />
+        <Page ref={page}>
+          {configuration ? (
+            <Text variant="strong" testID="configuration-name">
+              {configuration.name} <Text tone="muted">· {vehicle?.name}</Text>
+            </Text>
           ) : (
-            <Button
-              label="Set baseline"
-              testID="set-baseline"
-              disabled={!results}
-              onPress={() => setKept(calculator.outcome(inputs).results)}
-            />
+            <RestoreOffer bench={bench} />
           )}
-          <Button
-            label="Solve for a target"
-            testID="open-solve"
-            aria-expanded={isSolving}
-            onPress={() => setSolving(!isSolving)}
+          <Tools
+            {...{bench, navigation, isSolving, hasBaseline}}
+            onSolve={() => setSolving(!isSolving)}
+            onBaseline={toggleBaseline}
+            onLayout={({nativeEvent: {layout}}) => (toolsY.current = layout.y)}
           />
-        </Row>
-        {isSolving && <SolvePanel {...parts} />}
-        <Row>
-          <Button label="Save as configuration" testID="save-as" onPress={saving.saveAs} />
-          {configuration && (
+          {isSolving && <SolvePanel bench={bench} />}
+          <Row>
+            <UnitSwitch />
             <Button
-              label="Revert"
-              testID="revert"
-              disabled={!isDirty}
-              onPress={() => edit.replace(() => configuration.inputs)}
+              label="Accept examples"
+              testID="accept-examples"
+              disabled={exampleKeys.length === 0}
+              onPress={() => edits.acceptAll(exampleKeys)}
             />
-          )}
-        </Row>
-      </Page>
-      {units.unitDialog}
+          </Row>
+          <InputSection bench={bench} request={request} onFocus={setFocusedKey} />
+
+          <Heading>Results</Heading>
+          <ResultList
+            {...{headline, view, pinned, onPin}}
+            notes={outcome.notes}
+            onFix={edits.fix}
+          />
+          {outcome.cautions.map(caution => (
+            <Hint key={caution}>{localizeFigures(caution, notation)}</Hint>
+          ))}
+          <Row>
+            <Button label="Save as configuration" testID="save-as" onPress={saving.saveAs} />
+            {configuration && (
+              <Button
+                label="Revert"
+                testID="revert"
+                disabled={!session.isDirty}
+                onPress={() => edits.replace('Changes dropped', configuration)}
+              />
+            )}
+          </Row>
+        </Page>
+      </View>
+      <UndoBar undoable={session.undoable} />
+      {bench.units.unitDialog}
     </>
   );
 }
 
 /** One screen for every calculator. Saving as a new configuration starts it afresh on that one. */
 export const CalculatorScreen = (props: ScreenProps<'Calculator'>) => (
-  <Workbench key={props.route.params.configurationId} {...props} />
+  <Calculation key={props.route.params.configurationId} {...props} />
 );
+
+const styles = StyleSheet.create({rest: {flex: 1}});

@@ -1,72 +1,63 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {CalculatorForm} from '../../component/form/CalculatorForm';
-import type {RowActions} from '../../component/form/RowList';
+import type {FocusRequest} from '../../component/form/FocusChain';
 import {useNotation} from '../../component/theme';
-import type {Calculator} from '../../types/calculator';
-import type {Inputs} from '../../types/field';
+import type {FormActions} from '../../types/edits';
+import type {NumberField} from '../../types/field';
+import {boxedFields, originOf} from '../../utils/engine/entries';
 import {fieldStates} from '../../utils/engine/fieldState';
-import {withRowAdded, withRowRemoved} from '../../utils/engine/rows';
-import {resolveSetup} from '../../utils/vehicles/inheritance';
-import {useHelp} from '../hooks/useHelp';
-import type {Outcome} from '../hooks/useOutcome';
-import type {Units} from '../hooks/useUnits';
-import {UndoBanner} from './UndoBanner';
-import type {Session} from './useSession';
+import {offersOf} from '../../utils/vehicles/borrowing';
+import {BorrowDialog} from './BorrowDialog';
+import {useLenders} from './useLenders';
+import type {Workbench} from './useWorkbench';
 
-export interface SectionProps {
-  readonly calculator: Calculator;
-  readonly session: Session;
-  readonly outcome: Outcome;
-  readonly units: Units;
+interface Props {
+  readonly bench: Workbench;
+  readonly request?: FocusRequest;
+  readonly onFocus: (key: string | undefined) => void;
 }
 
-export function InputSection({
-  calculator,
-  session,
-  outcome,
-  units: {unitOf, pickUnit},
-}: SectionProps) {
-  const {own, vehicle, edit, editUndoably} = session;
-  const help = useHelp(calculator.id);
+export function InputSection({bench, ...focus}: Props) {
+  const {calculator, session, form, outcome, units, help} = bench;
+  const {edits, live, vehicle} = session;
+  const {unitOf, pickUnit} = units;
+  const lenders = useLenders(session);
+  const offers = useMemo(() => offersOf(lenders), [lenders]);
+  const [borrowing, borrow] = useState<NumberField>();
+  const actions = useMemo(
+    (): FormActions => ({...edits, pickUnit, help, borrow}),
+    [edits, pickUnit, help],
+  );
 
-  const actions = useMemo((): RowActions => {
-    const {rowSet} = calculator;
-    const valuesOf = (inputs: Inputs) => calculator.form(inputs).values;
+  const fields = boxedFields(calculator, form).filter(field => vehicle || !field.vehicleOnly);
+  const states = fieldStates({...form, fields}, outcome, unitOf, useNotation()).map(state => {
+    const {field} = state;
     return {
-      ...edit,
-      pickUnit,
-      help,
-      addRow: () => rowSet && edit.replace(now => withRowAdded(rowSet, now, valuesOf(now))),
-      removeRow: index =>
-        rowSet &&
-        editUndoably('rows', `${rowSet.noun} ${index + 1} removed`, now =>
-          withRowRemoved(rowSet, now, valuesOf(now), index),
-        ),
+      ...state,
+      origin: originOf(field, form, live),
+      supplied: live.supplied[field.key],
+      canBorrow:
+        field.kind === 'number' && field.accepts !== undefined && offers.has(field.accepts),
     };
-  }, [calculator, edit, editUndoably, pickUnit, help]);
-
-  const form = calculator.form(session.inputs);
-  const {supplied} = resolveSetup(calculator, vehicle, {inputs: own, examples: session.examples});
-  const states = fieldStates(form, outcome, unitOf, useNotation())
-    .filter(({field}) => vehicle || !field.vehicleOnly)
-    .map(state => {
-      const {key} = state.field;
-      return supplied[key] === undefined
-        ? state
-        : {
-            ...state,
-            supplied: supplied[key],
-            origin: key in own ? ('typed' as const) : ('vehicle' as const),
-          };
-    });
+  });
 
   return (
-    <CalculatorForm
-      states={states}
-      values={form.values}
-      rowSet={calculator.rowSet}
-      actions={actions}
-      afterRows={<UndoBanner session={session} source="rows" />}
-    />
+    <>
+      <CalculatorForm
+        states={states}
+        values={form.values}
+        rowSet={calculator.rowSet}
+        actions={actions}
+        {...focus}
+      />
+      {borrowing && (
+        <BorrowDialog
+          bench={bench}
+          field={borrowing}
+          lenders={lenders}
+          onClose={() => borrow(undefined)}
+        />
+      )}
+    </>
   );
 }

@@ -1,20 +1,18 @@
 import {useDeferredValue, useMemo, useState} from 'react';
-import {Banner} from '../../component/controls/Banner';
-import {Button} from '../../component/controls/Button';
-import {Heading} from '../../component/controls/layout';
+import {View} from 'react-native';
+import {Row} from '../../component/controls/layout';
 import {Select} from '../../component/controls/Select';
 import {Fields} from '../../component/form/Fields';
-import {useNotation} from '../../component/theme';
+import {themed, useNotation} from '../../component/theme';
+import {SPACE} from '../../component/theme/tokens';
 import type {ResultField} from '../../types/calculator';
 import type {NumberField} from '../../types/field';
 import {fieldStates, judgeFields} from '../../utils/engine/fieldState';
-import {numberFields, resolveForm} from '../../utils/engine/form';
-import {solve} from '../../utils/engine/solve';
-import {formatMeasure} from '../../utils/units/format';
-import {resultLine} from '../../utils/units/resultText';
+import {resolveForm} from '../../utils/engine/form';
+import {likelyVariables, solveByAny, variablesOf} from '../../utils/engine/solveFor';
 import {useLiveInputs} from '../hooks/useLiveInputs';
-import type {SectionProps} from './InputSection';
-import {UndoBanner} from './UndoBanner';
+import {SolveAnswer} from './SolveAnswer';
+import type {Workbench} from './useWorkbench';
 
 /** The target shares its result's unit. */
 const targetField = ({key, quantity, usual}: ResultField): NumberField => ({
@@ -30,109 +28,104 @@ const targetField = ({key, quantity, usual}: ResultField): NumberField => ({
   max: Number.MAX_VALUE,
 });
 
-function Answer({
-  calculator,
-  session,
-  outcome,
-  units,
-  result,
-  variable,
-  target,
-}: SectionProps & {result: ResultField; variable: NumberField; target: number}) {
-  const notation = useNotation();
-  // The search waits its turn, so that it never delays the results themselves.
-  const inputs = useDeferredValue(session.settledInputs);
-  const solution = useMemo(
-    () => solve(calculator, inputs, {result: result.key, target, variable: variable.key}),
-    [calculator, inputs, result, target, variable],
-  );
-
-  if (solution.status !== 'solved') {
-    const reason =
-      solution.status === 'noEffect'
-        ? `“${variable.label}” does not change “${result.label}”. Pick another input.`
-        : `No value of “${variable.label}” within its limits reaches this target.`;
-    return (
-      <Banner testID="solution">
-        {outcome.issues.length > 0 ? `${outcome.trouble} first.` : reason}
-      </Banner>
-    );
-  }
-  const value = formatMeasure(solution.value, units.unitOf(variable), notation);
-  const reached = resultLine(result, solution.reached, units.unitOf(result), notation);
-  const apply = () =>
-    session.editUndoably('solve', `${variable.label} set to ${value}`, own => ({
-      ...own,
-      [variable.key]: solution.value,
-    }));
-  const isApplied = session.inputs[variable.key] === solution.value;
-  const isStale = inputs !== session.settledInputs;
-  return (
-    <Banner
-      isStrong
-      testID="solution"
-      action={
-        <Button
-          kind="primary"
-          label="Apply"
-          testID="apply"
-          disabled={isApplied || isStale}
-          onPress={apply}
-          style={{flexGrow: 0}}
-        />
-      }
-    >
-      {`${variable.label}: ${value}${variable.whole ? `, which gives ${reached}` : ''}`}
-    </Banner>
-  );
+interface Props {
+  readonly bench: Workbench;
+  readonly result: ResultField;
+  readonly results: readonly ResultField[];
+  readonly chosenKey?: string;
+  readonly onChoose: (choice: {result?: string; variable?: string}) => void;
 }
 
-/** "Which spring do I need for 2.2 Hz?" */
-export function SolvePanel(props: SectionProps) {
-  const {calculator, session, outcome, units} = props;
-  const [chosen, setChosen] = useState<{result?: string; variable?: string}>({});
+function Goal({bench, result, results, chosenKey, onChoose}: Props) {
+  const {calculator, session, outcome, units} = bench;
+  const styles = useStyles();
   const {live, settled, edit} = useLiveInputs({});
-  const notation = useNotation();
-
-  const result = outcome.listed.find(({key}) => key === chosen.result) ?? calculator.results[0];
-  const variables = numberFields(outcome).filter(
-    ({key}) => typeof outcome.values[key] === 'number',
-  );
-  const [likeliest] = useState(() => outcome.graphs().find(graph => graph.result === result.key));
-  const variable =
-    variables.find(({key}) => key === (chosen.variable ?? likeliest?.variable)) ?? variables[0];
-  if (!variable) return null;
-
   const field = [targetField(result)];
   const judged = judgeFields(resolveForm(field, settled));
-  const states = fieldStates(resolveForm(field, live), judged, units.unitOf, notation);
-  const chooseResult = ({key, quantity}: ResultField) => {
-    setChosen({...chosen, result: key});
-    if (quantity !== result.quantity) edit.choose('target', undefined);
-  };
+  const states = fieldStates(resolveForm(field, live), judged, units.unitOf, useNotation());
 
+  // The search waits its turn, so that it never delays the results themselves.
+  const {inputs} = session.settled;
+  const {target} = settled;
+  const question = useMemo(
+    () => ({inputs, outcome, result, target, chosenKey}),
+    [inputs, outcome, result, target, chosenKey],
+  );
+  const asked = useDeferredValue(question);
+  const {variables, variable, solution} = useMemo(() => {
+    const all = variablesOf(calculator, asked.outcome);
+    const chosen = all.filter(({key}) => key === asked.chosenKey);
+    const tries =
+      chosen.length > 0
+        ? chosen
+        : likelyVariables(calculator, asked.inputs, asked.outcome, asked.result);
+    const answer =
+      typeof asked.target === 'number'
+        ? solveByAny(
+            calculator,
+            asked.inputs,
+            {result: asked.result.key, target: asked.target},
+            tries,
+          )
+        : undefined;
+    return {variables: all, variable: answer?.variable ?? tries[0], solution: answer?.solution};
+  }, [calculator, asked]);
+  if (!variable) return null;
+
+  const isStale =
+    asked !== question || live !== settled || session.live.own !== session.settled.own;
   return (
-    <>
-      <Heading>Solve for a target</Heading>
-      <Select
-        label="Result"
-        items={outcome.listed}
-        chosen={result}
-        testID="solve-result"
-        onChoose={chooseResult}
-      />
+    <View testID="solve" style={styles.panel}>
+      <Row style={styles.selects}>
+        <Select
+          label="Solve for"
+          items={results}
+          chosen={result}
+          testID="solve-result"
+          onChoose={({key}) => onChoose({result: key})}
+          style={styles.select}
+        />
+        <Select
+          label="By changing"
+          items={variables}
+          chosen={variable}
+          testID="solve-input"
+          onChoose={({key}) => onChoose({variable: key})}
+          style={styles.select}
+        />
+      </Row>
       <Fields states={states} actions={{...edit, pickUnit: units.pickUnit}} />
-      <Select
-        label="By changing"
-        items={variables}
-        chosen={variable}
-        testID="solve-input"
-        onChoose={({key}) => setChosen({...chosen, variable: key})}
-      />
-      {typeof settled.target === 'number' && (
-        <Answer {...props} result={result} variable={variable} target={settled.target} />
-      )}
-      <UndoBanner session={session} source="solve" />
-    </>
+      {solution && <SolveAnswer {...{bench, result, variable, solution, isStale}} />}
+    </View>
   );
 }
+
+/** "Which spring do I need for 2.2 Hz?" A target belongs to its result, and goes when that does. */
+export function SolvePanel({bench}: {bench: Workbench}) {
+  const [chosen, setChosen] = useState<{result?: string; variable?: string}>({});
+  const results = bench.listed.filter(({withheld}) => !withheld);
+  const result = results.find(({key}) => key === chosen.result);
+  if (chosen.result && !result) setChosen({});
+  const shown = result ?? bench.headline;
+  return (
+    <Goal
+      key={shown.key}
+      bench={bench}
+      result={shown}
+      results={results}
+      chosenKey={chosen.variable}
+      onChoose={choice => setChosen({...chosen, ...choice})}
+    />
+  );
+}
+
+const useStyles = themed(({colors, layoutScale}) => ({
+  panel: {
+    gap: SPACE.small,
+    paddingBottom: SPACE.medium,
+    borderBottomWidth: 3,
+    borderColor: colors.accent,
+  },
+  selects: {alignItems: 'stretch'},
+  select: {flexGrow: 1, flexShrink: 1, flexBasis: 150 * layoutScale},
+}));

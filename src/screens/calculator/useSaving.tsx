@@ -2,41 +2,32 @@ import {useMemo, useState} from 'react';
 import {HelpButton} from '../../component/controls/HelpButton';
 import {MEND_FIRST} from '../../component/controls/SaveError';
 import {saveConfiguration} from '../../store/garageActions';
-import type {Calculator} from '../../types/calculator';
 import {ABOUT} from '../../utils/help/topics';
 import {useHeaderSave} from '../hooks/useHeaderSave';
-import {useHelp} from '../hooks/useHelp';
 import {useWrite} from '../hooks/useWrite';
 import type {ScreenProps} from '../routing';
-import type {Session} from './useSession';
+import type {Workbench} from './useWorkbench';
 
 /** Save, in the header beside the calculator's help, and Save as. */
 export function useSaving(
-  {navigation, route}: ScreenProps<'Calculator'>,
-  calculator: Calculator,
-  session: Session,
+  navigation: ScreenProps<'Calculator'>['navigation'],
+  {subject, calculator, session, help}: Workbench,
 ) {
-  const {configuration, own, examples, inputs} = session;
+  const {configuration, entries, live} = session;
   const {write, error} = useWrite();
-  const [refused, setRefused] = useState<typeof inputs>();
-  const help = useHelp(calculator.id);
+  const [refused, setRefused] = useState<typeof entries>();
 
   const whenValid = (go: () => void) => () =>
-    calculator.evaluate(inputs).status === 'invalid' ? setRefused(inputs) : go();
-
-  const saveAs = whenValid(() =>
-    navigation.navigate('SaveAs', {...route.params, entries: {inputs: own, examples}}),
-  );
-
-  const saveOver = whenValid(() => {
-    if (configuration) void write(saveConfiguration(configuration.id, {inputs: own, examples}));
-  });
+    calculator.evaluate(live.inputs).status === 'invalid' ? setRefused(entries) : go();
+  const saveAs = whenValid(() => navigation.navigate('SaveAs', {...subject, entries}));
+  const save =
+    configuration && whenValid(() => write(saveConfiguration(configuration.id, entries)));
 
   const helpButton = useMemo(
     () => <HelpButton about={{key: ABOUT, label: calculator.title}} onHelp={help} />,
     [calculator, help],
   );
-  useHeaderSave(configuration ? saveOver : saveAs, helpButton);
+  useHeaderSave(save ?? saveAs, helpButton);
 
-  return {saveAs, error: refused === inputs ? MEND_FIRST : error};
+  return {saveAs, error: refused === entries ? MEND_FIRST : error};
 }

@@ -1,25 +1,20 @@
-import {useCallback, useMemo, useState} from 'react';
-import {shallowEqual, useStore} from 'react-redux';
+import {useCallback, useMemo, useRef} from 'react';
+import {useStore} from 'react-redux';
 import type {State} from '../../store/createStore';
-import {draftIdOf, keepDraft, selectDraft} from '../../store/draftActions';
+import {draftIdOf, keepDraft, selectDraft, shelveDraft} from '../../store/draftActions';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectConfiguration, selectVehicle} from '../../store/selectors';
-import type {Inputs} from '../../types/field';
+import {selectConfiguration, selectSettings, selectVehicle} from '../../store/selectors';
+import type {Calculator} from '../../types/calculator';
+import type {Entries} from '../../types/records';
 import type {Subject} from '../../types/routes';
-import {calculatorById} from '../../utils/calculators';
+import {startEntries} from '../../utils/engine/entries';
 import {resolveSetup} from '../../utils/vehicles/inheritance';
-import {useLiveInputs} from '../hooks/useLiveInputs';
+import {isSameWork} from '../../utils/vehicles/sameWork';
+import {useSettling} from '../hooks/useSettling';
+import {useEdits} from './useEdits';
 
-interface Undo {
-  /** What was done, as in "Leaf 3 removed". */
-  readonly message: string;
-  readonly source: 'rows' | 'solve';
-  readonly before: Inputs;
-  readonly after: Inputs;
-}
-
-/** The inputs being edited, their draft, and what they inherit. `own` holds only what is not inherited. */
-export function useSession(subject: Subject) {
+/** The entries being edited, their draft, and what they take from their vehicle. */
+export function useSession(calculator: Calculator, subject: Subject) {
   const dispatch = useAppDispatch();
   const store = useStore<State>();
   const draftId = draftIdOf(subject);
@@ -27,52 +22,55 @@ export function useSession(subject: Subject) {
     selectConfiguration(state, subject.configurationId),
   );
   const vehicle = useAppSelector(state => selectVehicle(state, configuration?.vehicleId));
+  const system = useAppSelector(state => selectSettings(state).unitSystem);
+  const fallbacks = configuration?.fallbacks;
 
-  // Read once: from here on the draft follows the form, and not the other way round.
-  const [draft] = useState(() => selectDraft(store.getState(), draftId));
-  const [examples] = useState(() => (configuration && (draft ?? configuration).examples) ?? {});
-  const autosave = useCallback(
-    (inputs: Inputs) => dispatch(keepDraft(draftId, {inputs, examples})),
-    [dispatch, draftId, examples],
-  );
-  const {live, settled, edit} = useLiveInputs(
-    configuration ? (draft ?? configuration).inputs : {},
-    autosave,
-  );
-
-  const calculator = calculatorById(subject.calculatorId);
   const resolve = useCallback(
-    (inputs: Inputs) =>
-      resolveSetup(calculator, vehicle, {...configuration, inputs, examples}).inputs,
-    [calculator, vehicle, configuration, examples],
+    (entries: Entries) => ({
+      ...resolveSetup(calculator, vehicle, {...entries, fallbacks}),
+      own: entries.inputs,
+    }),
+    [calculator, vehicle, fallbacks],
+  );
+  const setting = useMemo(
+    () => ({system, vehicleType: vehicle?.type, resolve: (now: Entries) => resolve(now).inputs}),
+    [system, vehicle, resolve],
   );
 
-  const [undo, setUndo] = useState<Undo>();
-  const editUndoably = useCallback(
-    (source: Undo['source'], message: string, update: (own: Inputs) => Inputs) =>
-      edit.replace(before => {
-        const after = update(before);
-        setUndo({source, message, before, after});
-        return after;
-      }),
-    [edit],
+  // A Quick calc's draft holds other numbers than the form until it has been shelved.
+  const isShelfDue = useRef(!configuration);
+  const autosave = useCallback(
+    (entries: Entries) => {
+      if (isShelfDue.current) dispatch(shelveDraft(draftId));
+      isShelfDue.current = false;
+      dispatch(keepDraft(draftId, entries));
+    },
+    [dispatch, draftId],
   );
+  // The draft is read once: from here on it follows the form, and not the other way round.
+  const {live, settled, change} = useSettling((): Entries => {
+    if (!configuration) return startEntries(calculator, setting);
+    const {inputs, examples} = selectDraft(store.getState(), draftId) ?? configuration;
+    return {inputs, examples};
+  }, autosave);
+
+  const isQuick = !configuration;
+  const beforeReplacing = useCallback(() => void (isShelfDue.current = isQuick), [isQuick]);
+  const edits = useEdits(calculator, setting, change, beforeReplacing);
 
   return {
+    ...edits,
+    draftId,
     configuration,
     vehicle,
-    own: live,
-    examples,
-    inputs: useMemo(() => resolve(live), [resolve, live]),
-    settledInputs: useMemo(() => resolve(settled), [resolve, settled]),
-    isDirty: configuration !== undefined && !shallowEqual(live, configuration.inputs),
-    /** A Quick calc opens on its defaults, and offers what was typed in it last time. */
-    lastTyped: configuration ? undefined : draft?.inputs,
-    /** On offer until the next edit. */
-    undo: undo?.after === live ? undo : undefined,
+    entries: live,
+    live: useMemo(() => resolve(live), [resolve, live]),
+    settled: useMemo(() => resolve(settled), [resolve, settled]),
+    isDirty: useMemo(
+      () => configuration !== undefined && !isSameWork(calculator, live, configuration),
+      [calculator, live, configuration],
+    ),
     resolve,
-    edit,
-    editUndoably,
   };
 }
 

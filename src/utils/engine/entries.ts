@@ -1,5 +1,6 @@
 // A form's state: what the user entered, over the examples that the form started on.
 import type {Calculator, Form} from '../../types/calculator';
+import type {Undoable} from '../../types/edits';
 import type {Field, Inputs, InputValue, Origin} from '../../types/field';
 import type {Entries, VehicleType} from '../../types/records';
 import type {UnitSystem} from '../../types/units';
@@ -92,17 +93,35 @@ export function withExamples(
   );
 }
 
-/** Undefined removes the user's own value. */
-export function withInput(entries: Entries, key: string, value: InputValue | undefined): Entries {
-  const inputs = {...entries.inputs, [key]: value};
-  if (value === undefined) delete inputs[key];
-  return {...entries, inputs};
+/** Undefined removes the key. */
+export function withValue(inputs: Inputs, key: string, value: InputValue | undefined): Inputs {
+  const next = {...inputs, [key]: value};
+  if (value === undefined) delete next[key];
+  return next;
 }
 
+/** Lays values of the user's own over the entries. */
 export const withInputs = (entries: Entries, inputs: Inputs): Entries => ({
   ...entries,
-  inputs: {...entries.inputs, ...inputs},
+  inputs: Object.entries(inputs).reduce((own, entry) => withValue(own, ...entry), entries.inputs),
 });
+
+/** Sets one value, as the user's own or as an example. */
+export const setUndoably =
+  (key: string, value: InputValue, layer: keyof Entries = 'inputs') =>
+  (before: Entries): Undoable => {
+    const withBoth = (now: Entries, own?: InputValue, example?: InputValue) => ({
+      inputs: withValue(now.inputs, key, own),
+      examples: withValue(now.examples, key, example),
+    });
+    return {
+      after:
+        layer === 'inputs'
+          ? withInputs(before, {[key]: value})
+          : withBoth(before, undefined, value),
+      undo: now => withBoth(now, before.inputs[key], before.examples[key]),
+    };
+  };
 
 /** The layers above the examples. `kept` is what a field last followed, if its vehicle has lost that. */
 export interface Layers {

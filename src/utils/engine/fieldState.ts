@@ -25,6 +25,7 @@ export const judgeFields = (form: Form): Judgement => ({
 export const boxContext = (field: NumberField, unit: Unit, {decimalSeparator}: Notation) => ({
   quantity: field.quantity,
   usual: field.usual,
+  label: field.label,
   reciprocal: field.reciprocal !== undefined,
   unit,
   decimalSeparator,
@@ -32,15 +33,19 @@ export const boxContext = (field: NumberField, unit: Unit, {decimalSeparator}: N
 
 type Remarks = Pick<FieldState, 'error' | 'isUnfinished' | 'note' | 'fixes'>;
 
-const offer = (key: string, value: number, unit: Unit, notation: Notation): Fix => ({
-  label: `Use ${formatMeasure(value, unit, notation)}`,
+const offer = ({key, usual}: NumberField, value: number, unit: Unit, notation: Notation): Fix => ({
+  label: `Use ${formatMeasure(value, unit, notation, usual)}`,
   sets: {[key]: value},
 });
 
 function onText(field: NumberField, text: string, unit: Unit, notation: Notation): Remarks {
   const reading = readTypedNumber(text, boxContext(field, unit, notation));
   if (reading.outcome === 'number') return {};
-  return {error: reading.message, isUnfinished: reading.outcome === 'unfinished'};
+  return {
+    error: reading.message,
+    isUnfinished: reading.outcome === 'unfinished',
+    fixes: reading.readings?.map(value => offer(field, value, unit, notation)),
+  };
 }
 
 function onUnusual(field: NumberField, value: number, unit: Unit, reader: Reader): Remarks {
@@ -48,9 +53,10 @@ function onUnusual(field: NumberField, value: number, unit: Unit, reader: Reader
   if (!side) return {};
   const meant = likelyMeant(field, value, unit);
   const message = `Far ${side} the usual {0} to {1}. Check the number and its unit`;
+  const limits = field.usual.map(end => Number((end / unit.factor).toPrecision(2)) * unit.factor);
   return {
-    note: formatMessage({message, limits: field.usual}, unit, reader),
-    fixes: meant && [offer(field.key, meant.value, meant.unit, reader.notation)],
+    note: formatMessage({message, limits}, unit, reader),
+    fixes: meant && [offer(field, meant.value, meant.unit, reader.notation)],
   };
 }
 

@@ -92,7 +92,7 @@ export function outcomeOf(engine: Engine, inputs: Inputs, vehicleType?: VehicleT
       status === 'invalid'
         ? []
         : recipe.graphs(values, model).map(spec => withinLimits(form, spec)),
-    draw: () => model && recipe.draw?.(values, model),
+    draw: () => model && recipe.draw?.(values, model, vehicleType),
     drawGeometry: () => model && recipe.geometry?.draw(values, model),
   };
 }

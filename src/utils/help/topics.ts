@@ -1,4 +1,6 @@
 import type {Calculator} from '../../types/calculator';
+import type {Notation} from '../../types/units';
+import {localizeFigures} from '../units/grouping';
 
 /** The topic of the calculator as a whole. */
 export const ABOUT = 'about';
@@ -12,14 +14,10 @@ function titleOf(calculator: Calculator, topic: string): string {
 }
 
 /** A topic's title and its markdown, which has no links or images. */
-export function helpTopic(calculator: Calculator, topic: string) {
+export function helpTopic(calculator: Calculator, topic: string, notation: Notation) {
   const entry = calculator.help[topic];
   if (!entry) throw new RangeError(`${calculator.id} has no help on "${topic}"`);
   const {meaning, formula, range} = entry;
-  return {
-    title: titleOf(calculator, topic),
-    body: [meaning, '## Formula', formula, '## Typical range, as a rule of thumb', range].join(
-      '\n\n',
-    ),
-  };
+  const parts = [meaning, '## Formula', formula, '## Typical range, as a rule of thumb', range];
+  return {title: titleOf(calculator, topic), body: localizeFigures(parts.join('\n\n'), notation)};
 }

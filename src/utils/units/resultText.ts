@@ -1,10 +1,11 @@
-import type {ResultField, ResultValue} from '../../types/calculator';
+import type {RawResult, ResultField, ResultValue} from '../../types/calculator';
 import type {Notation, Quantity, Unit} from '../../types/units';
 import {formatResult, unitSuffix} from './format';
 import {QUANTITIES, UNITS} from './units';
 
 export const NO_RESULT = '—';
 export const CANNOT_ASSEMBLE = 'Geometry cannot be assembled at this position';
+const NO_VALUE = 'It cannot be worked out from these inputs';
 const OUT_OF_RANGE = 'These inputs give a number too large to work with';
 
 /** Where a result can cross zero, anything under this is the rounding of the arithmetic. */
@@ -19,24 +20,32 @@ export interface ResultText {
   /** Digits, words such as "IC at infinity", or a dash. */
   readonly figure: string;
   readonly suffix: string;
+  /** What the number means, where the trade has a word for it. */
+  readonly word?: string;
   readonly why?: string;
 }
 
+const dash = (why?: string): ResultText => ({figure: NO_RESULT, suffix: '', why});
+
 export function resultText(
   result: ResultField,
-  value: ResultValue | undefined,
+  value: RawResult,
   unit: Unit,
   notation: Notation,
 ): ResultText {
+  if (value === undefined) return dash();
+  if (result.withheld) return dash(result.withheld);
   if (value === 'atInfinity') return {figure: result.infinity ?? 'At infinity', suffix: ''};
-  if (value === undefined) {
-    return {figure: NO_RESULT, suffix: '', why: result.missing ?? OUT_OF_RANGE};
-  }
+  if (value === null) return dash(result.missing ?? NO_VALUE);
   if (!Number.isFinite(value / unit.factor)) {
-    return {figure: NO_RESULT, suffix: '', why: OUT_OF_RANGE};
+    return dash(Number.isNaN(value) ? NO_VALUE : OUT_OF_RANGE);
   }
   const clean = crossesZero(result) && Math.abs(value) < NOISE ? 0 : value;
-  return {figure: formatResult(clean, unit, notation), suffix: unitSuffix(unit)};
+  return {
+    figure: formatResult(clean, unit, notation, result.usual),
+    suffix: unitSuffix(unit),
+    word: result.word?.(clean),
+  };
 }
 
 /** The figure and its unit as one string. */
@@ -52,6 +61,20 @@ export function equivalents(...[result, value, unit, notation]: Parameters<typeo
     .filter(other => other !== unit)
     .map(other => resultLine(result, value, other, notation))
     .join(' · ');
+}
+
+/** A result with the one that bounds it: the bound under its name, or the two as a range. */
+export function boundText(
+  bound: ResultField,
+  {value, limit}: {value: RawResult; limit: RawResult},
+  unit: Unit,
+  notation: Notation,
+): string | undefined {
+  if (typeof value !== 'number' || typeof limit !== 'number') return undefined;
+  const line = (amount: number) => resultLine(bound, amount, unit, notation);
+  if (bound.bound?.name) return `${bound.bound.name} ${line(limit)}`;
+  const least = resultText(bound, Math.min(value, limit), unit, notation).figure;
+  return `Range ${least} to ${line(Math.max(value, limit))}`;
 }
 
 /** The change from a baseline, as in "−14.56 N/mm (−19.6 %)". */

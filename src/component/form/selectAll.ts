@@ -1,0 +1,5 @@
+import type {TextInput} from 'react-native';
+
+// `selectTextOnFocus` selects again when Android next lays the box out, which eats the first digit
+// typed, and iOS ignores it for a tap. A phone drops this command if a key has come first.
+export const selectAll = (box: TextInput, text: string): void => box.setSelection(0, text.length);

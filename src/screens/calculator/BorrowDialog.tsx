@@ -1,0 +1,59 @@
+import {useMemo} from 'react';
+import {Dialog, OptionList} from '../../component/controls/Dialog';
+import {Hint} from '../../component/controls/layout';
+import {useNotation} from '../../component/theme';
+import type {NumberField} from '../../types/field';
+import {setUndoably} from '../../utils/engine/entries';
+import {formatMeasure} from '../../utils/units/format';
+import type {Lender, Loan} from '../../utils/vehicles/borrowing';
+import {loansOf} from '../../utils/vehicles/borrowing';
+import type {Workbench} from './useWorkbench';
+
+interface Props {
+  readonly bench: Workbench;
+  readonly field: NumberField;
+  readonly lenders: readonly Lender[];
+  readonly onClose: () => void;
+}
+
+export function BorrowDialog({bench: {session, units}, field, lenders, onClose}: Props) {
+  const notation = useNotation();
+  const {key, label, accepts} = field;
+  const loans = useMemo(() => (accepts ? loansOf(lenders, accepts) : []), [lenders, accepts]);
+  const amountOf = ({value}: Loan) => formatMeasure(value, units.unitOf(field), notation);
+
+  const option = (loan: Loan, value: number) => ({
+    value,
+    label: `${loan.lender}: ${amountOf(loan)}`,
+    detail: [
+      loan.result,
+      loan.end,
+      loan.examples > 0 &&
+        `rests on ${loan.examples} ${loan.examples === 1 ? 'example' : 'examples'}`,
+    ]
+      .filter(Boolean)
+      .join(' · '),
+  });
+
+  function take(loan: Loan | undefined) {
+    onClose();
+    if (!loan) return;
+    // A number that rests on examples is an example still.
+    const layer = loan.examples > 0 ? 'examples' : 'inputs';
+    session.edits.editUndoably(
+      `${label} set to ${amountOf(loan)}`,
+      setUndoably(key, loan.value, layer),
+    );
+  }
+
+  return (
+    <Dialog title={label} onCancel={onClose}>
+      <OptionList options={loans.map(option)} onChoose={index => take(loans[index])} />
+      <Hint>
+        {loans.length > 0
+          ? 'The number is copied once, and does not follow later changes.'
+          : 'None of your other work gives this number yet.'}
+      </Hint>
+    </Dialog>
+  );
+}

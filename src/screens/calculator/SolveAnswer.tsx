@@ -1,0 +1,65 @@
+import {Banner} from '../../component/controls/Banner';
+import {Button} from '../../component/controls/Button';
+import {useNotation} from '../../component/theme';
+import type {ResultField} from '../../types/calculator';
+import type {NumberField} from '../../types/field';
+import {setUndoably} from '../../utils/engine/entries';
+import type {Solution} from '../../utils/engine/solve';
+import {formatMeasure} from '../../utils/units/format';
+import {equivalents, resultLine} from '../../utils/units/resultText';
+import type {Workbench} from './useWorkbench';
+
+interface Props {
+  readonly bench: Workbench;
+  readonly result: ResultField;
+  readonly variable: NumberField;
+  readonly solution: Solution;
+  /** The inputs or the target have changed since. */
+  readonly isStale: boolean;
+}
+
+export function SolveAnswer({
+  bench: {session, outcome, units},
+  result,
+  variable,
+  solution,
+  isStale,
+}: Props) {
+  const notation = useNotation();
+  if (solution.status !== 'solved') {
+    const reason =
+      solution.status === 'noEffect'
+        ? `“${variable.label}” does not change “${result.label}”. Pick another input.`
+        : `No value of “${variable.label}” within its limits reaches this target.`;
+    return (
+      <Banner testID="solution">
+        {outcome.status === 'invalid' ? `${outcome.trouble} first.` : reason}
+      </Banner>
+    );
+  }
+
+  const unit = units.unitOf(variable);
+  const value = formatMeasure(solution.value, unit, notation, variable.usual);
+  const reached = resultLine(result, solution.reached, units.unitOf(result), notation);
+  const otherUnits = equivalents(variable, solution.value, unit, notation);
+  const apply = (
+    <Button
+      kind="primary"
+      label="Apply"
+      testID="apply"
+      disabled={isStale || session.live.inputs[variable.key] === solution.value}
+      onPress={() =>
+        session.edits.editUndoably(
+          `${variable.label} set to ${value}`,
+          setUndoably(variable.key, solution.value),
+        )
+      }
+      style={{flexGrow: 0}}
+    />
+  );
+  return (
+    <Banner isStrong testID="solution" action={apply}>
+      {`${variable.label}: ${value}${variable.whole ? `, which gives ${reached}` : ''}${otherUnits ? `\n${otherUnits}` : ''}`}
+    </Banner>
+  );
+}

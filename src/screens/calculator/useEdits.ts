@@ -1,0 +1,70 @@
+import {useMemo, useState} from 'react';
+import type {Calculator} from '../../types/calculator';
+import type {Edit, Undoable} from '../../types/edits';
+import type {Inputs, InputValue} from '../../types/field';
+import type {Entries} from '../../types/records';
+import type {Setting} from '../../utils/engine/entries';
+import {withExamples, withInputs} from '../../utils/engine/entries';
+
+interface Done {
+  readonly message: string;
+  readonly undo: () => void;
+}
+
+/** Every way in which a form's entries change, and the changes that can be undone, the last one last. */
+export function useEdits(
+  calculator: Calculator,
+  setting: Setting & Required<Pick<Setting, 'resolve'>>,
+  change: (update: Edit, isTyping: boolean) => void,
+  beforeReplacing: () => void,
+) {
+  const [done, setDone] = useState<readonly Done[]>([]);
+
+  const edits = useMemo(() => {
+    const apply = (update: Edit, isTyping = false) =>
+      change(
+        before => withExamples(calculator, {before, after: update(before), isTyping}, setting),
+        isTyping,
+      );
+    const edit = (update: Edit) => apply(update);
+    const fix = (sets: Inputs) => apply(now => withInputs(now, sets));
+    const acceptAll = (keys: readonly string[]) =>
+      apply(now => {
+        const {values} = calculator.form(setting.resolve(now));
+        return withInputs(now, Object.fromEntries(keys.map(key => [key, values[key]])));
+      });
+
+    function swap(update: Edit) {
+      beforeReplacing();
+      change(update, false);
+    }
+
+    return {
+      type: (key: string, value: InputValue) => apply(now => withInputs(now, {[key]: value}), true),
+      choose: (key: string, value: InputValue | undefined) => fix({[key]: value}),
+      accept: (key: string) => acceptAll([key]),
+      acceptAll,
+      fix,
+      edit,
+      editUndoably: (message: string, update: (entries: Entries) => Undoable) =>
+        edit(now => {
+          const {after, undo} = update(now);
+          setDone(earlier => [...earlier, {message, undo: () => edit(undo)}]);
+          return after;
+        }),
+      /** Puts other entries in the form's place, as they are. Earlier changes do not apply to them. */
+      replace: (message: string, {inputs, examples}: Entries) =>
+        swap(before => {
+          setDone([{message, undo: () => swap(() => before)}]);
+          return {inputs, examples};
+        }),
+    };
+  }, [calculator, setting, change, beforeReplacing]);
+
+  const last = done[done.length - 1];
+  const undo = () => {
+    setDone(done.slice(0, -1));
+    last?.undo();
+  };
+  return {edits, undoable: last && {message: last.message, undo, dismiss: () => setDone([])}};
+}

@@ -1,0 +1,48 @@
+import {useCallback, useEffect, useRef, useState} from 'react';
+
+/** A result is on screen this long after the last keystroke, give or take a frame. */
+const DEBOUNCE_MS = 150;
+/** However slow the phone, fluent typing must not be judged between two keys. */
+const SHORTEST_PAUSE_MS = 70;
+const FIRST_GUESS_MS = 25;
+
+/**
+ * `live` follows every change and feeds the boxes. `settled` follows once typing pauses, and all else
+ * derives from it. The pause is the debounce less the time that settling has been taking on this phone.
+ */
+export function useSettling<State>(
+  initial: State | (() => State),
+  onChange?: (state: State) => void,
+) {
+  const [live, setLive] = useState(initial);
+  const [settled, setSettled] = useState(live);
+  const latest = useRef(live);
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const pace = useRef<{costMs: number; dueAt?: number}>({costMs: FIRST_GUESS_MS});
+
+  useEffect(() => () => clearTimeout(timer.current), []);
+  useEffect(() => {
+    const {costMs, dueAt} = pace.current;
+    if (dueAt === undefined) return;
+    const frame = requestAnimationFrame(() => {
+      pace.current = {costMs: (costMs + Date.now() - dueAt) / 2};
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [settled]);
+
+  const change = useCallback(
+    (update: (state: State) => State, isTyping: boolean) => {
+      const pauseMs = Math.max(SHORTEST_PAUSE_MS, DEBOUNCE_MS - pace.current.costMs);
+      clearTimeout(timer.current);
+      pace.current.dueAt = isTyping ? Date.now() + pauseMs : undefined;
+      if (isTyping) timer.current = setTimeout(() => setSettled(latest.current), pauseMs);
+      const next = update(latest.current);
+      latest.current = next;
+      if (!isTyping) setSettled(next);
+      setLive(next);
+      onChange?.(next);
+    },
+    [onChange],
+  );
+  return {live, settled, change};
+}
