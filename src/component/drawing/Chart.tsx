@@ -103,6 +103,7 @@ const Curves = memo(function Curves({
       ))}
       <G clipPath="url(#plot)" fill="none">
         <Path
+          testID="chart-partner"
           d={partner.map(run => trace(run)).join('')}
           stroke={colors.ink}
           strokeWidth={1.5}

@@ -86,7 +86,8 @@ function sideView<const Key extends string>(
       [hub, otherHub].map(at => [circle('body', at, 2 * radius), joint(at)]),
       sightlines(model, topMm),
       centerOfGravity(dropped),
-      arrow('Front', pointAt(isFront ? -radius : wheelbaseMm + radius, topMm), isFront ? 180 : 0),
+      // Beside this wheel, so that a close view keeps it.
+      arrow('Front', pointAt((isFront ? -1.2 : -0.7) * radius, 2.1 * radius), isFront ? 180 : 0),
       coordinate('cgHeightMm', gravity, 'y', {...FROM_GROUND, name: 'CG'}),
       length('wheelbaseMm', pointAt(0, 0), pointAt(wheelbaseMm, 0), {
         axis: 'x',

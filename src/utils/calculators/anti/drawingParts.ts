@@ -38,7 +38,7 @@ const closely = <Measured extends {readonly key: Key}, Key extends string = Meas
   ...dimensions,
   closeUp(
     dimensions.map((each): Key => each.key),
-    [pointAt(-radius, 0), pointAt(radius, 2 * radius), ...points],
+    [pointAt(-radius, 0), pointAt(radius, 2.2 * radius), ...points],
   ),
 ];
 
@@ -95,7 +95,11 @@ function wishbone<const Arm extends 'lower' | 'upper'>(given: Wishbone<Arm>, arm
   return {
     ball,
     points: [ball, front, rear],
-    parts: [rod(front, ball), rod(rear, ball), part('centerline', [front, rear])],
+    parts: [
+      rod(front, ball),
+      rod(rear, ball),
+      part('centerline', [between(front, rear, -0.4), between(front, rear, 1.4)]),
+    ],
     dimensions: [
       coordinate(`${arm}FrontZMm`, front, 'y', FROM_GROUND),
       coordinate(`${arm}RearZMm`, rear, 'y', FROM_GROUND),
@@ -151,8 +155,8 @@ export function chainParts(given: Squat, {position}: Anti) {
         ...sprocket.dimensions,
         travelFrom(pivot.at, given),
         length('chainPitchMm', pin, nextPin, {side: 'above', datum: 'from pin to pin'}),
-        callout('frontSprocketTeeth', endOf(bottom)),
-        callout('rearSprocketTeeth', bottom.through),
+        callout('frontSprocketTeeth', endOf(bottom), {datum: 'teeth'}),
+        callout('rearSprocketTeeth', bottom.through, {datum: 'teeth'}),
       ],
       [pivot.at, plus(sprocket.at, pointAt(moved.frontRadius, moved.frontRadius))],
     ),
