@@ -41,6 +41,13 @@ export interface Label {
   readonly lines: readonly TextLine[];
 }
 
+/** The highlighted dimension's tag. */
+export interface Focus extends Label {
+  readonly key: string;
+  /** Its lines follow one another instead of being stacked. */
+  readonly isRow: boolean;
+}
+
 /** Where a tap reaches a dimension. One that found no room has no label. */
 export interface Target {
   readonly key: string;
@@ -53,7 +60,6 @@ export type Strokes = Partial<Record<Ink, Outline[]>>;
 export interface Layout {
   readonly strokes: Strokes;
   readonly labels: readonly Label[];
-  /** The highlighted dimension's label. */
-  readonly focus?: Label & {readonly key: string};
+  readonly focus?: Focus;
   readonly targets: readonly Target[];
 }

@@ -1,7 +1,7 @@
 import {Text, View} from 'react-native';
 import Svg, {G} from 'react-native-svg';
-import type {Box, Label, Layout} from '../../types/layout';
-import {LETTERING} from '../../utils/drawing/layout/lettering';
+import type {Box, Focus, Label, Layout} from '../../types/layout';
+import {LETTERING, TAG_SPACE} from '../../utils/drawing/layout/lettering';
 import type {Size} from '../../utils/geometry/box';
 import {sizeOf} from '../../utils/geometry/box';
 import {themed, useTheme} from '../theme';
@@ -14,21 +14,19 @@ const STALE_OPACITY = 0.3;
 const placed = (box: Box) =>
   ({position: 'absolute', left: box.left, top: box.top, ...sizeOf(box)}) as const;
 
-interface WordsProps extends Label {
-  readonly isFocused?: boolean;
-  readonly testID?: string;
-}
-
 /** The layout has made room for these sizes, so they do not follow the phone's text size. */
-function Words({box, lines, isFocused, testID}: WordsProps) {
+function Words({label, focus}: {label: Label; focus?: Focus}) {
   const styles = useStyles();
   return (
-    <View testID={testID} style={[placed(box), styles.label, isFocused && styles.tag]}>
-      {lines.map(({lettering, text}) => (
+    <View
+      testID={focus && `focused-${focus.key}`}
+      style={[placed(label.box), styles.label, focus && styles.tag, focus?.isRow && styles.row]}
+    >
+      {label.lines.map(({lettering, text}) => (
         <Text
           key={lettering}
           allowFontScaling={false}
-          style={[styles[lettering], isFocused && styles.onTag]}
+          style={[styles[lettering], focus && styles.onTag]}
         >
           {text}
         </Text>
@@ -58,12 +56,10 @@ export function DiagramView({layout: {strokes, labels, focus}, isStale, ...size}
       </Svg>
       <View style={[styles.labels, {opacity}]}>
         {labels.map((label, index) => (
-          <Words key={index} {...label} />
+          <Words key={index} label={label} />
         ))}
       </View>
-      {focus && (
-        <Words box={focus.box} lines={focus.lines} isFocused testID={`focused-${focus.key}`} />
-      )}
+      {focus && <Words label={focus} focus={focus} />}
     </View>
   );
 }
@@ -73,6 +69,7 @@ const useStyles = themed(({colors}) => ({
   labels: {position: 'absolute', inset: 0},
   label: {alignItems: 'center', justifyContent: 'center'},
   tag: {borderRadius: RADIUS, backgroundColor: colors.accent},
+  row: {flexDirection: 'row', gap: TAG_SPACE},
   title: {...LETTERING.title, fontFamily: FONTS.bold, color: colors.muted},
   name: {...LETTERING.name, fontFamily: FONTS.regular, color: colors.muted},
   value: {...LETTERING.value, fontFamily: FONTS.regular, color: colors.ink},

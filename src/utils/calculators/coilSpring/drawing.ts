@@ -86,9 +86,9 @@ export function drawCoil(coil: CoilSpring) {
       circle('steel', AXIS, mean + wire),
       circle('hole', AXIS, mean - wire),
       circle('centerline', AXIS, mean),
+      across('inside'),
       across('outside'),
       across('mean'),
-      across('inside'),
     ]),
   ]);
 }

@@ -16,7 +16,7 @@ import {
 import {lengthOf, offset} from '../../geometry/polyline';
 import type {Pane} from './panes';
 import {footOf} from './panes';
-import {arrowhead, ring} from './symbols';
+import {arrowhead} from './symbols';
 
 export interface Figure {
   /** The dimension line, with its tails if it has any. A callout's is one point. */
@@ -32,9 +32,13 @@ const ROOM_FOR_ARROWS = 17;
 const TAIL = 12;
 const OVERSHOOT = 3;
 const GAPS = [9, 17, 26, 37, 50, 66, 86];
-const WRONG_SIDE = 45;
+const WRONG_SIDE = 50;
+/** A level line can always go along the bottom, this far from the edge. */
+const FLOOR = 9;
+const FLOOR_COST = 30;
 const RADII = [26, 38, 52, 70, 92];
-const BEARINGS = [-40, 40, 0, 90, -65, 65, -20, 20];
+/** A label fits a level line better. */
+const UPRIGHT_DIAMETER = 8;
 const AXES = {x: {x: 1, y: 0}, y: {x: 0, y: -1}};
 const SIDES = {above: AXES.y, below: {x: 0, y: 1}, left: {x: -1, y: 0}, right: AXES.x};
 
@@ -60,7 +64,16 @@ const witness = (from: Point, to: Point): Outline => [
 const sideCost = (toward: Point, side?: Side) =>
   side && dot(toward, SIDES[side]) < 0 ? WRONG_SIDE : 0;
 
-function straight(from: Point, to: Point, axis?: Point, side?: Side): Figure[] {
+interface Run {
+  readonly axis?: Point;
+  readonly side?: Side;
+  /** How far the part itself stands out on either side. */
+  readonly clear?: number;
+  /** The lowest that a level line may lie. */
+  readonly floor?: number;
+}
+
+function straight(from: Point, to: Point, {axis, side, clear = 0, floor}: Run): Figure[] {
   const span = minus(to, from);
   const along = axis ?? (distance(from, to) > 0 ? unit(span) : AXES.x);
   const heading = dot(span, along) < 0 ? scaled(along, -1) : along;
@@ -75,13 +88,16 @@ function straight(from: Point, to: Point, axis?: Point, side?: Side): Figure[] {
       cost,
     };
   };
-  const direct = side ? WRONG_SIDE / 2 : 0;
+  const direct = side ? WRONG_SIDE : 0;
   return [
     figure(skew, direct),
     ...(Math.abs(skew) > 1 ? [figure(0, direct)] : []),
+    ...(floor && along.y === 0
+      ? [figure((floor - from.y) * normal.y, FLOOR_COST + sideCost(SIDES.below, side))]
+      : []),
     ...GAPS.flatMap(gap => [
-      figure(Math.min(0, skew) - gap, gap + sideCost(scaled(normal, -1), side)),
-      figure(Math.max(0, skew) + gap, gap + sideCost(normal, side)),
+      figure(Math.min(0, skew) - gap - clear, gap + sideCost(scaled(normal, -1), side)),
+      figure(Math.max(0, skew) + gap + clear, gap + sideCost(normal, side)),
     ]),
   ];
 }
@@ -117,24 +133,33 @@ function angular(at: Point, fromDeg: number, sweepDeg: number): Figure[] {
   }));
 }
 
+/** Across the circle itself, or between two tangents. */
 const across = (at: Point, radius: number): Figure[] =>
-  BEARINGS.map((bearing, cost) => ({
-    ...arrowed(
-      [polar(at, -radius, bearing), polar(at, radius, bearing)],
-      polar({x: 0, y: 0}, 1, bearing),
+  [AXES.x, AXES.y].flatMap(axis =>
+    straight(moved(at, axis, -radius), moved(at, axis, radius), {axis, clear: radius}).map(
+      figure => ({
+        ...figure,
+        cost: figure.cost + (axis === AXES.y ? UPRIGHT_DIAMETER : 0),
+      }),
     ),
-    witnesses: [],
-    cost,
-  }));
+  );
 
-export function figuresOf(measure: Measure, {project, scale}: Pane): Figure[] {
+export function figuresOf(measure: Measure, {project, scale, box}: Pane): Figure[] {
+  const floor = box.bottom - FLOOR;
   switch (measure.type) {
     case 'length': {
       const axis = measure.axis && AXES[measure.axis];
-      return straight(project(measure.from), project(measure.to), axis, measure.side);
+      return straight(project(measure.from), project(measure.to), {
+        axis,
+        side: measure.side,
+        floor,
+      });
     }
     case 'coordinate':
-      return straight(project(footOf(measure)), project(measure.at), AXES[measure.axis]);
+      return straight(project(footOf(measure)), project(measure.at), {
+        axis: AXES[measure.axis],
+        floor,
+      });
     case 'curve':
       return curved(measure.points.map(project), measure.side);
     case 'angle':
@@ -143,36 +168,5 @@ export function figuresOf(measure: Measure, {project, scale}: Pane): Figure[] {
       return across(project(measure.at), (scale * measure.diameterMm) / 2);
     case 'callout':
       return [{line: [project(measure.at)], heads: [], witnesses: [], cost: 0}];
-  }
-}
-
-const SPOT = 2.5;
-
-/** What lights up with focus: the thing that is measured, and its datum. */
-export function highlightsOf(measure: Measure, {project, scale, box}: Pane) {
-  const spots = (...points: Point[]) => points.map(point => ring(project(point), SPOT));
-  switch (measure.type) {
-    case 'length':
-      return {glows: spots(measure.from, measure.to), datums: []};
-    case 'coordinate': {
-      const {x, y} = project(footOf(measure));
-      const upright = [box.top, box.bottom].map(edge => ({x, y: edge}));
-      const level = [box.left, box.right].map(edge => ({x: edge, y}));
-      return {glows: spots(measure.at), datums: [measure.axis === 'x' ? upright : level]};
-    }
-    case 'curve':
-      return {glows: [measure.points.map(project)], datums: []};
-    case 'angle':
-      return {glows: spots(measure.at), datums: []};
-    case 'diameter':
-      return {
-        glows: [arc(project(measure.at), (scale * measure.diameterMm) / 2, 0, 360)],
-        datums: [],
-      };
-    case 'callout':
-      return {
-        glows: [...spots(measure.at), ...measure.outlines.map(line => line.map(project))],
-        datums: [],
-      };
   }
 }

@@ -8,16 +8,18 @@ export const LETTERING: Record<Lettering, {fontSize: number; lineHeight: number}
   focus: {fontSize: 15, lineHeight: 17},
 };
 
-/** The widest advance in each class of Barlow's characters, in ems. Nothing is measured on screen. */
+/** About the widest advance in each class of Barlow's characters, in ems. Nothing is measured on screen. */
 const ADVANCES = new Map(
   Object.entries({
-    " il.,'’·jI": 0.28,
-    'frt()1°-': 0.42,
-    'ABCDEFGHJKLNOPQRSTUVXYZ4#': 0.68,
-    'mwMW%&': 0.88,
+    " '’": 0.21,
+    'il.,·jI': 0.275,
+    'frt()1°': 0.39,
+    'aksvyz7-': 0.535,
+    'ABCDEGHKNOPQRSUVXY4#': 0.68,
+    'mwMW%&': 0.86,
   }).flatMap(([characters, advance]) => [...characters].map(each => [each, advance] as const)),
 );
-const USUAL_ADVANCE = 0.58;
+const USUAL_ADVANCE = 0.57;
 
 function widthOf({lettering, text}: TextLine) {
   let ems = 0;
@@ -25,10 +27,23 @@ function widthOf({lettering, text}: TextLine) {
   return ems * LETTERING[lettering].fontSize;
 }
 
-export const sizeOfText = (lines: readonly TextLine[], padding = 1): Size => ({
-  width: Math.ceil(Math.max(...lines.map(widthOf))) + 2 * padding,
+export const sizeOfText = (lines: readonly TextLine[]): Size => ({
+  width: Math.ceil(Math.max(...lines.map(widthOf))) + 2,
   height: lines.reduce((sum, {lettering}) => sum + LETTERING[lettering].lineHeight, 0),
 });
+
+/** The space beside a tag's words, and between them when they are in a row. */
+export const TAG_SPACE = 4;
+
+export function sizeOfTag(lines: readonly TextLine[], isRow: boolean): Size {
+  const {width, height} = sizeOfText(lines);
+  return isRow
+    ? {
+        width: lines.reduce((sum, line) => sum + widthOf(line) + TAG_SPACE, TAG_SPACE),
+        height: LETTERING.focus.lineHeight,
+      }
+    : {width: width + TAG_SPACE, height: height + 1};
+}
 
 export const lettered = (lettering: Lettering, text = ''): TextLine[] =>
   text ? [{lettering, text}] : [];

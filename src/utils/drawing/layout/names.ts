@@ -8,7 +8,7 @@ import {reserve} from './paint';
 import type {Pane} from './panes';
 import {STRIP} from './panes';
 import type {Place} from './places';
-import {NEAR, occupy, placeAnywhere, placeInStrip, placeNear} from './places';
+import {BESIDE, NEAR, occupy, placeAnywhere, placeNear} from './places';
 import type {Sheet} from './sheet';
 import {DIMENSION, LABEL, PART} from './sheet';
 import {arrowhead, ring} from './symbols';
@@ -61,7 +61,7 @@ function drawPointer(sheet: Sheet, pane: Pane, {text, at}: Name) {
   const lines = lettered('value', text);
   const {width, height} = sizeOfText(lines);
   const size = {width: width + POINTER, height};
-  const found = placeAnywhere(sheet, {line: [exit], size}) ?? placeInStrip(sheet, exit, size);
+  const found = placeAnywhere(sheet, exit, size);
   if (!found) return;
   const {box} = found;
   const isLeft = far.x < middle.x;
@@ -69,15 +69,16 @@ function drawPointer(sheet: Sheet, pane: Pane, {text, at}: Name) {
   const spot = {x: isLeft ? box.left + POINTER / 2 : box.right - POINTER / 2, y: middleOf(box).y};
   const tip = plus(spot, scaled(unit(minus(far, middle)), 6));
   sheet.draw('center', [arrowhead(spot, tip, 12, 4)]);
-  write(sheet, {box}, lines, words);
+  write(sheet, {box, isOverLine: found.isOverLine}, lines, words);
 }
 
 export function drawCenter(sheet: Sheet, pane: Pane, center: Name) {
   const at = pane.project(center.at);
-  if (!contains(roomFor(pane), at)) return drawPointer(sheet, pane, center);
+  if (!contains(roomFor(pane), at))
+    return pane.isCloseUp ? undefined : drawPointer(sheet, pane, center);
   const lines = lettered('value', center.text);
   const size = sizeOfText(lines);
-  const place = placeAnywhere(sheet, {line: [at], size}) ?? placeInStrip(sheet, at, size);
+  const place = placeAnywhere(sheet, at, size);
   if (place) write(sheet, place, lines);
 }
 
@@ -89,11 +90,7 @@ export function drawNote(sheet: Sheet, pane: Pane, item: Name | Arrow) {
   const size = sizeOfText(lines);
   const place =
     item.kind === 'arrow'
-      ? placeNear(sheet, {
-          line: [polar(at, -ARROW_LENGTH, -item.towardDeg), at],
-          size,
-          gaps: NEAR.slice(0, 2),
-        })
-      : placeNear(sheet, {line: [at], size, gaps: NEAR.slice(1)});
+      ? placeNear(sheet, {line: [polar(at, -ARROW_LENGTH, -item.towardDeg), at]}, size, BESIDE)
+      : placeNear(sheet, {line: [at]}, size, NEAR);
   if (place) write(sheet, place, lines);
 }

@@ -9,8 +9,8 @@ import {projection} from '../../geometry/viewport';
 /** No part enters this strip along the top. It holds titles, and labels with no other place. */
 export const STRIP = 19;
 /** Room for dimension lines around the parts. */
-const MARGIN = {x: 16, y: 12};
-const LEAST_WIDTH = 88;
+const MARGIN = {x: 16, top: 9, bottom: 23};
+const LEAST_WIDTH = 104;
 /** A view after the first takes at most this share of the height. */
 const DETAIL_HEIGHT = 0.8;
 const MOST_MAGNIFIED = 12;
@@ -18,6 +18,7 @@ const MOST_MAGNIFIED = 12;
 export interface Pane extends Projection {
   readonly view: View;
   readonly box: Box;
+  readonly isCloseUp?: boolean;
 }
 
 export const footOf = ({at, axis, zero}: Extract<Measure, {type: 'coordinate'}>): Point => ({
@@ -43,7 +44,9 @@ export function pointsOf(measure: Measure): Outline {
   }
 }
 
-export const isEndless = (item: Item) =>
+export const dimensionsOf = ({items}: View) => items.filter(item => item.kind === 'dimension');
+
+const isEndless = (item: Item) =>
   item.kind === 'part' && (item.role === 'construction' || item.role === 'sightline');
 
 function extentOf(item: Item, focused?: Dimension): Outline {
@@ -55,6 +58,12 @@ function extentOf(item: Item, focused?: Dimension): Outline {
 const boundsOfView = ({items}: View, focused?: Dimension) =>
   boundsOf(items.map(item => extentOf(item, focused)));
 
+const roomIn = (box: Box): Box => ({
+  ...grown(box, -MARGIN.x),
+  top: box.top + MARGIN.top,
+  bottom: box.bottom - MARGIN.bottom,
+});
+
 function closeUpPane(view: View, focused: Dimension, box: Box): Pane | undefined {
   const closeUp = view.items
     .filter(item => item.kind === 'closeUp')
@@ -64,7 +73,7 @@ function closeUpPane(view: View, focused: Dimension, box: Box): Pane | undefined
   const least = sizeOf(boundsOfView(view)).width / MOST_MAGNIFIED;
   const floor = boxAbout(middleOf(framed), {width: least, height: 0});
   const bounds = boundsOf([cornersOf(framed), cornersOf(floor)]);
-  return {view, box, ...projection(bounds, grown(box, -MARGIN.x, -MARGIN.y))};
+  return {view, box, isCloseUp: true, ...projection(bounds, roomIn(box))};
 }
 
 /** The views after the first are squeezed in proportion, but never to a sliver. */
@@ -89,12 +98,12 @@ export function panesOf(
   const closeUp = home && closeUpPane(home, focused, whole);
   if (closeUp) return [closeUp];
 
-  const height = size.height - STRIP - 2 * MARGIN.y;
+  const height = sizeOf(roomIn(whole)).height;
   const heightOf = (index: number) => (index === 0 ? height : DETAIL_HEIGHT * height);
   const wanted = views.map((view, index) => {
     const shape = sizeOf(boundsOfView(view));
     const width = (heightOf(index) * shape.width) / shape.height || 0;
-    return Math.min(size.width, width + 2 * MARGIN.x);
+    return Math.min(size.width, width + (index === 0 ? 2 : 4) * MARGIN.x);
   });
   const widths = widthsFor(wanted, size.width);
 
@@ -103,7 +112,10 @@ export function panesOf(
     const width = widths[index] ?? 0;
     const box = {...whole, left, right: left + width};
     left += width;
-    const room = boxAbout(middleOf(box), {width: width - 2 * MARGIN.x, height: heightOf(index)});
+    const room = boxAbout(middleOf(roomIn(box)), {
+      width: width - 2 * MARGIN.x,
+      height: heightOf(index),
+    });
     return {view, box, ...projection(boundsOfView(view, focused), room, zoom)};
   });
 }

@@ -4,7 +4,7 @@ import type {Box, Outline} from '../../../types/layout';
 import type {Size} from '../../geometry/box';
 import {boxAbout, clipped, cornersOf, grown, nearestIn} from '../../geometry/box';
 import {distance, unit} from '../../geometry/plane';
-import {eachSegment, pointAlong} from '../../geometry/polyline';
+import {eachSegment, lengthOf, pointAlong} from '../../geometry/polyline';
 import {STRIP} from './panes';
 import type {Sheet} from './sheet';
 import {ANYTHING, DIMENSION, GUIDE, LABEL} from './sheet';
@@ -13,15 +13,39 @@ export interface Place {
   readonly box: Box;
   /** From what is named to the label, when they are not side by side. */
   readonly leader?: Outline;
+  /** The label interrupts a thin line. */
+  readonly isOverLine?: boolean;
 }
+
+/** How far from its line a label may stand, and what it may do to get there. */
+export interface Reach {
+  readonly gaps: readonly number[];
+  readonly coversGuides?: boolean;
+  readonly crossesParts?: boolean;
+}
+
+export const BESIDE: Reach = {gaps: [4]};
+export const NEAR: Reach = {gaps: [12, 20, 30]};
+/** For a label that must be shown, from the best to the worst. */
+export const EVERY_REACH: readonly Reach[] = [
+  {gaps: [4, 8]},
+  {gaps: [4, 8], coversGuides: true},
+  NEAR,
+  {gaps: [12, 20, 30, 42], coversGuides: true, crossesParts: true},
+  {gaps: [56, 72, 92], coversGuides: true, crossesParts: true},
+];
 
 /** Clears the width of a heavy line. */
 const CLEARANCE = 2;
-const BESIDE = 4;
+/** Another dimension this close beside a label would seem to own it. */
+const ELBOW_ROOM = 4;
+const LONGEST_WITHOUT_LEADER = 8;
+/** A leader may run this far over parts and dimensions, which lets it leave its own. */
+const SHORT_CROSSING = 9;
 /** Of a dimension line, this much stays in sight on either side of a label that breaks it. */
 const STUB = 10;
-export const NEAR = [BESIDE, 11, 19, 29, 42];
-const FAR = [56, 72, 92, 116];
+/** A label at the end of a line longer than this would seem to name something else. */
+const SHORT_LINE = 44;
 const WAYS = [
   [0, -1],
   [1, 0],
@@ -33,46 +57,54 @@ const WAYS = [
   [-1, 1],
 ].map(([x = 0, y = 0]) => ({way: {x, y}, heading: unit({x, y})}));
 
+/** What a label belongs to. */
+export interface Subject {
+  /** A dimension line, or one point. */
+  readonly line: Outline;
+  /** They are not on the sheet yet. */
+  readonly witnesses?: readonly Outline[];
+}
+
 function touches(line: Outline, box: Box) {
   let isTouching = false;
   eachSegment(line, (from, to) => (isTouching ||= !!clipped(from, to, box)));
   return isTouching;
 }
 
-/** In a gap in the middle of the line, as a draftsman writes it. */
-function inLine(sheet: Sheet, line: Outline, size: Size, bits: number): Place | undefined {
+/** In a gap in the line, as a draftsman writes it. */
+function inLine(sheet: Sheet, line: Outline, size: Size, avoid: number): Place | undefined {
   const ends = [line[0], line.at(-1)];
-  return [0.5, 0.35, 0.65, 0.2, 0.8]
-    .map(share => ({box: boxAbout(pointAlong(line, share), size)}))
-    .find(
-      ({box}) =>
-        ends.every(end => end && distance(end, nearestIn(box, end)) >= STUB) &&
-        sheet.isFree(grown(box, CLEARANCE), bits),
-    );
+  for (const share of [0.5, 0.35, 0.65]) {
+    const box = boxAbout(pointAlong(line, share), size);
+    const hasStubs = ends.every(end => end && distance(end, nearestIn(box, end)) >= STUB);
+    if (hasStubs && sheet.isFree(grown(box, CLEARANCE), avoid)) return {box, isOverLine: true};
+  }
+  return undefined;
 }
 
-interface Wish {
-  /** The dimension line, or the one point, that the label belongs to. */
-  readonly line: Outline;
-  readonly size: Size;
-  /** The distances to try. */
-  readonly gaps?: readonly number[];
-  readonly avoid?: number;
-  /** Its witness lines, which are not on the sheet yet. */
-  readonly clearOf?: readonly Outline[];
+function canLead(sheet: Sheet, leader: Outline, {crossesParts}: Reach) {
+  const {label, part, dimension} = sheet.survey(leader);
+  return label === 0 && (crossesParts || (dimension === 0 && part <= SHORT_CROSSING));
 }
 
-/** The nearest free place, if there is one. */
-export function placeNear(sheet: Sheet, wish: Wish): Place | undefined {
-  const {line, size, gaps = NEAR, avoid = ANYTHING, clearOf = []} = wish;
-  const lines = [line, ...clearOf];
+/** The nearest free place within reach, if there is one. */
+export function placeNear(
+  sheet: Sheet,
+  subject: Subject,
+  size: Size,
+  reach: Reach,
+): Place | undefined {
+  const {line, witnesses = []} = subject;
+  const isOverLine = reach.coversGuides;
+  const avoid = isOverLine ? ANYTHING & ~GUIDE : ANYTHING;
   const isPoint = line.length === 1;
-  const broken = isPoint ? undefined : inLine(sheet, line, size, avoid);
+  const broken = !isPoint && inLine(sheet, line, size, avoid);
   if (broken) return broken;
-  const anchors = isPoint ? line : [0.5, 1, 0].map(share => pointAlong(line, share));
+  const shares = lengthOf(line) > SHORT_LINE ? [0.5, 0.72, 0.28] : [0.5, 1, 0];
+  const anchors = isPoint ? line : shares.map(share => pointAlong(line, share));
   // A label near an edge slides along it instead of falling off.
   const room = grown(sheet.box, -size.width / 2 - CLEARANCE, -size.height / 2 - CLEARANCE);
-  for (const gap of gaps) {
+  for (const gap of reach.gaps) {
     for (const anchor of anchors) {
       for (const {way, heading} of WAYS) {
         const middle = {
@@ -81,20 +113,16 @@ export function placeNear(sheet: Sheet, wish: Wish): Place | undefined {
         };
         const box = boxAbout(nearestIn(room, middle), size);
         const cleared = grown(box, CLEARANCE);
-        if (!sheet.isFree(cleared, avoid) || lines.some(each => touches(each, cleared))) continue;
+        if (!sheet.isFree(cleared, avoid) || touches(line, cleared)) continue;
+        if (witnesses.some(witness => touches(witness, box))) continue;
+        if (gap <= LONGEST_WITHOUT_LEADER) return {box, isOverLine};
         const leader = [anchor, nearestIn(box, anchor)];
-        if (gap === BESIDE) return {box};
-        if (sheet.survey(leader).label === 0) return {box, leader};
+        if (canLead(sheet, leader, reach)) return {box, leader, isOverLine};
       }
     }
   }
   return undefined;
 }
-
-/** For a label that must be shown: farther away, and then over thin lines. */
-export const placeAnywhere = (sheet: Sheet, wish: Wish) =>
-  placeNear(sheet, wish) ??
-  placeNear(sheet, {...wish, gaps: [...NEAR, ...FAR], avoid: ANYTHING & ~GUIDE});
 
 /** The last resort: the free place in the top strip that is nearest to `at`. */
 export function placeInStrip(sheet: Sheet, at: Point, size: Size): Place | undefined {
@@ -107,9 +135,18 @@ export function placeInStrip(sheet: Sheet, at: Point, size: Size): Place | undef
   return undefined;
 }
 
-/** Keeps later labels and lines off a place, and clears the paper under it. */
-export function occupy(sheet: Sheet, {box, leader}: Place) {
+export function placeAnywhere(sheet: Sheet, at: Point, size: Size) {
+  for (const reach of EVERY_REACH) {
+    const place = placeNear(sheet, {line: [at]}, size, reach);
+    if (place) return place;
+  }
+  return placeInStrip(sheet, at, size);
+}
+
+/** Keeps later labels and lines off a place. */
+export function occupy(sheet: Sheet, {box, leader, isOverLine}: Place) {
   sheet.markBox(box, LABEL);
-  sheet.draw('paper', [cornersOf(box)]);
+  sheet.markBox(grown(box, ELBOW_ROOM, 0), DIMENSION);
+  if (isOverLine) sheet.draw('paper', [cornersOf(box)]);
   if (leader) sheet.markLine(leader, DIMENSION);
 }

@@ -1,0 +1,85 @@
+// The highlighted dimension. It is drawn before any other, and always.
+import type {Dimension, Measure, Point, Reading} from '../../../types/diagram';
+import type {Focus, Outline, Target, TextLine} from '../../../types/layout';
+import {arc} from '../../geometry/plane';
+import {pointAlong} from '../../geometry/polyline';
+import {bestFigures, headsOf, markFigure} from './choice';
+import type {Figure} from './figures';
+import {lettered, sizeOfTag} from './lettering';
+import {within} from './paint';
+import type {Pane} from './panes';
+import {footOf} from './panes';
+import {EVERY_REACH, occupy, placeInStrip, placeNear} from './places';
+import type {Sheet} from './sheet';
+import {GUIDE} from './sheet';
+import {ring} from './symbols';
+
+const SPOT = 1.5;
+
+/** What lights up besides the dimension line: the thing that is measured. */
+function glowsOf(measure: Measure, {project, scale}: Pane): Outline[] {
+  const spot = (point: Point) => ring(project(point), SPOT);
+  switch (measure.type) {
+    case 'length':
+      return [spot(measure.from), spot(measure.to)];
+    case 'curve':
+      return [measure.points.map(project)];
+    case 'diameter':
+      return [arc(project(measure.at), (scale * measure.diameterMm) / 2, 0, 360)];
+    case 'callout':
+      return [spot(measure.at), ...measure.outlines.map(line => line.map(project))];
+    default:
+      return [spot(measure.at)];
+  }
+}
+
+/** The line that a coordinate is measured from, right across the view. */
+function datumsOf(measure: Measure, {project, box}: Pane): Outline[] {
+  if (measure.type !== 'coordinate') return [];
+  const foot = project(footOf(measure));
+  return measure.axis === 'x'
+    ? [[box.top, box.bottom].map(y => ({x: foot.x, y}))]
+    : [[box.left, box.right].map(x => ({x, y: foot.y}))];
+}
+
+/** The tag has its datum under its value, or after it where that fits better. */
+function placeTag(sheet: Sheet, figures: readonly Figure[], lines: readonly TextLine[]) {
+  const shapes = [false, true].map(isRow => ({isRow, size: sizeOfTag(lines, isRow)}));
+  for (const reach of EVERY_REACH) {
+    for (const figure of figures) {
+      for (const {isRow, size} of shapes) {
+        const place = placeNear(sheet, figure, size, reach);
+        if (place) return {figure, place, isRow};
+      }
+    }
+  }
+  const [figure] = figures;
+  const place = figure && placeInStrip(sheet, pointAlong(figure.line, 0.5), sizeOfTag(lines, true));
+  return place && {figure, place, isRow: true};
+}
+
+export function drawFocused(
+  sheet: Sheet,
+  pane: Pane,
+  {key, measure, name, datum}: Dimension,
+  {label, text}: Reading,
+): {focus: Focus; target: Target} | undefined {
+  const lines = [...lettered('focus', text || (name ?? label)), ...lettered('value', datum)];
+  const tag = placeTag(sheet, bestFigures(sheet, pane, measure, true), lines);
+  if (!tag) return undefined;
+  const {figure, place, isRow} = tag;
+  const {line} = figure;
+  const datums = datumsOf(measure, pane);
+  markFigure(sheet, figure);
+  for (const each of datums) sheet.markLine(each, GUIDE);
+  occupy(sheet, place);
+  sheet.draw('focusGlow', [line, ...glowsOf(measure, pane)]);
+  sheet.draw(
+    'focusWitness',
+    [...figure.witnesses, ...datums].flatMap(each => within(each, pane.box)),
+  );
+  sheet.draw('focusWitness', place.leader ? [place.leader] : []);
+  sheet.draw('focus', [line]);
+  sheet.draw('focusArrowhead', headsOf(figure));
+  return {focus: {key, box: place.box, lines, isRow}, target: {key, line, label: place.box}};
+}
