@@ -6,7 +6,7 @@ export interface Load {
   readonly massKg: number;
   readonly frontWeightPct: number;
   readonly axle: 'front' | 'rear';
-  readonly wheelsOnAxle: number;
+  readonly wheelsOnAxle: 1 | 2 | 4 | 6;
   readonly unsprungMassKg: number;
   readonly addedLoadKg: number | '';
   /** From the rear axle, whichever end this is. Negative is ahead of it. */
