@@ -1,6 +1,7 @@
 import type {PropsWithChildren, Ref} from 'react';
 import {View} from 'react-native';
 import {Row} from '../controls/layout';
+import {Live} from '../controls/Live';
 import {Text} from '../controls/Text';
 import {themed} from '../theme';
 import {RADIUS, SPACE} from '../theme/tokens';
@@ -36,7 +37,7 @@ interface Reading {
 export function Readout({readings, testID}: {readings: readonly Reading[]; testID: string}) {
   const styles = useStyles();
   return (
-    <View testID={testID} aria-live="polite" collapsable={false}>
+    <Live testID={testID} speech={readings.map(({label, text}) => `${label} ${text}`).join(', ')}>
       {readings.map(({label, text}, index) => (
         <Row key={index} style={styles.reading}>
           <Text style={styles.words}>{label}</Text>
@@ -45,7 +46,7 @@ export function Readout({readings, testID}: {readings: readonly Reading[]; testI
           </Text>
         </Row>
       ))}
-    </View>
+    </Live>
   );
 }
 

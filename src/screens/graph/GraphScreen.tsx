@@ -16,10 +16,10 @@ import {Presets} from './Presets';
 import {useGraph} from './useGraph';
 
 export function GraphScreen({route}: ScreenProps<'Graph'>) {
-  const {calculatorId, configurationId, inputs} = route.params;
+  const {calculatorId, configurationId, inputs, vehicleType, exampleKeys} = route.params;
   const subject = useMemo(
-    () => ({calculator: calculatorById(calculatorId), inputs}),
-    [calculatorId, inputs],
+    () => ({calculator: calculatorById(calculatorId), inputs, vehicleType, exampleKeys}),
+    [calculatorId, inputs, vehicleType, exampleKeys],
   );
   const {unitOf, pickUnit, unitDialog} = useUnits(calculatorId);
   const {presets, live, edit, reading, plot, show} = useGraph(subject, unitOf, configurationId);

@@ -17,6 +17,7 @@ const reader = {
 const subjectOf = (calculator, inputs = {}) => ({
   calculator: calculator.id ? calculator : calculatorById(calculator),
   inputs,
+  exampleKeys: ['coilDiameterMm', 'wireDiameterMm'].filter(() => calculator === 'coilSpring'),
 });
 
 function plot(calculator, inputs, result, variable, min, max, steps = 41) {
@@ -144,6 +145,12 @@ describe('the summary', () => {
     const summary = max => plot('coilSpring', {}, 'rateNPerMm', 'wireDiameterMm', 8, max).summary;
     expect(summary(11)).toMatch(/The present value, 12 mm, is outside this range/);
     expect(summary(12)).not.toMatch(/outside/);
+  });
+
+  test('counts the examples that it holds, and not the one that it sweeps', () => {
+    expect(plot('coilSpring', {}, 'rateNPerMm', 'wireDiameterMm', 8, 14).summary).toMatch(
+      /It rests on 1 example value\./,
+    );
   });
 
   test('counts only the points that are drawn', () => {

@@ -12,6 +12,7 @@ export interface Subject {
   readonly calculator: Calculator;
   readonly inputs: Inputs;
   readonly vehicleType?: VehicleType;
+  readonly exampleKeys: readonly string[];
 }
 
 const MAX_STEPS = 200;

@@ -38,6 +38,7 @@ export function summaryOf(subject: Subject, reading: GraphReading, plot: Plot, r
   const held = heldFields(subject, reading).map(
     ({field, value}) => `${field.label} ${measure(field, value)}`,
   );
+  const examples = subject.exampleKeys.filter(key => key !== variable.key).length;
   return [
     `${subject.calculator.title}.`,
     held.length > 0 && `Held at: ${held.join('; ')}.`,
@@ -46,6 +47,7 @@ export function summaryOf(subject: Subject, reading: GraphReading, plot: Plot, r
     isOutside && `The present value, ${now}, is outside this range.`,
     plot.hasPole &&
       'The line breaks where it passes through infinity, and may leave the chart there.',
+    examples > 0 && `It rests on ${counted(examples, 'example value')}.`,
   ]
     .filter(Boolean)
     .join(' ');

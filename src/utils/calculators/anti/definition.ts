@@ -16,6 +16,7 @@ import {chainNotes, forkNote, notesOf, torqueArmNote} from './notes';
 import {resultsOf, wordingOf} from './wording';
 
 const group = 'Anti geometry';
+const BOLTS = ['upperChassisZMm', 'lowerChassisZMm'] as const;
 
 export const antiDive = defineCalculator(diveFields, {
   id: 'antiDive',
@@ -25,7 +26,7 @@ export const antiDive = defineCalculator(diveFields, {
   varying: ['travelMm'],
   prepare: frontSuspensionOf,
   solve: solveDive,
-  results: resultsOf('Anti-dive', 'front'),
+  results: resultsOf('Anti-dive', 'front', BOLTS),
   shown,
   adapt: wordingOf('front'),
   end: () => 'front',
@@ -35,6 +36,7 @@ export const antiDive = defineCalculator(diveFields, {
   }),
   notes: view => [...notesOf(view), forkNote(view)],
   graphs: graphsOf,
+  graphReadout: ['antiPct', 'axleRotationDeg'],
   draw: drawDive,
   help: antiDiveHelp,
 });
@@ -47,7 +49,7 @@ export const antiLift = defineCalculator(liftFields, {
   varying: ['travelMm'],
   prepare: rearSuspensionOf,
   solve: solveLift,
-  results: resultsOf('Anti-lift', 'rear'),
+  results: resultsOf('Anti-lift', 'rear', BOLTS),
   shown: shownAtRear,
   adapt: wordingOf('rear'),
   end: () => 'rear',
@@ -57,6 +59,7 @@ export const antiLift = defineCalculator(liftFields, {
   }),
   notes: view => [...notesOf(view), torqueArmNote(view)],
   graphs: rearGraphsOf,
+  graphReadout: ['antiPct', 'axleRotationDeg'],
   draw: drawRear,
   help: antiLiftHelp,
 });
@@ -69,7 +72,7 @@ export const antiSquat = defineCalculator(squatFields, {
   varying: ['travelMm'],
   prepare: drivenSuspensionOf,
   solve: solveSquat,
-  results: resultsOf('Anti-squat', 'rear'),
+  results: resultsOf('Anti-squat', 'rear', [...BOLTS, 'swingarmPivotZMm']),
   shown: shownForSquat,
   defaults: {
     wheelbaseMm: ({axle}) => (axle === 'chain' ? 1400 : 2600),
@@ -83,6 +86,7 @@ export const antiSquat = defineCalculator(squatFields, {
   }),
   notes: view => [...notesOf(view), torqueArmNote(view), ...chainNotes(view)],
   graphs: squatGraphsOf,
+  graphReadout: ['antiPct', 'axleRotationDeg'],
   draw: drawSquat,
   help: antiSquatHelp,
 });

@@ -87,7 +87,7 @@ function sideView<const Key extends string>(
       sightlines(model, topMm),
       centerOfGravity(dropped),
       // Beside this wheel, so that a close view keeps it.
-      arrow('Front', pointAt((isFront ? -1.2 : -0.7) * radius, 2.1 * radius), isFront ? 180 : 0),
+      arrow('Front', pointAt((isFront ? 0.8 : 2) * radius, 2.2 * radius), isFront ? 180 : 0),
       coordinate('cgHeightMm', gravity, 'y', {...FROM_GROUND, name: 'CG'}),
       length('wheelbaseMm', pointAt(0, 0), pointAt(wheelbaseMm, 0), {
         axis: 'x',

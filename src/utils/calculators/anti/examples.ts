@@ -2,7 +2,7 @@
 import type {End} from '../../../types/field';
 import type {VehicleType} from '../../../types/records';
 import type {Choices} from './fields';
-import {layoutOf} from './fields';
+import {layoutOf, needsWheelCenter} from './fields';
 
 const BODIES = {
   car: {wheelbaseMm: 2600, cgHeightMm: 500, tireRadiusMm: 310},
@@ -59,6 +59,8 @@ export function examplesOf(choices: Choices, end: End, given: VehicleType | unde
   const isFork = isBike && end === 'front';
   return {
     ...BODIES[vehicleType],
+    // Where it changes nothing, it is not one more thing to measure.
+    ...(!needsWheelCenter(choices) && {tireRadiusMm: BODIES.car.tireRadiusMm}),
     ...jointsOf(choices, end, vehicleType),
     geometry: isFork ? 'angle' : 'instantCenter',
     instantCenterXMm,

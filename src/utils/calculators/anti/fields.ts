@@ -147,6 +147,11 @@ export type Layout = ReturnType<typeof layoutOf>;
 export const isAtHub = (choices: Choices) =>
   choices.brakes === 'inboard' || choices.axle === 'independent';
 
+export function needsWheelCenter(choices: Choices) {
+  const layout = layoutOf(choices);
+  return layout === 'links' || layout === 'chain' || (layout !== 'angle' && isAtHub(choices));
+}
+
 const only =
   (...layouts: Layout[]) =>
   (choices: Choices) =>

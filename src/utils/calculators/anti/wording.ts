@@ -3,7 +3,7 @@ import type {End} from '../../../types/field';
 import type {VehicleType} from '../../../types/records';
 import {MORE} from '../../engine/fields';
 import type {Choices, Layout} from './fields';
-import {CENTER_X, CENTER_Z, isAtHub, layoutOf, SLOPE_DEG, WAYS} from './fields';
+import {CENTER_X, CENTER_Z, isAtHub, layoutOf, needsWheelCenter, SLOPE_DEG, WAYS} from './fields';
 
 const ABOUT: Partial<Record<Layout, string>> = {
   instantCenter: 'The point that the wheel swings about, such as a trailing arm’s pivot',
@@ -32,14 +32,8 @@ export function wordingOf(end: End) {
   return {
     wheelbaseMm: (_: Choices, vehicleType: VehicleType | undefined) =>
       vehicleType === 'boat' ? {label: 'Hitch to axle'} : undefined,
-    tireRadiusMm(choices: Choices) {
-      const layout = layoutOf(choices);
-      const matters =
-        ['links', 'chain'].includes(layout) || (layout !== 'angle' && isAtHub(choices));
-      return matters
-        ? undefined
-        : {fold: MORE, standard: true, hint: 'Here it only sizes the drawing'};
-    },
+    tireRadiusMm: (choices: Choices) =>
+      needsWheelCenter(choices) ? undefined : {fold: MORE, standard: true, hint: 'Here it only sizes the drawing'},
     geometry: (choices: Choices) => ({hint: ABOUT[layoutOf(choices)]}),
     armAngleDeg: (choices: Choices, vehicleType: VehicleType | undefined) => ({
       hint: angleHint(choices, end === 'front' && vehicleType === 'motorcycle'),
@@ -56,7 +50,8 @@ export function wordingOf(end: End) {
 const way = (positive: string, negative: string) => (value: number) =>
   Math.abs(value) < 1e-6 ? '' : value > 0 ? positive : negative;
 
-export function resultsOf(label: string, end: End) {
+/** `solveBy` names the brackets to move for a target, where the graph would suggest the travel. */
+export function resultsOf<const Key extends string>(label: string, end: End, solveBy: readonly Key[]) {
   const isFront = end === 'front';
   const missing = 'The instant center is straight above or below the axle';
   const angle = {quantity: 'angle', usual: SLOPE_DEG} as const;
@@ -68,7 +63,7 @@ export function resultsOf(label: string, end: End) {
   } as const;
   const group = 'Change from ride height';
   return {
-    antiPct: {label, quantity: 'percent', usual: [-200, 300], missing},
+    antiPct: {label, quantity: 'percent', usual: [-200, 300], missing, solveBy},
     sideViewAngleDeg: {...angle, label: 'Side-view angle', missing, plotWith: 'fullAntiAngleDeg'},
     fullAntiAngleDeg: {
       ...angle,
