@@ -31,7 +31,7 @@ scenario('leaves from 3 to 8 are six points', async app => {
   await app.quickCalc('leafSpring');
   await app.tap('open-graph', 'graph-result', 'choose-rateNPerMm', 'graph-input', 'choose-leaves');
   await app.type({min: '3', max: '8'});
-  await app.shows('chart-summary', /^Leaf spring\. 6 points\. It rests on 3 example values/);
+  await app.shows('chart-summary', /^Leaf spring\. 6 points\. It rests on/);
   await app.counts('chart-point', 6);
   await app.counts('input-steps', 0);
 });

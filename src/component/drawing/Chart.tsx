@@ -35,7 +35,8 @@ function layOut(
   notation: Notation,
 ) {
   const shown = (range: readonly number[], {factor}: Unit) =>
-    scaleLinear().domain(range.map(end => end / factor));
+    // 76.2 mm is a hair under 3 in, which would lose its tick.
+    scaleLinear().domain(range.map(end => Number((end / factor).toPrecision(12))));
   const ticks = (values: number[], unit: Unit) =>
     values.map(value => ({
       at: value * unit.factor,

@@ -79,13 +79,15 @@ export function PlotCard({subject, reading, plot, unitOf}: Props) {
       <Row>
         <IconButton
           icon="left"
-          label="Previous point" repeats
+          label="Previous point"
+          repeats
           disabled={index <= 0}
           onPress={() => read(index - 1)}
         />
         <IconButton
           icon="right"
-          label="Next point" repeats
+          label="Next point"
+          repeats
           disabled={index >= plot.points.length - 1}
           onPress={() => read(index + 1)}
         />

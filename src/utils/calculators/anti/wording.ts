@@ -16,8 +16,8 @@ const ABOUT: Partial<Record<Layout, string>> = {
 function angleHint(choices: Choices, isFork: boolean) {
   if (isFork) return 'A fork’s is minus its rake: −25° for 25°. It starts at the contact patch';
   const start = isAtHub(choices) ? 'wheel center' : 'contact patch';
-  const choice = choices.brakes ? 'the brakes' : 'the drive';
-  return `From the ${start} up to the instant center. The choice of ${choice} moves only where you measure it from`;
+  const choice = choices.brakes ? 'Inboard or outboard' : 'The drive';
+  return `Starts at the ${start}, rising toward the other axle. ${choice} only sets that start`;
 }
 
 export function wordingOf(end: End) {
@@ -33,7 +33,9 @@ export function wordingOf(end: End) {
     wheelbaseMm: (_: Choices, vehicleType: VehicleType | undefined) =>
       vehicleType === 'boat' ? {label: 'Hitch to axle'} : undefined,
     tireRadiusMm: (choices: Choices) =>
-      needsWheelCenter(choices) ? undefined : {fold: MORE, standard: true, hint: 'Here it only sizes the drawing'},
+      needsWheelCenter(choices)
+        ? undefined
+        : {fold: MORE, standard: true, hint: 'Here it only sizes the drawing'},
     geometry: (choices: Choices) => ({hint: ABOUT[layoutOf(choices)]}),
     armAngleDeg: (choices: Choices, vehicleType: VehicleType | undefined) => ({
       hint: angleHint(choices, end === 'front' && vehicleType === 'motorcycle'),
@@ -51,7 +53,11 @@ const way = (positive: string, negative: string) => (value: number) =>
   Math.abs(value) < 1e-6 ? '' : value > 0 ? positive : negative;
 
 /** `solveBy` names the brackets to move for a target, where the graph would suggest the travel. */
-export function resultsOf<const Key extends string>(label: string, end: End, solveBy: readonly Key[]) {
+export function resultsOf<const Key extends string>(
+  label: string,
+  end: End,
+  solveBy: readonly Key[],
+) {
   const isFront = end === 'front';
   const missing = 'The instant center is straight above or below the axle';
   const angle = {quantity: 'angle', usual: SLOPE_DEG} as const;
