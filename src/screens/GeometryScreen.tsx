@@ -1,8 +1,9 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 import {Button} from '../component/controls/Button';
 import {Hint, Page, Row} from '../component/controls/layout';
+import {Text} from '../component/controls/Text';
 import {DiagramView} from '../component/drawing/DiagramView';
 import {Picture, Readout, Vacancy} from '../component/drawing/Picture';
 import {useWidth} from '../component/drawing/svg';
@@ -36,7 +37,7 @@ export function GeometryScreen({route}: ScreenProps<'Geometry'>) {
   const actions = useMemo(() => ({...edit, pickUnit}), [edit, pickUnit]);
   const notation = useNotation();
   const {width, onLayout} = useWidth();
-  const {zoom, setZoom, pinch} = useZoom();
+  const {zoom, setZoom, pinch, attach} = useZoom();
   const {pictureRef, exportButton, exportError} = useExport(`${calculator.id}-geometry`, !!diagram);
 
   const zoomBy = (factor: number) => setZoom(zoomed(zoom, factor, {x: width / 2, y: HEIGHT / 2}));
@@ -56,12 +57,22 @@ export function GeometryScreen({route}: ScreenProps<'Geometry'>) {
         `${field.label} ${formatMeasure(Number(outcome.values[field.key]), unit, notation)}`,
     )
     .join(', ');
+  const hasExamples = route.params.exampleKeys.some(
+    key => !controls.some(control => control.key === key),
+  );
+  const [caption, setCaption] = useState(diagram?.caption);
+  // The caption stays while the linkage cannot be drawn, so that the controls under it stay put.
+  if (diagram && diagram.caption !== caption) setCaption(diagram.caption);
 
   return (
     <Page>
       <Picture ref={pictureRef}>
+        <Text variant="strong" testID="geometry-title">
+          {calculator.title}
+        </Text>
         <GestureDetector gesture={pinch} touchAction="pan-y">
           <View
+            ref={attach}
             collapsable={false}
             testID="diagram"
             onLayout={onLayout}
@@ -84,6 +95,10 @@ export function GeometryScreen({route}: ScreenProps<'Geometry'>) {
         </GestureDetector>
         <Hint>{diagram ? position : NO_RESULT}</Hint>
         <Readout testID="geometry-readout" readings={readings} />
+        <Hint testID="geometry-caption">
+          {caption}
+          {hasExamples && ' Some of the values are examples.'}
+        </Hint>
       </Picture>
       <FocusChain order={controls.map(({key}) => key)}>
         {movers.map(({state, step}) => (
@@ -91,8 +106,8 @@ export function GeometryScreen({route}: ScreenProps<'Geometry'>) {
         ))}
       </FocusChain>
       <Row>
-        <Button label="Zoom out" testID="zoom-out" onPress={() => zoomBy(1 / ZOOM_STEP)} />
-        <Button label="Zoom in" testID="zoom-in" onPress={() => zoomBy(ZOOM_STEP)} />
+        <Button label="Zoom out" testID="zoom-out" repeats onPress={() => zoomBy(1 / ZOOM_STEP)} />
+        <Button label="Zoom in" testID="zoom-in" repeats onPress={() => zoomBy(ZOOM_STEP)} />
         <Button
           label="Fit"
           testID="zoom-fit"
@@ -102,7 +117,6 @@ export function GeometryScreen({route}: ScreenProps<'Geometry'>) {
         {exportButton}
       </Row>
       {exportError}
-      <Hint>{diagram?.caption}</Hint>
       {unitDialog}
     </Page>
   );

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import type {FieldActions, FieldState, NumberField} from '../../types/field';
+import {stepped} from '../../utils/units/steps';
 import {IconButton} from '../controls/Button';
 import {ErrorText} from '../controls/ErrorText';
 import {Hint, Row} from '../controls/layout';
@@ -14,16 +15,12 @@ interface Props {
   readonly actions: FieldActions;
 }
 
-const HANDY_STEPS = [0.005, 0.01, 0.025, 0.05, 0.1, 0.25, 0.5, 1, 2.5, 5, 10];
-
 function NumberStepper({field, state, step, actions}: Props & {field: NumberField}) {
   const styles = useStyles();
   const {box, error, echo} = useNumberBox(field, state, actions);
-  const {factor} = state.unit;
-  const stride = factor * (HANDY_STEPS.find(handy => handy * factor >= step) ?? 1);
-  const move = (way: number) => {
-    const strides = Math.round((Number(state.value) || 0) / stride) + way;
-    actions.choose(field.key, Math.min(field.max, Math.max(field.min, strides * stride)));
+  const move = (way: 1 | -1) => {
+    const value = stepped(Number(state.value) || 0, way, step, state.unit);
+    actions.choose(field.key, Math.min(field.max, Math.max(field.min, value)));
   };
   return (
     <View>
@@ -33,6 +30,7 @@ function NumberStepper({field, state, step, actions}: Props & {field: NumberFiel
           <IconButton
             icon="minus"
             tone="ink"
+            repeats
             label={`Less ${field.label}`}
             testID={`less-${field.key}`}
             onPress={() => move(-1)}
@@ -41,6 +39,7 @@ function NumberStepper({field, state, step, actions}: Props & {field: NumberFiel
           <IconButton
             icon="plus"
             tone="ink"
+            repeats
             label={`More ${field.label}`}
             testID={`more-${field.key}`}
             onPress={() => move(1)}

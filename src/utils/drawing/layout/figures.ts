@@ -33,8 +33,9 @@ const TAIL = 12;
 const OVERSHOOT = 3;
 const GAPS = [9, 17, 26, 37, 50, 66, 86];
 const WRONG_SIDE = 50;
-/** A level line can always go along the bottom, this far from the edge. */
+/** A long level line can always go along the bottom, this far from the edge. */
 const FLOOR = 9;
+const LONG_LINE = 50;
 const FLOOR_COST = 30;
 const RADII = [26, 38, 52, 70, 92];
 /** A label fits a level line better. */
@@ -92,7 +93,7 @@ function straight(from: Point, to: Point, {axis, side, clear = 0, floor}: Run): 
   return [
     figure(skew, direct),
     ...(Math.abs(skew) > 1 ? [figure(0, direct)] : []),
-    ...(floor && along.y === 0
+    ...(floor && along.y === 0 && Math.abs(span.x) > LONG_LINE
       ? [figure((floor - from.y) * normal.y, FLOOR_COST + sideCost(SIDES.below, side))]
       : []),
     ...GAPS.flatMap(gap => [

@@ -50,19 +50,25 @@ export function outlinesOf({role, points}: Part, {project, box}: Pane): Outline[
   return role in FILLS ? [closed(onScreen)] : within(onScreen, box);
 }
 
-function paintPart(sheet: Sheet, pane: Pane, part: Part) {
-  const {role} = part;
-  if (role === 'frame') return;
-  const outlines = outlinesOf(part, pane);
-  sheet.draw(role, outlines);
-  const fill = FILLS[role];
-  for (const outline of outlines) {
-    sheet.markLine(outline, GUIDES.includes(role) ? GUIDE : PART);
+function hatch(sheet: Sheet, line: Outline) {
+  eachSegment(line, (from, to) => sheet.draw('hatch', hatching(from, to)));
+  for (const depth of [HATCH_DEPTH / 2, HATCH_DEPTH]) sheet.markLine(offset(line, depth), PART);
+}
+
+function paintParts(sheet: Sheet, pane: Pane, parts: readonly Part[]) {
+  const drawn = parts.flatMap(part =>
+    outlinesOf(part, pane).map(outline => ({role: part.role, outline})),
+  );
+  for (const {role, outline} of drawn) {
+    const fill = FILLS[role];
     if (fill) sheet.markInside(outline, fill);
-    if (role !== 'ground') continue;
-    eachSegment(outline, (from, to) => sheet.draw('hatch', hatching(from, to)));
-    for (const depth of [HATCH_DEPTH / 2, HATCH_DEPTH])
-      sheet.markLine(offset(outline, depth), PART);
+  }
+  for (const {role, outline} of drawn) if (role === 'hole') sheet.markInside(outline, 0);
+  for (const {role, outline} of drawn) {
+    if (role === 'frame') continue;
+    sheet.draw(role, [outline]);
+    sheet.markLine(outline, GUIDES.includes(role) ? GUIDE : PART);
+    if (role === 'ground') hatch(sheet, outline);
   }
 }
 
@@ -79,8 +85,13 @@ function paintMark(sheet: Sheet, pane: Pane, mark: Mark) {
 }
 
 export function paint(sheet: Sheet, pane: Pane) {
-  for (const item of pane.view.items) {
-    if (item.kind === 'part') paintPart(sheet, pane, item);
-    else if (item.kind === 'joint' || item.kind === 'gravity') paintMark(sheet, pane, item);
+  const {items} = pane.view;
+  paintParts(
+    sheet,
+    pane,
+    items.filter(item => item.kind === 'part'),
+  );
+  for (const item of items) {
+    if (item.kind === 'joint' || item.kind === 'gravity') paintMark(sheet, pane, item);
   }
 }

@@ -37,12 +37,12 @@ export class Sheet {
     if (outlines.length > 0) (this.strokes[ink] ??= []).push(...outlines);
   }
 
-  private markRow(row: number, left: number, right: number, bit: number) {
+  private markRow(row: number, left: number, right: number, bit: number, kept = ANYTHING) {
     if (row < 0 || row >= this.rows) return;
     const {cells, columns} = this;
     const end = row * columns + Math.min(columns - 1, cell(right));
     for (let at = row * columns + Math.max(0, cell(left)); at <= end; at++) {
-      cells[at] = (cells[at] ?? 0) | bit;
+      cells[at] = ((cells[at] ?? 0) & kept) | bit;
     }
   }
 
@@ -70,7 +70,7 @@ export class Sheet {
     });
   }
 
-  /** Marks the inside of a closed outline, between its crossings of each row. */
+  /** Marks the inside of a closed outline, between its crossings of each row. A bit of 0 erases. */
   markInside(outline: Outline, bit: number) {
     const crossings = new Map<number, number[]>();
     eachSegment(outline, (from, to) => {
@@ -83,7 +83,7 @@ export class Sheet {
     crossings.forEach((xs, row) => {
       xs.sort((a, b) => a - b);
       for (let at = 1; at < xs.length; at += 2)
-        this.markRow(row, xs[at - 1] ?? 0, xs[at] ?? 0, bit);
+        this.markRow(row, xs[at - 1] ?? 0, xs[at] ?? 0, bit, bit ? ANYTHING : 0);
     });
   }
 

@@ -1,0 +1,34 @@
+import {memo} from 'react';
+import {View} from 'react-native';
+import Svg from 'react-native-svg';
+import type {Calculator} from '../../types/calculator';
+import {thumbnail} from '../../utils/drawing/layout/thumbnail';
+import {themed, useTheme} from '../theme';
+import {RADIUS, SPACE} from '../theme/tokens';
+import {Paths} from './Paths';
+import type {Pen} from './pens';
+import {pensOf} from './pens';
+
+const SIZE = {width: 72, height: 48};
+const THINNING = 0.65;
+
+const thinned = ([ink, paint]: Pen): Pen => [
+  ink,
+  {...paint, strokeWidth: THINNING * (paint.strokeWidth ?? 0)},
+];
+
+/** A calculator's part, from its own drawing. */
+export const PartPicture = memo(function PartPicture({calculator}: {calculator: Calculator}) {
+  const styles = useStyles();
+  const pens = pensOf(useTheme()).map(thinned);
+  const diagram = calculator.outcome({}).draw();
+  return (
+    <View aria-hidden testID="part-picture" style={styles.tile}>
+      <Svg {...SIZE}>{diagram && <Paths strokes={thumbnail(diagram, SIZE)} pens={pens} />}</Svg>
+    </View>
+  );
+});
+
+const useStyles = themed(({colors}) => ({
+  tile: {padding: SPACE.tight / 2, borderRadius: RADIUS, backgroundColor: colors.surface},
+}));
