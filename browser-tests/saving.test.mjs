@@ -165,6 +165,8 @@ scenario('a Quick calc loses last time’s numbers neither to a choice nor to Re
   await reopen();
   await app.tap('restore');
   await app.holds('activeCoils', '4');
+  await app.tap('restore-earlier', 'choose-0');
+  await app.holds('activeCoils', '6');
 });
 
 scenario(
@@ -222,6 +224,11 @@ scenario('a motorcycle has no track, and starts anti-squat on a chain', async ap
   await app.tap('cancel', 'save', 'add-configuration', 'calculator-antiSquat');
   await app.holds('rearSprocketTeeth', '43');
   await app.holds('wheelbaseMm', '1400');
+});
+
+scenario('each Catalog row has a picture', async app => {
+  await app.tap('quick-calc');
+  await app.counts('part-picture', 11);
 });
 
 scenario('settings apply at once and are kept', async app => {

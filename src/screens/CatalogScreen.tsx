@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {Heading, Page} from '../component/controls/layout';
 import {ListRow} from '../component/controls/ListRow';
 import {SaveError} from '../component/controls/SaveError';
+import {PartPicture} from '../component/drawing/PartPicture';
 import {addConfiguration, newConfiguration} from '../store/garageActions';
 import {useAppSelector} from '../store/hooks';
 import {selectSettings, selectVehicle} from '../store/selectors';
@@ -45,6 +46,7 @@ export function CatalogScreen({navigation, route}: ScreenProps<'Catalog'>) {
                 title={calculator.title}
                 detail={calculator.summary}
                 icon="right"
+                picture={<PartPicture calculator={calculator} />}
                 testID={`calculator-${calculator.id}`}
                 onPress={() => open(calculator)}
               />

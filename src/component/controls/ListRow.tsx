@@ -13,19 +13,25 @@ interface Props extends TapProps {
   readonly title: string;
   readonly detail?: string;
   readonly icon?: IconName;
+  readonly picture?: ReactNode;
   /** A control of its own, after the part that is tapped. */
   readonly end?: ReactNode;
 }
 
-export function ListRow({title, detail, icon, end, ...props}: Props) {
+export function ListRow({title, detail, icon, picture, end, ...props}: Props) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
       <Spread end={end}>
         <Tap {...props} style={styles.tap}>
           <Spread end={icon && <Icon name={icon} />}>
-            <Text variant="strong">{title}</Text>
-            <Hint>{detail}</Hint>
+            <View style={styles.content}>
+              {picture}
+              <View style={styles.words}>
+                <Text variant="strong">{title}</Text>
+                <Hint>{detail}</Hint>
+              </View>
+            </View>
           </Spread>
         </Tap>
       </Spread>
@@ -35,5 +41,7 @@ export function ListRow({title, detail, icon, end, ...props}: Props) {
 
 const useStyles = themed(({colors}) => ({
   row: {borderBottomWidth: 1, borderColor: colors.rule},
+  content: {flexDirection: 'row', alignItems: 'center', gap: SPACE.medium},
+  words: {flex: 1},
   tap: {minHeight: 52, paddingVertical: SPACE.small},
 }));
