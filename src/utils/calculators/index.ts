@@ -2,7 +2,8 @@ import type {Calculator, Evaluation, SweepPoint, SweepRange} from '../../types/c
 import type {Inputs} from '../../types/field';
 import {sweepCalculator} from '../engine/sweep';
 import {antiDive, antiLift, antiSquat} from './anti/definition';
-import {antiRollBar, torsionBar} from './bars/definition';
+import {antiRollBar} from './bars/antiRollBar';
+import {torsionBar} from './bars/torsionBar';
 import {coilSpring} from './coilSpring/definition';
 import {leafSpring} from './leafSpring/definition';
 import {strut, wishbone} from './linkage/definition';

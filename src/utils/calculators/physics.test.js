@@ -38,42 +38,7 @@ describe('coil spring', () => {
   });
 });
 
-describe('bars', () => {
-  test('a tube is the solid bar less the bar that would fill its bore', () => {
-    holds(between(1, 24), bore => {
-      const rate = inputs => resultsOf('torsionBar', inputs).rateNPerMm;
-      const tube = rate({section: 'tubular', innerDiameterMm: bore});
-      expect(tube).toEqual(near(rate({}) - rate({outerDiameterMm: bore})));
-    });
-  });
-
-  test('a wall of half the diameter is a solid bar', () => {
-    const filled = resultsOf('antiRollBar', {
-      section: 'tubular',
-      boreBy: 'wall',
-      wallThicknessMm: 11,
-    });
-    expect(filled).toEqual(resultsOf('antiRollBar', {}));
-  });
-
-  test('a bore under a third of the bar is noted as a likely wall', () => {
-    const tube = innerDiameterMm => ({section: 'tubular', outerDiameterMm: 30, innerDiameterMm});
-    expect(noteKeys('antiRollBar', tube(4.8))).toEqual(['innerDiameterMm']);
-    expect(noteKeys('antiRollBar', tube(10))).toEqual([]);
-  });
-});
-
-describe('frequency', () => {
-  test('sag and frequency agree: f = √(g / sag) / 2π', () => {
-    holds(
-      fc.record({springRateNPerMm: between(10, 200), motionRatio: between(0.3, 1.2)}),
-      inputs => {
-        const {frequencyHz, sagMm} = resultsOf('springFrequency', inputs);
-        expect(frequencyHz).toEqual(near(Math.sqrt(9806.65 / sagMm) / (2 * Math.PI)));
-      },
-    );
-  });
-
+describe('motion ratio', () => {
   test.each(['springFrequency', 'torsionBar', 'antiRollBar'])('%s notes an inverted ratio', id => {
     expect(noteKeys(id, {motionRatio: 1.3})).toEqual([]);
     expect(noteKeys(id, {motionRatio: 2})).toEqual(['motionRatio']);

@@ -1,10 +1,21 @@
 import {topic} from '../../engine/definition';
-import {elasticModulusHelp, shearModulusHelp, trackAxleHelp, trackHelp} from '../commonFields';
+import {elasticModulusHelp, shearModulusHelp, trackHelp} from '../commonFields';
+import {CORNER_MASSES} from '../load/help';
 
 const RATE = 'k = G·J ÷ (L·r²)';
 const POLAR = 'J = π·(Do⁴ − Di⁴) ÷ 32';
 const BENDING = 'Bent arms add 2·C³ ÷ (3·E·I) to 1/k, with I = J ÷ 2.';
 const ROLL = 'Roll stiffness = one-wheel rate × track², per radian, shown per degree.';
+const BUSHES =
+  'Bushes add 2·((e − b)³ − (e − h)³ + (e − b)²·b) ÷ (3·E·I) to 1/k. From the middle of the bar, b is the distance to a bush, h to a bend and e to a link.';
+const TORQUE = 'T = load × g × r ÷ motion ratio';
+const TOTAL = 'K = both ends’ springs + both ends’ bars';
+const SHARE = `Front share = (front springs + front bar) ÷ K, with ${TOTAL}.`;
+const GRADIENT =
+  'Roll per g = M ÷ (K − M·π ÷ 180), with M = sprung mass × g × (center of gravity height − roll axis height), in N·m.';
+const SHARES = '55–70 % on most rear-drive cars, and 45–60 % with front drive.';
+const SPRING_ROLL = '250–1,200 N·m/deg (185–885 lb·ft/deg) on a car.';
+const BAR_ROLL = '150–1,500 N·m/deg (110–1,100 lb·ft/deg).';
 const RATES = '15–120 N/mm (85–685 lb/in) at the arm end.';
 
 const barHelp = {
@@ -73,21 +84,57 @@ export const torsionBarHelp = {
     `${RATE}, with ${POLAR}. G is the shear modulus, L the length that twists and r the arm length.`,
     RATES,
   ),
+  loadKg: topic(
+    'The sprung mass on this bar’s wheel: what a scale under the wheel reads, less the wheel, tire, brake and upright.',
+    TORQUE,
+    CORNER_MASSES,
+  ),
+  twistDeg: topic(
+    'How far the bar twists under the load. With no load on it, index the arm this far below its angle at ride height.',
+    `Twist = T ÷ torsional rate, with ${TORQUE}.`,
+    '10–35°.',
+  ),
+  stressMpa: topic(
+    'The shear stress at the bar’s surface with the vehicle at rest. It rises in step with the twist, so bump travel adds to it.',
+    `T·Do ÷ (2·J), with ${TORQUE}.`,
+    '300–700 MPa (44–100 ksi) at rest. Ask the maker for its limit.',
+  ),
+  frequencyHz: topic(
+    'How fast this corner would bounce on the bar, with no damper and a rigid tire.',
+    'f = √(wheel rate ÷ sprung mass) ÷ 2π, with the rate in N/m and the mass in kg',
+    '1–2 Hz on road cars, and 2.5–4 Hz on trailers.',
+  ),
 };
+
+const springRollHelp = (end: string) =>
+  topic(
+    `The roll stiffness of the ${end} springs alone. Rates and frequency works it out, and this box offers to take it from there.`,
+    SHARE,
+    SPRING_ROLL,
+  );
 
 export const antiRollBarHelp = {
   ...barHelp,
   about: topic(
-    'Finds the rate of an anti-roll (sway) bar, and how much it resists body roll. The arms are rigid unless you give their bent length under More. Bushings and links are taken as rigid.',
+    'Finds the rate of an anti-roll (sway) bar, and how much it resists body roll. Most bars are bent from one piece, and are much softer than the same bar with rigid arms, so give the length along an arm and the bush spacing. The rubber in bushes and links is left out.',
     `${RATE}, with ${POLAR}. ${BENDING}`,
     RATES,
   ),
-  axle: trackAxleHelp,
+  axle: topic(
+    'Says whether this bar is at the front or the rear. It picks the vehicle’s track, and the end that the bar stiffens in the balance.',
+    SHARE,
+    'Most cars have their stiffer bar at the front.',
+  ),
+  bushSpacingMm: topic(
+    'From the center of one chassis bush to the center of the other. Bushes inboard of the links let the middle of the bar bend, which softens it.',
+    BUSHES,
+    '60–95 % of the length that twists.',
+  ),
   trackMm: trackHelp(ROLL),
   bendingArmLengthMm: topic(
     'C, measured along one arm from the bend to the link, where the arms are bent from the bar itself. Leave it empty for stiff, separate arms.',
     BENDING,
-    'One to one and a half times the arm length. Bending often takes 15–30 % off the rate.',
+    'One to one and a half times the arm length. Long, splayed arms can take more than half off the rate.',
   ),
   elasticModulusMpa: elasticModulusHelp(BENDING),
   rollWheelRateNPerMm: topic(
@@ -98,6 +145,53 @@ export const antiRollBarHelp = {
   rollStiffnessNmPerDeg: topic(
     'The moment with which this bar resists each degree of body roll. The springs add their own.',
     ROLL,
-    '150–1,500 N·m/deg (110–1,100 lb·ft/deg).',
+    BAR_ROLL,
+  ),
+  rateBentNPerMm: topic(
+    'The most that this bar can have if it is bent from one piece, since its arms then bend too. Arms that splay outward make it softer still. Give the length along the arm for the bar’s own figure.',
+    `${BENDING} This figure takes C = r.`,
+    '5–25 % below the rate with rigid arms.',
+  ),
+  balance: topic(
+    'Adds this bar to the springs and the other bar, to show how the roll stiffness is shared between the ends and how far the body rolls. Solve then finds the bar for a share.',
+    SHARE,
+    SHARES,
+  ),
+  frontSpringRollNmPerDeg: springRollHelp('front'),
+  rearSpringRollNmPerDeg: springRollHelp('rear'),
+  otherBarNmPerDeg: topic(
+    'The roll stiffness of the bar at the other end, or 0 if it has none. Work that bar out here and save it, and this box offers to take its figure.',
+    SHARE,
+    BAR_ROLL,
+  ),
+  sprungMassKg: topic(
+    'All that the springs hold up: the vehicle with its driver, less its wheels, brakes, uprights and any solid axles. It changes the roll per g, and not the share.',
+    GRADIENT,
+    '85–90 % of the total mass.',
+  ),
+  cgHeightMm: topic(
+    'The height of the center of gravity above the ground. That of the sprung mass alone is a little higher than the whole vehicle’s.',
+    GRADIENT,
+    '400–600 mm (16–24 in) for cars, and 650–850 mm (26–33 in) for pickups.',
+  ),
+  rollAxisHeightMm: topic(
+    'The height, under the center of gravity, of the line from the front roll center to the rear one. It is negative below the ground. The wishbone and strut calculators find a roll center.',
+    GRADIENT,
+    '30–150 mm (1.2–6 in) with independent suspension, and up to 500 mm (20 in) with solid axles.',
+  ),
+  frontRollSharePct: topic(
+    'The front’s share of the roll stiffness. More at the front gives more understeer. It is not the share of load transfer, which the roll centers’ heights change too.',
+    SHARE,
+    SHARES,
+  ),
+  rollGradientDegPerG: topic(
+    'How far the body rolls on its suspension for each g of cornering. The give of the tires and the chassis adds to it.',
+    GRADIENT,
+    '4–7 deg/g on road cars, and 1–3 deg/g on track cars.',
+  ),
+  totalRollNmPerDeg: topic(
+    'K, the moment with which the whole vehicle resists each degree of roll.',
+    TOTAL,
+    '900–3,500 N·m/deg (660–2,600 lb·ft/deg) on a car.',
   ),
 };

@@ -1,6 +1,6 @@
 import type {VehicleType} from '../../../types/records';
 import {arrow, callout, coordinate, joint, length, part, view} from '../../drawing/items';
-import {band, ground, tireFromSide} from '../../drawing/parts';
+import {band, circle, ground, tireFromSide} from '../../drawing/parts';
 import {rectangle} from '../../geometry/plane';
 import {isPlaced} from './fields';
 import type {Load} from './formula';
@@ -9,35 +9,38 @@ import type {Load} from './formula';
 export function loadView(load: Load, vehicleType?: VehicleType) {
   if (!isPlaced(load)) return undefined;
   const {wheelbaseMm, addedBehindAxleMm: x} = load;
-  const radius = wheelbaseMm * (load.wheelsOnAxle === 1 ? 0.21 : 0.11);
-  const deck = 2.5 * radius;
-  const front = {x: -wheelbaseMm, y: radius};
-  const rear = {x: 0, y: radius};
-  const crate = {x, y: deck + 0.9 * radius};
-  const outline = rectangle(crate, 1.5 * radius, 1.5 * radius);
-  const ends = [Math.min(front.x, x) - radius, Math.max(0, x) + radius] as const;
+  const isBike = load.wheelsOnAxle === 1;
+  const radius = wheelbaseMm * (isBike ? 0.21 : 0.11);
+  // Lengths along the vehicle in mm, and heights in tire radii.
+  const at = (alongMm: number, radii: number) => ({x: alongMm, y: radii * radius});
+  const [front, rear, crate] = [at(-wheelbaseMm, 1), at(0, 1), at(x, 3.4)];
+  const outline = rectangle(crate, (isBike ? 0.9 : 1.5) * radius, 1.5 * radius);
+  const [foremost, rearmost] = [Math.min(front.x, x) - radius, Math.max(0, x) + radius];
+  const deck = (from: number) => band('farSteel', [at(from, 2.5), at(rearmost, 2.5)], 0.3 * radius);
 
-  const wheelsAt = (end: Load['axle'], hub: typeof rear) => {
+  const wheelsAt = (end: Load['axle'], hubX: number) => {
     const axles = end === load.axle ? Math.ceil(load.wheelsOnAxle / 2) : 1;
     return Array.from({length: axles}, (_, index) =>
-      tireFromSide({...hub, x: hub.x + (index - (axles - 1) / 2) * 2.15 * radius}, radius),
+      tireFromSide(at(hubX + (index - (axles - 1) / 2) * 2.15 * radius, 1), radius),
     );
   };
-  const hitch = [part('link', [{...front, y: deck}, front]), joint(front)];
+  const bike = [
+    deck(front.x + 0.75 * radius),
+    part('link', [front, at(front.x + 1.1 * radius, 3.3), at(front.x + 1.6 * radius, 3.4)]),
+    part('link', [rear, at(-0.45 * wheelbaseMm, 1.1), at(-0.6 * wheelbaseMm, 2.4)]),
+    circle('steel', at(x, 4.6), 0.75 * radius),
+  ];
+  const hitch = [part('link', [at(front.x, 2.5), front]), joint(front)];
 
   return view('Added load', [
-    ground(...ends),
-    vehicleType === 'boat' ? hitch : wheelsAt('front', front),
-    wheelsAt('rear', rear),
-    band(
-      'farSteel',
-      ends.map(end => ({x: end, y: deck})),
-      0.3 * radius,
-    ),
+    ground(foremost, rearmost),
+    vehicleType === 'boat' ? hitch : wheelsAt('front', front.x),
+    wheelsAt('rear', 0),
+    isBike ? bike : deck(foremost),
     part('steel', outline),
-    arrow('Front', {x: ends[0], y: deck + 1.2 * radius}, 180),
+    !isBike && arrow('Front', at(foremost, 3.7), 180),
     coordinate('addedBehindAxleMm', crate, 'x', {datum: 'behind the rear axle', name: 'Place'}),
-    length('wheelbaseMm', front, rear, {axis: 'x', side: 'below'}),
+    length('wheelbaseMm', at(front.x, 0), at(0, 0), {side: 'below'}),
     callout('addedLoadKg', crate, {outlines: [outline], name: 'Load'}),
   ]);
 }

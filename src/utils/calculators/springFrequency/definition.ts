@@ -1,87 +1,140 @@
-import type {Inputs} from '../../../types/field';
-import {axleChoice, motionRatioNotes} from '../../engine/unconverted/commonFields';
-import {defineCalculator} from '../../engine/unconverted/definition';
-import {broken, NO_ISSUES} from '../../engine/unconverted/definition';
-import {
-  angle,
-  choice,
-  count,
-  mass,
-  optional,
-  percent,
-  rate,
-  ratio,
-} from '../../engine/unconverted/fields';
-import type {SprungCorner} from './formula';
-import {springFrequencyResults, wheelShareKg} from './formula';
+import type {Adaptations} from '../../../types/definition';
+import type {VehicleType} from '../../../types/records';
+import {defineCalculator} from '../../engine/defineCalculator';
+import {MORE} from '../../engine/fields';
+import {USUAL} from '../commonFields';
+import {loadAdaptations, loadEnd, USUAL_CORNER_KG} from '../load/fields';
+import {check, notes} from './checks';
+import {drawCorner} from './drawing';
+import type {Typed} from './fields';
+import {examples, fields, isFork, shown, USUAL_SAG_MM} from './fields';
+import {solveCorner} from './formula';
 import {help} from './help';
 
-const fromVehicle = {shown: (values: Inputs) => values.massFrom === 'vehicle'};
-const withTire = (values: Inputs) => values.tireRateNPerMm !== '';
+const rate = (label: string, group: string) =>
+  ({label, quantity: 'rate', usual: USUAL.rateNPerMm, group}) as const;
 
-function check(corner: SprungCorner) {
-  const shareKg = wheelShareKg(corner);
-  return corner.massFrom === 'vehicle' && corner.unsprungMassKg >= shareKg * (1 - 1e-12)
-    ? broken('unsprungMassKg', 'Must be less than this wheel’s share of the mass, {0}', shareKg)
-    : NO_ISSUES;
-}
+const sag = (label: string) =>
+  ({
+    label,
+    quantity: 'length',
+    usual: USUAL_SAG_MM,
+    group: 'Sag',
+    solveBy: ['springRateNPerMm', 'preloadMm'],
+  }) as const;
 
-export const springFrequency = defineCalculator({
+const bySpring = ['springRateNPerMm'] as const;
+
+/** A motorcycle is set up by its rider's sag, so those fields leave the fold. */
+const inSightOnABike = (_: Typed, vehicleType: VehicleType | undefined) =>
+  vehicleType === 'motorcycle' ? {fold: undefined} : undefined;
+
+const alsoInSight =
+  (key: 'addedLoadKg' | 'addedBehindAxleMm' | 'wheelbaseMm') =>
+  (corner: Typed, vehicleType: VehicleType | undefined) => ({
+    ...loadAdaptations[key](corner, vehicleType),
+    ...inSightOnABike(corner, vehicleType),
+  });
+
+const adapt: Adaptations<typeof fields, 'sagMm' | 'springNeededNPerMm' | 'preloadNeededMm'> = {
+  ...loadAdaptations,
+  addedLoadKg: alsoInSight('addedLoadKg'),
+  addedBehindAxleMm: alsoInSight('addedBehindAxleMm'),
+  wheelbaseMm: alsoInSight('wheelbaseMm'),
+  targetSagMm: inSightOnABike,
+  targetFreeSagMm: inSightOnABike,
+  springsPerWheel: (corner, vehicleType) =>
+    isFork(corner) ? {fold: undefined} : inSightOnABike(corner, vehicleType),
+  springAngleDeg: ({ratioFrom}) =>
+    ratioFrom === 'measured' ? {fold: MORE, hint: 'Leave 0 if you measured the ratio'} : undefined,
+  sagMm: corner => (isFork(corner) ? {label: 'Sag along the fork'} : undefined),
+  springNeededNPerMm: ({secondSpringNPerMm}) =>
+    secondSpringNPerMm === '' ? undefined : {label: 'Combined rate needed'},
+  preloadNeededMm: ({targetFreeSagMm}) =>
+    targetFreeSagMm === '' ? undefined : {label: 'Preload on that spring'},
+};
+
+export const springFrequency = defineCalculator(fields, {
   id: 'springFrequency',
   title: 'Rates and frequency',
-  summary: 'Wheel rate, natural frequency and sag',
+  summary: 'Wheel rate, natural frequency, sag and preload',
   group: 'Frequencies',
-  fields: {
-    springRateNPerMm: rate('Rate of one spring', 50),
-    motionRatio: ratio('Spring travel ÷ wheel travel', 0.8, {
-      reciprocal: 'Wheel travel ÷ spring travel',
-    }),
-    massFrom: choice('Mass known for', [
-      {value: 'vehicle', label: 'Whole vehicle'},
-      {value: 'corner', label: 'This corner'},
-    ]),
-    sprungCornerMassKg: mass('Sprung mass on this corner', 300, {
-      shown: values => values.massFrom === 'corner',
-      hint: 'The scale reading, less the unsprung mass',
-    }),
-    massKg: mass('Total mass', 1300, fromVehicle),
-    frontWeightPct: percent('Weight on the front', 55, fromVehicle),
-    axle: axleChoice(fromVehicle),
-    wheelsOnAxle: choice(
-      'Wheels at this end',
-      [
-        {value: 2, label: 'Two'},
-        {value: 1, label: 'One'},
-      ],
-      fromVehicle,
-    ),
-    unsprungMassKg: mass('Unsprung mass per wheel', 40, {...fromVehicle, aboveMin: false}),
-    springsPerWheel: count(1, 4)('Springs per wheel', 1, {
-      more: true,
-      hint: 'Twin shocks and forks have 2',
-    }),
-    springAngleDeg: angle('Spring lean', 0, {
-      more: true,
-      hint: 'Leave 0 if you measured the ratio',
-    }),
-    tireRateNPerMm: optional(
-      rate('Tire rate', '', {more: true, hint: 'Adds the ride rate and ride frequency'}),
-    ),
-  },
+  prepare: check,
+  solve: solveCorner,
   results: {
-    frequencyHz: {label: 'Natural frequency', quantity: 'frequency'},
-    wheelRateNPerMm: {label: 'Wheel rate', quantity: 'rate'},
-    cornerMassKg: {label: 'Sprung corner mass', quantity: 'mass'},
-    sagMm: {label: 'Sag at the wheel', quantity: 'length'},
-    springLoadN: {label: 'Load on one spring', quantity: 'force'},
-    springCompressionMm: {label: 'Spring compression', quantity: 'length'},
-    rideRateNPerMm: {label: 'Ride rate, with tire', quantity: 'rate', shown: withTire},
-    rideFrequencyHz: {label: 'Ride frequency, with tire', quantity: 'frequency', shown: withTire},
+    frequencyHz: {
+      label: 'Natural frequency',
+      quantity: 'frequency',
+      usual: USUAL.frequencyHz,
+      solveBy: bySpring,
+    },
+    springNeededNPerMm: {
+      ...rate('Spring needed', 'For your targets'),
+      pinned: true,
+      missing: 'The added load puts no weight on this wheel. Check its place',
+      solveBy: ['targetFreeSagMm'],
+    },
+    preloadNeededMm: {
+      label: 'Preload needed',
+      quantity: 'length',
+      usual: [-100, 250],
+      group: 'For your targets',
+      signed: true,
+      pinned: true,
+      solveBy: bySpring,
+    },
+    wheelRateNPerMm: {...rate('Wheel rate', 'Rates'), solveBy: bySpring},
+    effectiveRatio: {
+      label: 'Effective motion ratio',
+      quantity: 'number',
+      usual: [0.2, 1.6],
+      group: 'Rates',
+    },
+    combinedRateNPerMm: rate('Combined spring rate', 'Rates'),
+    springRollNmPerDeg: {
+      label: 'Springs’ roll stiffness',
+      quantity: 'torsionalRate',
+      usual: USUAL.rollNmPerDeg,
+      group: 'Rates',
+      missing: 'Give the track, under More',
+      offers: 'springRoll',
+      solveBy: bySpring,
+    },
+    sagMm: sag('Sag at the wheel'),
+    freeSagMm: sag('Free sag'),
+    addedSagMm: {...sag('Sag from the added load'), usual: [-200, 400], signed: true},
+    cornerMassKg: {
+      label: 'Sprung corner mass',
+      quantity: 'mass',
+      usual: USUAL_CORNER_KG,
+      group: 'Load',
+    },
+    springLoadN: {
+      label: 'Load on one spring',
+      quantity: 'force',
+      usual: [100, 150_000],
+      group: 'Load',
+    },
+    springCompressionMm: {...sag('Spring compression'), group: 'Load'},
+    rideRateNPerMm: {...rate('Ride rate', 'With the tire'), solveBy: bySpring},
+    rideFrequencyHz: {
+      label: 'Ride frequency',
+      quantity: 'frequency',
+      usual: USUAL.frequencyHz,
+      group: 'With the tire',
+      solveBy: bySpring,
+    },
   },
-  check,
-  formula: springFrequencyResults,
-  notes: ({motionRatio}) => motionRatioNotes(motionRatio),
-  graphs: ({springRateNPerMm}) => [
+  shown,
+  adapt,
+  end: loadEnd,
+  examples,
+  notes,
+  cautions: ({secondSpringNPerMm}) => [
+    secondSpringNPerMm !== '' &&
+      'The combined rate holds until one spring closes up or meets its stop. Leave out a helper that is flat at ride height.',
+  ],
+  graphs: ({springRateNPerMm, preloadMm, addedLoadKg}) => [
     {
       label: 'By spring rate',
       result: 'frequencyHz',
@@ -89,6 +142,25 @@ export const springFrequency = defineCalculator({
       min: springRateNPerMm / 2,
       max: springRateNPerMm * 2,
     },
+    {
+      label: 'Sag by preload',
+      result: 'sagMm',
+      variable: 'preloadMm',
+      min: 0,
+      max: Math.max(30, 2 * preloadMm),
+    },
+    ...(addedLoadKg === ''
+      ? []
+      : [
+          {
+            label: 'Sag by added load',
+            result: 'sagMm',
+            variable: 'addedLoadKg',
+            min: addedLoadKg / 10,
+            max: 1.5 * addedLoadKg,
+          } as const,
+        ]),
   ],
+  draw: drawCorner,
   help,
 });

@@ -1,71 +1,105 @@
 import {topic} from '../../engine/definition';
+import {trackHelp} from '../commonFields';
+import {CORNER_MASSES, loadHelp} from '../load/help';
 
 const WHEEL_RATE = 'Wheel rate = springs × spring rate × R², with R = motion ratio × cos(lean)';
 const FREQUENCY = 'f = √(wheel rate ÷ sprung mass) ÷ 2π, with the rate in N/m and the mass in kg';
-const CORNER = 'Sprung mass = total mass × this end’s share ÷ its wheels − unsprung mass';
+const LEVERS = 'R = pivot to spring ÷ pivot to wheel × cos(lean)';
+const SAG =
+  'Sag = (load on one spring ÷ its rate − preload) ÷ R, and never below 0. A fork’s is along its legs, so it is not divided by R.';
+const NEEDED =
+  'Rate = the force that the added load adds to one spring ÷ ((target sag − target free sag) × R). For a fork, leave out R.';
+const PRELOAD =
+  'Preload = load on one spring ÷ its rate − target sag × R. For a fork, leave out R.';
+const STACKED = '1 ÷ combined rate = 1 ÷ first + 1 ÷ second';
+const ROLL =
+  'Roll stiffness = wheels × wheel rate × (track ÷ 2)², per radian, shown per degree. On a solid axle the spring spacing takes the place of the track.';
+const SAGS =
+  'A quarter to a third of the wheel’s travel: 30–40 mm (1.2–1.6 in) on a road motorcycle, and 95–110 mm (3.7–4.3 in) at the rear of a motocross bike.';
+const FREE_SAGS =
+  '5–15 mm (0.2–0.6 in) at the rear of a road motorcycle, 20–30 mm (0.8–1.2 in) at its fork, and 30–40 mm (1.2–1.6 in) at the rear of a motocross bike.';
+const PRELOADS =
+  '5–20 mm (0.2–0.8 in) on a motorcycle, 0–25 mm (0–1 in) on a coilover, and 50–150 mm (2–6 in) on a factory strut.';
+const RATIOS = '0.9–1 for struts, 0.5–0.8 for wishbones, and 0.3–0.5 for a motorcycle monoshock.';
 const RIDE_RATE = '1 ÷ ride rate = 1 ÷ wheel rate + 1 ÷ tire rate';
 const FREQUENCIES =
   'OptimumG gives ride frequencies of 0.5–1.5 Hz for passenger cars, 1.5–2.0 Hz for sedan racers, and 3–5 Hz or more with high downforce.';
-const CORNER_MASSES = '200–500 kg (440–1,100 lb) on a car.';
 
 export const help = {
+  ...loadHelp,
   about: topic(
-    'Turns a spring rate into what the body feels: a wheel rate, a natural frequency and a sag. To choose a spring for a frequency, use Solve for a target. Dampers, bushings and bump stops are left out.',
+    'Turns a spring rate into what the body feels: a wheel rate, a natural frequency and a sag. To choose a spring for a frequency, use Solve. To choose one for a rider or cargo, give that load and both target sags. Dampers, bushings and bump stops are left out.',
     `${WHEEL_RATE}. ${FREQUENCY}.`,
     FREQUENCIES,
   ),
   springRateNPerMm: topic(
-    'The spring rate: the force that compresses one spring by one unit. It is often printed on the spring, or the coil and leaf calculators can find it. You can type it in any unit, as in 8 kg/mm.',
+    'The spring rate: the force that compresses one spring by one unit. It is often printed on the spring, or you can take it from the coil, leaf or torsion bar calculator. Type it as it is sold, as in 450 lb or 8k.',
     WHEEL_RATE,
     '20–60 N/mm (115–340 lb/in) on road cars, and 50–180 N/mm (285–1,030 lb/in) on track cars.',
   ),
   motionRatio: topic(
-    'How far the spring compresses for each unit that the wheel rises. Take the spring out, jack the wheel near ride height and measure both. Bike makers quote the reverse, so their “2:1” is 0.5 here.',
+    'How far the spring compresses for each unit that the wheel rises. Take the spring out, jack the wheel near ride height and measure both. Bike makers quote the reverse, so their “2:1” is 0.5 here. You can type the two travels, as in 18/25.',
     WHEEL_RATE,
-    '0.9–1 for struts, 0.5–0.8 for wishbones, and 0.3–0.5 for a motorcycle monoshock.',
+    RATIOS,
   ),
-  massFrom: topic(
-    'Choose Whole vehicle to work from total mass and weight split, or This corner if you already know the sprung mass on this wheel.',
-    CORNER,
-    CORNER_MASSES,
+  ratioFrom: topic(
+    'Choose Known if you have measured the ratio or have it from elsewhere, Arm lengths to work it out from a tape, Solid axle where the springs sit on a beam, or Fork for a telescopic fork. A shock that works through a rocker or a linkage needs a known ratio.',
+    `${LEVERS}. On a solid axle R = cos(lean), and on a fork R = 1 ÷ cos(rake).`,
+    RATIOS,
+  ),
+  springArmMm: topic(
+    'From the line through the arm’s chassis pivots to where the spring pushes on the arm, at right angles to that line.',
+    LEVERS,
+    '200–350 mm (8–14 in) on a car’s lower arm.',
+  ),
+  wheelArmMm: topic(
+    'From the same line to the ball joint of a wishbone, or to the wheel’s axle on a swingarm or a trailing arm.',
+    LEVERS,
+    '300–450 mm (12–18 in) on a car’s lower arm, and 500–620 mm (20–24 in) on a swingarm.',
+  ),
+  springSpacingMm: topic(
+    'From the center of the left spring’s seat on the axle to the center of the right one’s. It changes the roll stiffness, and not the frequency.',
+    ROLL,
+    '900–1,250 mm (35–49 in) on cars and pickups, and 1,100–1,900 mm (43–75 in) on trailers.',
+  ),
+  rakeDeg: topic(
+    'How far the fork’s legs lean back from vertical, as makers quote it. The legs slide farther than the wheel rises, so a fork feels stiffer than its springs.',
+    'R = 1 ÷ cos(rake)',
+    '23–28° on most motorcycles, and 29–35° on cruisers.',
+  ),
+  preloadMm: topic(
+    'How much shorter than its free length the spring is with the wheel hanging. Count all of it, and not only the turns of the adjuster. Leave 0 if the spring is just loose.',
+    SAG,
+    PRELOADS,
+  ),
+  targetSagMm: topic(
+    'The sag that you want with everything on board. Measure from the axle to a point above it with the wheel hanging, then loaded, and take the difference. On a fork, measure along a leg.',
+    PRELOAD,
+    SAGS,
+  ),
+  targetFreeSagMm: topic(
+    'The sag that you want under the vehicle’s own weight, without the added load. Only one spring rate gives both sags.',
+    NEEDED,
+    FREE_SAGS,
+  ),
+  trackMm: trackHelp(ROLL),
+  secondSpringNPerMm: topic(
+    'The rate of a spring that is stacked on the first, as on a dual-rate coilover. The pair is softer than either, until one of them closes up or meets its stop.',
+    STACKED,
+    'From half of the first spring’s rate to twice it.',
   ),
   sprungCornerMassKg: topic(
     'The mass that this corner’s springs hold up. Weigh the corner, then take off the wheel, tire, brake and upright, and half of the links and damper.',
     FREQUENCY,
     CORNER_MASSES,
   ),
-  massKg: topic(
-    'The whole vehicle as driven, with its driver or rider, fuel and usual load.',
-    CORNER,
-    '900–2,000 kg (2,000–4,400 lb) for cars, and 200–400 kg (440–880 lb) for a motorcycle and rider.',
-  ),
-  frontWeightPct: topic(
-    'The share of the total that the front tires carry. Weigh the front axle alone on level ground, and divide by the total.',
-    CORNER,
-    '58–65 % with front drive, 50–56 % with a front engine and rear drive, and 38–46 % with the engine behind.',
-  ),
-  axle: topic(
-    'Which end of the vehicle this spring is at. The rear carries whatever the front does not.',
-    CORNER,
-    'Road cars often have a rear frequency 10–20 % above the front.',
-  ),
-  wheelsOnAxle: topic(
-    'How many wheels share the weight at this end. Dual tires on one hub count as one.',
-    CORNER,
-    'Two on cars and trucks, and one on motorcycles.',
-  ),
-  unsprungMassKg: topic(
-    'What moves with one wheel: wheel, tire, brake and upright, half of the links and damper, and half of a solid axle.',
-    CORNER,
-    '30–55 kg (65–120 lb) with independent suspension, 60–120 kg with a solid axle, and 12–25 kg on a motorcycle.',
-  ),
   springsPerWheel: topic(
-    'How many equal springs work side by side on this wheel. Springs stacked end to end count as one, at their combined rate.',
+    'How many equal springs work side by side on this wheel. Springs stacked end to end count as one: give the upper one as the second spring.',
     WHEEL_RATE,
     '1 on most cars, and 2 for forks and twin shocks.',
   ),
   springAngleDeg: topic(
-    'The angle between the spring and the direction in which its mount travels. Use it only if you worked the ratio out from lever lengths: a measured ratio already includes it.',
+    'The angle between the spring and the direction in which its mount travels. That is from square to the arm, or from upright on a solid axle. A measured ratio already includes it, and so does one taken from the wishbone or strut calculator.',
     'R = motion ratio × cos(lean)',
     '0–30°. A lean of 20° takes 12 % off the wheel rate.',
   ),
@@ -84,14 +118,48 @@ export const help = {
     WHEEL_RATE,
     '15–40 N/mm (85–230 lb/in) on road cars.',
   ),
-  cornerMassKg: topic('The mass that this corner’s springs hold up.', CORNER, CORNER_MASSES),
   sagMm: topic(
-    'How far the wheel moves from where the spring is just free to where it carries the vehicle. Preload lessens the sag that you can see.',
-    'Sprung mass × g ÷ wheel rate',
-    '250 mm (9.8 in) at 1 Hz, 110 mm (4.3 in) at 1.5 Hz, and 62 mm (2.4 in) at 2 Hz.',
+    'How far the suspension settles from the wheel hanging to carrying the vehicle, with any added load. Riders call it race sag. Preload lessens it, and does not change the rate.',
+    SAG,
+    'With no preload, 250 mm (9.8 in) at 1 Hz, 110 mm (4.3 in) at 1.5 Hz, and 62 mm (2.4 in) at 2 Hz.',
+  ),
+  freeSagMm: topic(
+    'The sag without the added load. Riders also call it static sag. If it is too small once the loaded sag is right, the spring is too soft.',
+    SAG,
+    FREE_SAGS,
+  ),
+  addedSagMm: topic(
+    'How much lower this end sits because of the added load. It is negative where the load lifts this end.',
+    'Sag − free sag',
+    '10–30 mm (0.4–1.2 in) for a rider on a road motorcycle.',
+  ),
+  springNeededNPerMm: topic(
+    'The rate of one spring that gives both target sags. Buy the nearest that is sold, type it as the spring rate and empty the target free sag, to read the preload for it.',
+    NEEDED,
+    '7–11 N/mm (40–63 lb/in) in a road motorcycle’s fork, and 70–130 N/mm (400–740 lb/in) on its shock.',
+  ),
+  preloadNeededMm: topic(
+    'The preload that gives the target sag: on the spring needed if you gave both targets, and otherwise on the one you typed. Below 0 the spring is too stiff to sag that far.',
+    PRELOAD,
+    PRELOADS,
+  ),
+  effectiveRatio: topic(
+    'R, how far the spring compresses for each unit that the wheel rises, with its lean or rake counted.',
+    WHEEL_RATE,
+    RATIOS,
+  ),
+  combinedRateNPerMm: topic(
+    'The rate of the two stacked springs together. Every other result uses it.',
+    STACKED,
+    'Two equal springs give half the rate of one.',
+  ),
+  springRollNmPerDeg: topic(
+    'The moment with which this end’s springs resist each degree of body roll. The anti-roll bar calculator can take it, to find the balance.',
+    ROLL,
+    '250–1,200 N·m/deg (185–885 lb·ft/deg) at one end of a car.',
   ),
   springLoadN: topic(
-    'The force in one spring with the vehicle at rest.',
+    'The force in one spring with the vehicle at rest. It is never less than the preload gives.',
     'Sprung mass × g ÷ (springs × R)',
     '2,500–8,000 N (560–1,800 lbf) on a car.',
   ),
