@@ -41,11 +41,12 @@ function fillStorage() {
 
 scenario('a draft survives a restart; Revert drops it and Save commits it', async app => {
   await app.newVehicle({name: 'Track car'});
-  await app.tap('add-configuration', 'calculator-coilSpring');
+  await app.tap('add-configuration', 'calculator-coilSpring', 'accept-examples', 'save');
+  await app.shows('difference-rateNPerMm', 'Saved');
   await app.type({activeCoils: '4'});
   await app.restart();
   await app.tap('vehicle-row');
-  await app.shows('configuration-row', /25\.69 N\/mm · has unsaved changes\nRests on \d example/);
+  await app.shows('configuration-row', /25\.69 N\/mm · has unsaved changes$/);
   await app.tap('configuration-row');
   await app.shows('difference-rateNPerMm', 'Unsaved changes: +25.69 N/mm (+100.0 %)');
   await app.tap('revert');
@@ -59,7 +60,7 @@ scenario('a draft survives a restart; Revert drops it and Save commits it', asyn
   await app.shows('difference-rateNPerMm', 'Saved');
   await app.restart();
   await app.tap('vehicle-row');
-  await app.shows('configuration-row', /12\.85 N\/mm\n/);
+  await app.shows('configuration-row', /12\.85 N\/mm$/);
 });
 
 scenario('Save as leaves the original; Duplicate, Rename and Delete do as they say', async app => {
@@ -117,7 +118,7 @@ scenario('Save as names what differs; typed values stay, and examples give way',
   await app.type({trackMm: '1450'});
   await app.tap('save-as');
   await app.shows('differences', /^Wheelbase becomes the vehicle’s 2,?400 mm, not 2,?600 mm/);
-  await app.shows('differences', /Track stays 1,?450 mm. The vehicle has 1,?400 mm/);
+  await app.shows('differences', /Track.* stays 1,?450 mm. The vehicle has 1,?400 mm/);
   await app.tap('save');
   await app.shows('configuration-name', /Kit car/);
   await app.holds('wheelbaseMm', '2400');
@@ -208,6 +209,13 @@ scenario('a trailer’s editor asks for its tongue, and notes a car’s share th
   await app.counts('note-frontWeightPct', 0);
 });
 
+scenario('the vehicle editor corrects inches typed as millimeters, in one tap', async app => {
+  await app.tap('new-vehicle');
+  await app.type({name: 'Kit car', trackFrontMm: '59'});
+  await app.tap('fix-trackFrontMm', 'save');
+  await app.shows('measurements', /^Front track\s+1,?49(9|8\.6) mm$/);
+});
+
 scenario('an invalid track that a motorcycle hides is not stored', async app => {
   await app.tap('new-vehicle');
   await app.type({name: 'Twin', trackFrontMm: '-5'});
@@ -235,6 +243,7 @@ scenario('settings apply at once and are kept', async app => {
   await app.tap('settings', 'units-english', 'option-decimals-0', 'option-theme-dark');
   await app.restart();
   await app.quickCalc('coilSpring');
+  await app.type({wireDiameterMm: '12 mm', coilDiameterMm: '100 mm'});
   await app.shows('result-rateNPerMm', '147 lb/in');
   const ink = await app.find('input-activeCoils').evaluate(box => getComputedStyle(box).color);
   assert.equal(ink, 'rgb(238, 241, 243)');

@@ -1,3 +1,5 @@
+import {calculatorById} from '../utils/calculators';
+import {exampleFields} from '../utils/engine/entries';
 import {near} from '../utils/testing/support';
 import {keepDraft, selectDraft, selectRestorable} from './draftActions';
 import IN_USE from './fixtures/version-1-in-use.json';
@@ -72,8 +74,13 @@ test('every table’s version 1 record is written as version 2 once it changes',
 
 test('version 1 values count as typed, and Rates and frequency gains no track', async () => {
   const app = await launch(holding(IN_USE.stored));
-  const stored = JSON.parse(IN_USE.stored['suspension.configurations']);
-  for (const {id, inputs} of app.all('configurations')) expect(inputs).toEqual(stored[id].inputs);
+  for (const {id, calculator: calculatorId, inputs: own} of app.all('configurations')) {
+    const calculator = calculatorById(calculatorId);
+    const {inputs, supplied, kept} = app.resolve(id);
+    expect(exampleFields(calculator, calculator.outcome(inputs), {own, supplied, kept})).toEqual(
+      [],
+    );
+  }
   const ids = app
     .all('configurations')
     .filter(({calculator}) => calculator === 'springFrequency')
