@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import {calculatorById, evaluate} from '..';
-import {startEntries, withExamples, withInput} from '../../engine/entries';
+import {startEntries, withExamples, withInputs} from '../../engine/entries';
 import {around, between, holds, near, RADIANS, resultsOf} from '../../testing/support';
 
 const IDS = ['antiDive', 'antiLift', 'antiSquat'];
@@ -153,7 +153,7 @@ describe('a new form', () => {
 
   test('choosing Chain in a Quick calc does too', () => {
     const before = start('antiSquat');
-    const edit = {before, after: withInput(before, 'axle', 'chain'), isTyping: false};
+    const edit = {before, after: withInputs(before, {axle: 'chain'}), isTyping: false};
     const {examples} = withExamples(calculatorById('antiSquat'), edit, {system: 'metric'});
     expect([before.examples.wheelbaseMm, examples]).toMatchObject([2600, MOTORCYCLE]);
   });
