@@ -56,6 +56,9 @@ test('a torque arm belongs only to a rear solid axle', () => {
   for (const id of ['antiDive', 'antiSquat']) {
     expect(evaluate(id, {geometry: 'torqueArm'})).toMatchObject({issues: [{key: 'geometry'}]});
   }
+  const offered = axle => fieldOf('geometry', 'antiSquat', {axle}).options.map(({value}) => value);
+  expect(offered('solid')).toContain('torqueArm');
+  expect(offered('independent')).not.toContain('torqueArm');
 });
 
 describe('through its travel', () => {

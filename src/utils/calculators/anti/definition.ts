@@ -82,7 +82,7 @@ export const antiSquat = defineCalculator(squatFields, {
   end: () => 'rear',
   examples: (view, vehicleType) => ({
     ...examplesOf(view, 'rear', vehicleType),
-    axle: view.geometry === 'torqueArm' ? 'solid' : DRIVES[vehicleType ?? 'car'],
+    axle: DRIVES[vehicleType ?? 'car'],
   }),
   notes: view => [...notesOf(view), torqueArmNote(view), ...chainNotes(view)],
   graphs: squatGraphsOf,

@@ -61,7 +61,7 @@ const body = {
   tireRadiusMm: size('Wheel center height', 310, [110, 750]),
 };
 
-const GEOMETRIES = [
+export const GEOMETRIES = [
   {value: 'instantCenter', label: 'Instant center'},
   {value: 'angle', label: 'Angle'},
   {value: 'wishbones', label: 'Wishbones'},

@@ -3,7 +3,16 @@ import type {End} from '../../../types/field';
 import type {VehicleType} from '../../../types/records';
 import {MORE} from '../../engine/fields';
 import type {Choices, Layout} from './fields';
-import {CENTER_X, CENTER_Z, isAtHub, layoutOf, needsWheelCenter, SLOPE_DEG, WAYS} from './fields';
+import {
+  CENTER_X,
+  CENTER_Z,
+  GEOMETRIES,
+  isAtHub,
+  layoutOf,
+  needsWheelCenter,
+  SLOPE_DEG,
+  WAYS,
+} from './fields';
 
 const ABOUT: Partial<Record<Layout, string>> = {
   instantCenter: 'The point that the wheel swings about, such as a trailing arm’s pivot',
@@ -36,7 +45,11 @@ export function wordingOf(end: End) {
       needsWheelCenter(choices)
         ? undefined
         : {fold: MORE, standard: true, hint: 'Here it only sizes the drawing'},
-    geometry: (choices: Choices) => ({hint: ABOUT[layoutOf(choices)]}),
+    geometry: (choices: Choices) => ({
+      hint: ABOUT[layoutOf(choices)],
+      ...(choices.axle === 'independent' &&
+        choices.geometry !== 'torqueArm' && {options: GEOMETRIES}),
+    }),
     armAngleDeg: (choices: Choices, vehicleType: VehicleType | undefined) => ({
       hint: angleHint(choices, end === 'front' && vehicleType === 'motorcycle'),
     }),
