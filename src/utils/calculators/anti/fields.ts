@@ -9,9 +9,8 @@ export const WAYS = {
   rear: {toward: 'ahead of', away: 'behind'},
 } as const;
 
-export const CENTER_X: Usual = [-10_000, 10_000];
-export const CENTER_Z: Usual = [-1000, 2500];
-export const SLOPE_DEG: Usual = [-50, 50];
+const CENTER_X: Usual = [-10_000, 10_000];
+const CENTER_Z: Usual = [-1000, 2500];
 const AT_AXLE: Usual = [-350, 350];
 const ON_CHASSIS: Usual = [-1500, 1800];
 const HEIGHT: Usual = [45, 1300];
@@ -32,7 +31,7 @@ function sideViewFields(end: End) {
   return {
     instantCenterXMm: place('Instant center', 3000, CENTER_X),
     instantCenterZMm: height('Instant center', end === 'front' ? 250 : 400, CENTER_Z),
-    armAngleDeg: angle('Side-view angle', 5, SLOPE_DEG),
+    armAngleDeg: angle('Side-view angle', 5, [-50, 70]),
     lowerAxleXMm: place('Lower axle bolt', 0, AT_AXLE, 'Lower link'),
     lowerAxleZMm: height('Lower axle bolt', 200),
     lowerChassisXMm: place('Lower chassis bolt', 600, ON_CHASSIS),
