@@ -10,6 +10,8 @@ import {projection} from '../../geometry/viewport';
 export const STRIP = 19;
 /** Room for dimension lines around the parts. */
 const MARGIN = {x: 16, top: 9, bottom: 23};
+/** A lower drawing gives up its margins first. */
+const FULL_HEIGHT = 160;
 const LEAST_WIDTH = 104;
 /** A view after the first takes at most this share of the height. */
 const DETAIL_HEIGHT = 0.8;
@@ -58,11 +60,15 @@ function extentOf(item: Item, focused?: Dimension): Outline {
 const boundsOfView = ({items}: View, focused?: Dimension) =>
   boundsOf(items.map(item => extentOf(item, focused)));
 
-const roomIn = (box: Box): Box => ({
-  ...grown(box, -MARGIN.x),
-  top: box.top + MARGIN.top,
-  bottom: box.bottom - MARGIN.bottom,
-});
+function roomIn(box: Box): Box {
+  const squeeze = Math.min(1, box.bottom / FULL_HEIGHT) ** 2;
+  const {top, bottom} = box;
+  return {
+    ...grown(box, -MARGIN.x),
+    top: top + MARGIN.top * squeeze,
+    bottom: bottom - MARGIN.bottom * squeeze,
+  };
+}
 
 function closeUpPane(view: View, focused: Dimension, box: Box): Pane | undefined {
   const closeUp = view.items
