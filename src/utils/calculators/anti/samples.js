@@ -50,6 +50,13 @@ export default [
   sample('antiDive', 'inboard brakes', CAR, center(2400, 420), {brakes: 'inboard'}),
   sample('antiDive', 'fork', BIKE, {geometry: 'angle', armAngleDeg: -27, frontBrakePct: 100}),
   sample('antiLift', 'swingarm', BIKE, center(590, 450), {frontBrakePct: 70}),
+  sample(
+    'antiLift',
+    'pickup in bump',
+    {...PICKUP, geometry: 'links', travelMm: 80},
+    link('lower', 60, 360, 900, 450),
+    link('upper', 0, 620, 640, 610),
+  ),
   sample('antiLift', 'torsion-axle trailer', body(4800, 1000, 330), center(150, 360), {
     frontBrakePct: 50,
   }),

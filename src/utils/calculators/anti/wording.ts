@@ -3,16 +3,7 @@ import type {End} from '../../../types/field';
 import type {VehicleType} from '../../../types/records';
 import {MORE} from '../../engine/fields';
 import type {Choices, Layout} from './fields';
-import {
-  CENTER_X,
-  CENTER_Z,
-  GEOMETRIES,
-  isAtHub,
-  layoutOf,
-  needsWheelCenter,
-  SLOPE_DEG,
-  WAYS,
-} from './fields';
+import {GEOMETRIES, isAtHub, layoutOf, needsWheelCenter, WAYS} from './fields';
 
 const ABOUT: Partial<Record<Layout, string>> = {
   instantCenter: 'The point that the wheel swings about, such as a trailing arm’s pivot',
@@ -73,7 +64,7 @@ export function resultsOf<const Key extends string>(
 ) {
   const isFront = end === 'front';
   const missing = 'The instant center is straight above or below the axle';
-  const angle = {quantity: 'angle', usual: SLOPE_DEG} as const;
+  const angle = {quantity: 'angle', usual: [-50, 85]} as const;
   const center = {
     quantity: 'length',
     signed: true,
@@ -82,7 +73,7 @@ export function resultsOf<const Key extends string>(
   } as const;
   const group = 'Change from ride height';
   return {
-    antiPct: {label, quantity: 'percent', usual: [-200, 300], missing, solveBy},
+    antiPct: {label, quantity: 'percent', usual: [-300, 700], missing, solveBy},
     sideViewAngleDeg: {...angle, label: 'Side-view angle', missing, plotWith: 'fullAntiAngleDeg'},
     fullAntiAngleDeg: {
       ...angle,
@@ -92,9 +83,9 @@ export function resultsOf<const Key extends string>(
     linkCenterXMm: {
       ...center,
       label: `Instant center, ${WAYS[end].toward} the axle`,
-      usual: CENTER_X,
+      usual: [-50_000, 50_000],
     },
-    linkCenterZMm: {...center, label: 'Instant center height', usual: CENTER_Z},
+    linkCenterZMm: {...center, label: 'Instant center height', usual: [-5000, 8000]},
     axleShiftMm: {
       label: 'Axle shift',
       quantity: 'length',
