@@ -4,12 +4,13 @@ import {allFields} from '../engine/sweep';
 import {anyInputs, between, holds, plausibleInputs, resultsOf} from '../testing/support';
 import storedKeys from './reference/stored-keys.json';
 
+const NEEDS = {torqueArm: {axle: 'solid'}, straight: {archMm: 120}};
+
 /** The defaults, and the defaults with each choice changed in turn. */
 const everyChoice = ({fields}) => [
   {},
   ...fields.flatMap(({key, options = []}) =>
-    // A torque arm needs a solid axle.
-    options.map(({value}) => ({[key]: value, ...(value === 'torqueArm' && {axle: 'solid'})})),
+    options.map(({value}) => ({[key]: value, ...NEEDS[value]})),
   ),
 ];
 

@@ -6,6 +6,7 @@ import type {Entries, VehicleType} from '../../types/records';
 import type {UnitSystem} from '../../types/units';
 import {defaultOf} from './form';
 import {handy} from './handy';
+import {withRowsSwitched} from './rowEdits';
 import {shownRows} from './rows';
 
 /** What examples are chosen for. */
@@ -70,10 +71,11 @@ export const startEntries = (calculator: Calculator, setting: Setting): Entries 
  */
 export function withExamples(
   calculator: Calculator,
-  {before, after, isTyping}: {before: Entries; after: Entries; isTyping: boolean},
+  {before, after: edited, isTyping}: {before: Entries; after: Entries; isTyping: boolean},
   setting: Setting,
 ): Entries {
   const {resolve = merged} = setting;
+  const after = withRowsSwitched(calculator, before, edited);
   const given = resolve(before);
   const {fields, values} = calculator.form(given);
   const wasShown = new Set(fields.map(({key}) => key));

@@ -1,61 +1,75 @@
 // The one module that knows how rows are spelled in the flat input map: "leaves.3.lengthMm".
-import type {Field, FieldSpec, Inputs, InputValue} from '../../types/field';
-import type {RowSet} from '../../types/rows';
+import type {Field, FieldSpec, Inputs} from '../../types/field';
+import type {Cells, Rows} from '../../types/rows';
 
-interface RowDefinition extends Omit<RowSet, 'rows' | 'columnLabels'> {
+type Key<Count extends string, Column extends string> = `${Count}.${number}.${Column}`;
+
+interface RowDefinition<Count extends string, Column extends string> extends Omit<
+  Rows,
+  'rows' | 'columnLabels'
+> {
+  readonly countKey: Count;
+  readonly columns: readonly Column[];
   readonly max: number;
-  readonly columns: (index: number) => Readonly<Record<string, FieldSpec>>;
+  readonly fieldsOf: (index: number) => Record<Column, FieldSpec & Pick<Field, 'shown'>>;
 }
 
-export const rowKey = (countKey: string, index: number, column: string) =>
-  `${countKey}.${index}.${column}`;
+export const rowKey = <Count extends string, Column extends string>(
+  countKey: Count,
+  index: number,
+  column: Column,
+): Key<Count, Column> => `${countKey}.${index}.${column}`;
 
-export function defineRows({max, columns, ...set}: RowDefinition): RowSet {
-  const row = (index: number): Field[] =>
-    Object.entries(columns(index)).map(([column, spec]) => ({
-      ...spec,
-      key: rowKey(set.countKey, index, column),
-      topic: `${set.countKey}.${column}`,
-      label: `${set.noun} ${index + 1} ${spec.label.toLowerCase()}`,
-    }));
+export function defineRows<const Count extends string, const Column extends string>({
+  max,
+  fieldsOf,
+  ...set
+}: RowDefinition<Count, Column>): Rows<Key<Count, Column>> {
+  const row = (index: number) => {
+    const specs = fieldsOf(index);
+    return set.columns.map(column => {
+      const spec: FieldSpec = specs[column];
+      return {
+        ...spec,
+        key: rowKey(set.countKey, index, column),
+        topic: `${set.countKey}.${column}`,
+        label: `${set.noun} ${index + 1} ${spec.label.toLowerCase()}`,
+      };
+    });
+  };
   return {
     ...set,
-    columnLabels: Object.values(columns(0)).map(({label}) => label),
+    columnLabels: set.columns.map(column => fieldsOf(0)[column].label),
     rows: Array.from({length: max}, (_, index) => row(index)),
   };
 }
 
+export const isRowCount = (set: Rows, count: unknown): count is number =>
+  typeof count === 'number' && Number.isInteger(count) && count > 0 && count <= set.rows.length;
+
 /** None while the count itself is invalid. */
-export function shownRows(set: RowSet, values: Inputs): RowSet['rows'] {
+export function shownRows(set: Rows, values: Inputs): Rows['rows'] {
   const count = values[set.countKey];
-  const isCount = typeof count === 'number' && Number.isInteger(count) && count > 0;
-  return isCount && count <= set.rows.length && set.shown(values) ? set.rows.slice(0, count) : [];
+  return isRowCount(set, count) && set.shown(values) ? set.rows.slice(0, count) : [];
 }
 
-type Draft = Record<string, InputValue | undefined>;
+export const isRowCell = (set: Rows | undefined, {key}: Pick<Field, 'key'>) =>
+  set !== undefined && key.startsWith(`${set.countKey}.`);
 
-/** Writes row `from` over row `to`. What `source` lacks is removed. */
-function copyRow(set: RowSet, {from, to}: {from: number; to: number}, source: Inputs, into: Draft) {
-  set.rows[to]?.forEach(({key}, column) => {
-    const sourceKey = set.rows[from]?.[column]?.key;
-    const value = sourceKey === undefined ? undefined : source[sourceKey];
-    if (value === undefined) delete into[key];
-    else into[key] = value;
-  });
-}
+/** What a map holds of one row. */
+export const cellsAt = ({countKey, columns}: Rows, values: Inputs, index: number): Cells =>
+  Object.fromEntries(columns.map(column => [column, values[rowKey(countKey, index, column)]]));
 
-/** Adds a copy of the last row, except for values that were typed there before the count fell. */
-export function withRowAdded(set: RowSet, own: Inputs, values: Inputs): Inputs {
-  const count = shownRows(set, values).length;
-  const copy: Draft = {};
-  copyRow(set, {from: count - 1, to: count}, values, copy);
-  return {...copy, ...own, [set.countKey]: count + 1};
-}
+/** A row's values under their keys in the flat map. */
+export const keyed = ({countKey}: Rows, index: number, cells: Cells): Inputs =>
+  Object.fromEntries(
+    Object.entries(cells).map(([column, value]) => [rowKey(countKey, index, column), value]),
+  );
 
-/** Removes one row and moves up every later one, shown or not. */
-export function withRowRemoved(set: RowSet, own: Inputs, values: Inputs, index: number): Inputs {
-  const source = {...own, ...values};
-  const next: Draft = {...own, [set.countKey]: shownRows(set, values).length - 1};
-  for (let to = index; to < set.rows.length; to++) copyRow(set, {from: to + 1, to}, source, next);
-  return next;
-}
+/** Each cell's example is what it holds, so that only an edit of the rows ever changes one. */
+export const heldCells = (set: Rows, values: Inputs) =>
+  Object.fromEntries(
+    Object.entries(values)
+      .filter(([key]) => isRowCell(set, {key}))
+      .map(([key, value]) => [key, typeof value === 'number' ? {exact: value} : value]),
+  );

@@ -26,15 +26,16 @@ export function resultsOf(id, inputs) {
 export const near = (expected, share = 1e-9) =>
   expect.closeTo(expected, -Math.log10(2 * share * (Math.abs(expected) || 1)));
 
-/** Inputs for a leaf-by-leaf pack, from [length, thickness, stage] rows. */
+/** Inputs for a leaf-by-leaf pack, from [length, thickness, stage, own arch] rows. */
 export const packOf = (rows, rest = {}) => ({
   method: 'pack',
   leaves: rows.length,
   ...Object.fromEntries(
-    rows.flatMap(([length, thickness, stage = 'main'], index) => [
+    rows.flatMap(([length, thickness, stage = 'main', arch], index) => [
       [`leaves.${index}.lengthMm`, length],
       [`leaves.${index}.thicknessMm`, thickness],
       [`leaves.${index}.stage`, stage],
+      ...(arch === undefined ? [] : [[`leaves.${index}.archMm`, arch]]),
     ]),
   ),
   ...rest,

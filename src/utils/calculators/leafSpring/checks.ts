@@ -1,11 +1,12 @@
-import type {Issue} from '../../../types/field';
-import {broken, NO_ISSUES} from '../../engine/unconverted/definition';
+import {allBroken, broken} from '../../engine/definition';
 import {SAME_POINT_MM} from '../../geometry/plane';
-import type {LeafSpring} from './formula';
-import {stageKey} from './leafRows';
-import type {Leaf} from './pack';
+import {leafKey} from './leafRows';
+import type {Leaf, LeafSpring} from './model/spring';
+import {mainLengthOf} from './model/spring';
 
-function checkMounting(spring: LeafSpring, mainLengthMm: number): readonly Issue[] {
+const CALLED = {overload: 'an overload', added: 'an added leaf', pulled: 'a pulled leaf'};
+
+function checkMounting(spring: LeafSpring, mainLengthMm: number) {
   const freeMm = mainLengthMm - spring.clampLengthMm;
   if (spring.clampLengthMm > 0 && freeMm < SAME_POINT_MM) {
     return broken('clampLengthMm', 'Must be less than the main leaf’s length, {0}', mainLengthMm);
@@ -17,27 +18,35 @@ function checkMounting(spring: LeafSpring, mainLengthMm: number): readonly Issue
         'Must be less than {0} either way, or the clamp reaches an eye',
         freeMm / 2,
       )
-    : NO_ISSUES;
+    : undefined;
 }
 
-function checkPack(spring: LeafSpring, leaves: readonly Leaf[]): readonly Issue[] {
-  let mainLengthMm = 0;
-  for (const {isOverload, lengthMm} of leaves) {
-    if (!isOverload && lengthMm > mainLengthMm) mainLengthMm = lengthMm;
-  }
+const checkArch = <const Key extends string>(key: Key, archMm: number | '', lengthMm: number) =>
+  archMm !== '' && Math.abs(archMm) > lengthMm / 3 + SAME_POINT_MM
+    ? broken(key, 'Must be at most a third of the length, {0}, either way', lengthMm / 3)
+    : undefined;
+
+function checkPack(spring: LeafSpring, leaves: readonly Leaf[], mainLengthMm: number) {
   if (mainLengthMm === 0) {
-    return broken(stageKey(0), 'Leaf 1 or another must be a main leaf: all are overloads');
+    return broken(leafKey(0, 'stage'), 'Leaf 1 or another must be a main leaf');
   }
-  const issues: Issue[] = [];
-  leaves.forEach(({lengthMm}, index) => {
-    if (lengthMm <= mainLengthMm + SAME_POINT_MM) return;
-    const message = `Leaf ${index + 1} is an overload longer than the main leaf`;
-    issues.push({key: stageKey(index), message});
+  const ofRows = leaves.map(({lengthMm, stage, archMm}, index) => {
+    if (stage !== 'main' && lengthMm > mainLengthMm + SAME_POINT_MM) {
+      const message = `Leaf ${index + 1} is ${CALLED[stage]} longer than the main leaf`;
+      return broken(leafKey(index, 'stage'), message);
+    }
+    return archMm === '' ? undefined : checkArch(leafKey(index, 'archMm'), archMm, lengthMm);
   });
-  return issues.concat(checkMounting(spring, mainLengthMm));
+  return allBroken([
+    allBroken(ofRows),
+    spring.archMm === '' && leaves.some(({archMm}) => archMm !== '')
+      ? broken('archMm', 'Enter the pack’s arch, to compare the added leaf’s with')
+      : checkArch('archMm', spring.archMm, mainLengthMm),
+    checkMounting(spring, mainLengthMm),
+  ]);
 }
 
-function checkEqualLeaves(spring: LeafSpring): readonly Issue[] {
+function checkEqualLeaves(spring: LeafSpring) {
   const {method, leaves, thicknessMm} = spring;
   if (method === 'quick' && spring.extraFullLengthLeaves >= leaves) {
     return broken(
@@ -48,10 +57,31 @@ function checkEqualLeaves(spring: LeafSpring): readonly Issue[] {
   }
   return method === 'parabolic' && spring.tipThicknessMm > thicknessMm + SAME_POINT_MM
     ? broken('tipThicknessMm', 'Must be at most the center thickness, {0}', thicknessMm)
-    : NO_ISSUES;
+    : undefined;
 }
 
-export const checkLeafSpring = (spring: LeafSpring, rows: readonly Leaf[]) =>
-  spring.method === 'pack'
-    ? checkPack(spring, rows)
-    : checkEqualLeaves(spring).concat(checkMounting(spring, spring.lengthMm));
+function checkLength(spring: LeafSpring, mainLengthMm: number) {
+  if (spring.lengthBy === 'straight' && spring.archMm === '') {
+    return broken('archMm', 'Enter the arch, which a length straight across needs');
+  }
+  return (
+    checkArch('archMm', spring.archMm, spring.lengthMm) ??
+    (mainLengthMm > 0
+      ? checkMounting(spring, mainLengthMm)
+      : broken('eyeHeightMm', 'Is too much for a spring of this length'))
+  );
+}
+
+export function checkLeafSpring(spring: LeafSpring, rows: readonly Leaf[]) {
+  const mainLengthMm = mainLengthOf(spring, rows);
+  return spring.method === 'pack'
+    ? checkPack(spring, rows, mainLengthMm)
+    : allBroken([checkEqualLeaves(spring), checkLength(spring, mainLengthMm)]);
+}
+
+/** A measurement taken on the vehicle means nothing without the load that was on it. */
+export const needsLoad = ({archAt}: Pick<LeafSpring, 'archAt'>) =>
+  broken(
+    'loadKg',
+    `Enter the load under which the ${archAt === 'loaded' ? 'arch' : 'gap'} was measured`,
+  );

@@ -1,128 +1,88 @@
-import type {Inputs} from '../../../types/field';
-import {elasticModulus} from '../../engine/unconverted/commonFields';
-import {defineCalculator} from '../../engine/unconverted/definition';
-import {broken, NO_ISSUES, unlessBroken} from '../../engine/unconverted/definition';
-import {
-  choice,
-  coordinate,
-  count,
-  mass,
-  optional,
-  size,
-  sizeOrZero,
-} from '../../engine/unconverted/fields';
-import {GRAVITY} from '../../units/units';
-import {checkLeafSpring} from './checks';
-import type {LeafSpring} from './formula';
-import {prepareLeafSpring} from './formula';
+import {defineCalculator} from '../../engine/defineCalculator';
+import {cannotAssemble} from '../../engine/definition';
+import {checkLoad} from '../load/checks';
+import {loadAdaptations, loadEnd} from '../load/fields';
+import {wheelLoad} from '../load/formula';
+import {checkLeafSpring, needsLoad} from './checks';
+import {drawLeafSpring} from './drawing/sideView';
+import {leafExamples} from './examples';
+import type {LeafValues} from './fields';
+import {fields, shown} from './fields';
+import {leafGraphs} from './graphs';
 import {help} from './help';
-import {hasOverload, isPack, leafRows, leavesOf, MAX_LEAVES} from './leafRows';
-import {sketchLeafSpring} from './sketch';
+import {leafRows, leavesOf} from './leafRows';
+import {prepareLeafSpring} from './model/formula';
+import {isMeasuredLoaded} from './model/packs';
+import type {LeafSpring} from './model/spring';
+import {leafNotes, whyNot} from './notes';
+import {resultAdaptations, results} from './results';
 
-const isQuick = (values: Inputs) => values.method === 'quick';
-const notPack = (values: Inputs) => !isPack(values);
-const withLoad = (values: Inputs) => values.loadKg !== '';
+const LENGTH_HINTS = {
+  curve: 'Eye center to eye center, following the curve',
+  straight: 'Straight between the eye centers, taken when the arch is',
+  quarter: 'The whole main leaf, following the curve',
+};
 
-const GRAPHED_SAG_MM = 100;
+const SHACKLE_HINTS = {
+  compression: 'The spring’s eye hangs below the shackle’s frame bolt',
+  tension: 'The spring’s eye stands above the shackle’s frame bolt',
+};
 
-/** Sag by load, out to half again the present load or the overload's, or else a usual sag. */
-function graphs(spring: LeafSpring & Inputs & {loadKg: number | ''}) {
-  const {rateNPerMm, overloadLoadKg = 0} = prepareLeafSpring(
-    spring,
-    leavesOf(spring),
-  )({loadKg: ''});
-  const knownKg = Math.max(spring.loadKg || 0, overloadLoadKg);
-  const heaviestKg = 1.5 * knownKg || (rateNPerMm * GRAPHED_SAG_MM) / GRAVITY;
-  const max = Number(heaviestKg.toPrecision(2));
-  return [{label: 'Sag by load', result: 'sagMm', variable: 'loadKg', min: max / 20, max}];
+function prepare(spring: Pick<LeafValues, keyof LeafSpring>) {
+  const rows = leavesOf(spring);
+  return checkLeafSpring(spring, rows) ?? prepareLeafSpring(spring, rows);
 }
 
-export const leafSpring = defineCalculator({
+function solve(values: LeafValues, modelUnder: ReturnType<typeof prepareLeafSpring>) {
+  const load = wheelLoad(values, values.loadKg);
+  if (!load && isMeasuredLoaded(values)) return needsLoad(values);
+  const broken = checkLoad(values, values.loadKg);
+  if (broken) return broken;
+  const model = modelUnder(load);
+  return model.failure ? cannotAssemble<never>(whyNot(model.failure), model.results) : model;
+}
+
+export const leafSpring = defineCalculator(fields, {
   id: 'leafSpring',
   title: 'Leaf spring',
-  summary: 'Quick, leaf by leaf or parabolic, with overloads',
+  summary: 'Rate, sag, add-a-leaf lift and shackle angle',
   group: 'Springs & bars',
-  fields: {
-    method: choice('Method', [
-      {value: 'quick', label: 'Quick'},
-      {value: 'pack', label: 'Leaf by leaf'},
-      {value: 'parabolic', label: 'Parabolic'},
-    ]),
-    shape: choice(
-      'Shape',
-      [
-        {value: 'semi', label: 'Semi-elliptic'},
-        {value: 'quarter', label: 'Quarter-elliptic'},
-      ],
-      {more: true},
-    ),
-    leaves: count(1, MAX_LEAVES)('Number of leaves', 5),
-    lengthMm: size('Length along the leaf', 1200, {
-      shown: notPack,
-      hint: 'Eye to eye, following the curve. For a quarter-elliptic, the whole leaf',
-    }),
-    widthMm: size('Leaf width', 60),
-    thicknessMm: size('Thickness of one leaf', 8, {shown: notPack, hint: 'At the center'}),
-    extraFullLengthLeaves: count(0, MAX_LEAVES - 1)('Extra full-length leaves', 0, {
-      shown: isQuick,
-      more: true,
-      hint: 'Besides the main leaf',
-    }),
-    tipThicknessMm: size('Thickness at the tip', 5, {shown: ({method}) => method === 'parabolic'}),
-    overloadTravelMm: sizeOrZero('Travel until the overload touches', 75, {
-      shown: hasOverload,
-      hint: 'Axle travel, from the unloaded spring',
-    }),
-    clampLengthMm: sizeOrZero('Clamp length', 0, {
-      more: true,
-      hint: 'About half the U-bolt spacing',
-    }),
-    pinOffsetMm: coordinate('Center pin offset', 0, {
-      shown: ({shape}) => shape === 'semi',
-      more: true,
-      hint: 'From the middle of the main leaf',
-    }),
-    elasticModulusMpa: elasticModulus(),
-    loadKg: optional(
-      mass('Load on this spring', '', {more: true, hint: 'Adds sag, frequency and stress'}),
-    ),
-  },
-  rowSet: leafRows,
-  results: {
-    rateNPerMm: {label: 'Spring rate', quantity: 'rate'},
-    rateHighNPerMm: {
-      label: 'Upper bound, all leaves full length',
-      quantity: 'rate',
-      shown: isQuick,
-      bound: 'high',
-    },
-    rateLowNPerMm: {label: 'Spring rate, low end', quantity: 'rate', shown: isPack, bound: 'low'},
-    overloadRateNPerMm: {label: 'Rate on the overload', quantity: 'rate', shown: hasOverload},
-    overloadRateLowNPerMm: {
-      label: 'Rate on the overload, low end',
-      quantity: 'rate',
-      shown: hasOverload,
-    },
-    overloadLoadKg: {label: 'Overload touches at', quantity: 'mass', shown: hasOverload},
-    sagMm: {label: 'Sag under the load', quantity: 'length', shown: withLoad},
-    frequencyHz: {label: 'Natural frequency', quantity: 'frequency', shown: withLoad},
-    stressMpa: {label: 'Peak bending stress', quantity: 'modulus', shown: withLoad},
-  },
-  varying: ['loadKg'],
-  prepare: spring => {
-    const rows = leavesOf(spring);
-    return unlessBroken(checkLeafSpring(spring, rows), () => prepareLeafSpring(spring, rows));
-  },
-  notes: spring =>
-    isQuick(spring) && spring.leaves === 1
-      ? broken('leaves', 'For a single leaf of constant thickness, read the upper bound')
-      : NO_ISSUES,
-  cautions: [
-    'A rate is not a load rating.',
-    'Shackle angle and friction change the installed rate.',
-    'The quick formula assumes an ideally stepped pack, and reads low for most real ones.',
+  rows: {set: leafRows, after: 'widthMm', shown: leafRows.shown},
+  shown,
+  varying: [
+    'loadKg',
+    'axleMassKg',
+    'massKg',
+    'frontWeightPct',
+    'unsprungMassKg',
+    'addedLoadKg',
+    'addedBehindAxleMm',
+    'wheelbaseMm',
   ],
-  graphs,
-  sketch: spring => sketchLeafSpring(spring, leavesOf(spring)),
+  prepare,
+  solve,
+  results,
+  adapt: {
+    ...loadAdaptations,
+    ...resultAdaptations,
+    lengthMm: ({shape, lengthBy}) => ({hint: LENGTH_HINTS[shape === 'quarter' ? shape : lengthBy]}),
+    // A length straight across means nothing without it.
+    archMm: ({lengthBy}) => (lengthBy === 'straight' ? {fold: undefined} : undefined),
+    shackleType: ({shackleType}) => ({hint: SHACKLE_HINTS[shackleType]}),
+  },
+  end: loadEnd,
+  examples: leafExamples,
+  notes: leafNotes,
+  cautions: ({method, archMm, knownRateNPerMm}) => [
+    'A rate is not a load rating.',
+    archMm === ''
+      ? 'Shackle angle and friction change the installed rate. “On the vehicle” works out the first.'
+      : 'Friction between the leaves, and the bushings, add to the installed rate.',
+    method === 'quick' &&
+      knownRateNPerMm === '' &&
+      'The quick formula assumes an ideally stepped pack, and reads low for most real ones.',
+  ],
+  graphs: leafGraphs,
+  draw: drawLeafSpring,
   help,
 });

@@ -1,5 +1,7 @@
 import {topic} from '../../engine/definition';
 import {elasticModulusHelp} from '../commonFields';
+import {loadHelp} from '../load/help';
+import {mountHelp} from './mountHelp';
 
 const QUICK = 'Quick: k = 8·E·N·b·t³ ÷ (3·L³)';
 const CURVE =
@@ -13,15 +15,21 @@ const LENGTHS =
 const THICKNESSES =
   '6–10 mm (0.24–0.39 in), and 12–20 mm (0.5–0.8 in) for overloads and parabolic leaves.';
 const SECOND_STAGE = '1.5 to 3 times the first-stage rate.';
+const FULL_LENGTH = 'The same working, with k = 4·E·N·b·t³ ÷ L³';
+const STIFFEST =
+  'at the upper bound of the rate, with every leaf full length. Quick reads low for most real packs, so expect something between the two.';
+const SIDE = 'From the center pin to one eye, along the main leaf. Check it against the spring.';
 
 export const help = {
+  ...loadHelp,
+  ...mountHelp,
   about: topic(
-    'Finds the rate of one leaf spring. Quick suits equal leaves in even steps; Leaf by leaf suits a real, mixed pack.\n\nAgainst three makers’ first-stage rates, the quick formula was 13–33 % low, and leaf by leaf, with assumed equal length steps, was 2–6 % low. No measured rate with full leaf dimensions has been found. Friction, shackles, arch and tapered tips are not modelled.',
+    'Finds the rate of one leaf spring, and from its load, arch and hangers, how it stands on the vehicle. Quick suits equal leaves in even steps; Leaf by leaf suits a real, mixed pack.\n\nOn four real springs, Quick was from 37 % low to 7 % high, and Leaf by leaf from 30 % low to 32 % high. The last was the only measured one, and its leaves are grooved and tapered. If you have the maker’s rate or a bench test, enter it as the known rate under More: that gets closer than any formula can. Friction, bushings and tapered tips are not modelled.',
     `${QUICK}, where E is the elastic modulus, N the leaves, b their width, t their thickness and L the length.`,
     RATES,
   ),
   method: topic(
-    'Quick takes every leaf to have one thickness and evenly stepped lengths. Leaf by leaf takes each leaf’s own size, so use it for mixed packs, add-a-leafs, pulled leaves and overloads. Parabolic is for full-length leaves that thin toward their ends.',
+    'Quick takes every leaf to have one thickness and evenly stepped lengths. Leaf by leaf takes each leaf’s own size, so use it for mixed packs, add-a-leafs, pulled leaves and overloads. Until you change a leaf, it starts from the spring that you typed, in even steps. Parabolic is for full-length leaves that thin toward their ends.',
     `${QUICK}. Leaf by leaf: ${CURVE}`,
     'Most real packs are stiffer than Quick says.',
   ),
@@ -31,14 +39,19 @@ export const help = {
     'Nearly all are semi-elliptic.',
   ),
   leaves: topic(
-    'N, the leaves in one spring, counting the main leaf. In Quick, leave out an overload that is not touching. In Leaf by leaf, this is the number of rows.',
+    'N, the leaves in one spring, counting the main leaf. Leave out an overload that is not touching. Leaf by leaf keeps its own count.',
     QUICK,
     '3–9, or 1–3 for parabolic springs.',
   ),
   lengthMm: topic(
-    'L, from the center of one eye to the center of the other, with the tape following the curve of the main leaf. The straight distance is shorter, and makes the rate read high.',
+    'L, from the center of one eye to the center of the other, with the tape following the curve of the main leaf. If you have the straight distance, as trailer springs are sold, choose Straight across: taken for L, it would make the rate read high.',
     `${QUICK}. A spring 10 % longer is 25 % softer.`,
     LENGTHS,
+  ),
+  lengthBy: topic(
+    'Along the leaf is the length that the formulas need. Straight across is the shorter distance between the eye centers, which catalogs give for trailer springs. It needs the arch, measured at the same time.',
+    'L = 2·(ρ + e)·asin(c ÷ 2ρ), where c is the straight length, e the eye height, r = arch − e and ρ = (c² ÷ 4 + r²) ÷ 2r',
+    'Along the leaf is 2–6 % the longer.',
   ),
   widthMm: topic(
     'b, measured across one leaf. All leaves are taken to have this width.',
@@ -71,12 +84,27 @@ export const help = {
     THICKNESSES,
   ),
   'leaves.stage': topic(
-    'A main leaf works all the time. An overload is the thick, flat leaf that stands clear at its tips until the spring has sagged onto it.',
-    'The first stage uses the main leaves, and the second uses all of them.',
+    'A main leaf works all the time. An overload is the thick, flat leaf that stands clear at its tips until the spring has sagged onto it.\n\nTo try a change, mark a leaf Added if you mean to put it in, or Pulled if you mean to take it out. Measure the arch and the gap on the pack as it is now. Every result is then of the pack as it will be, with the rate before and the change of ride height beside it.',
+    'The pack as it is has the main and pulled leaves. As it will be, it has the main and added ones. Both have the overloads.',
     'Pickups often have one or two overloads; trailers seldom have any.',
   ),
+  'leaves.archMm': topic(
+    'The arch of the new leaf before it goes in: from a straight edge across its tips down to its middle. An add-a-leaf with more curve than the pack lifts more than its stiffness alone would. It needs the pack’s arch too.',
+    'Its curvature is 8h ÷ (l² − 4h² ÷ 3). The pack takes the mean of its leaves’ curvatures, weighted by their stiffness.',
+    '100–220 mm (4–9 in) for a long add-a-leaf.',
+  ),
+  overloadBy: topic(
+    'The gap is what you can see and measure on the vehicle, and needs the load that is on the spring. The travel is the figure on a spring drawing. They are not the same number.',
+    'The tip of an overload moves less than the axle, so a gap of 20 mm (0.8 in) can be 60 mm (2.4 in) of travel.',
+    'Use the gap, unless you have the drawing.',
+  ),
+  overloadGapMm: topic(
+    'The gap between the tip of the longest overload and the leaf above it, with the vehicle on its wheels and without the added load. If the pin is off center, measure on the longer side.',
+    'Each newton closes it by the sum, from the clamp to the tip, of the bend at each place × its distance from the tip.',
+    '10–50 mm (0.4–2 in) on an empty pickup.',
+  ),
   overloadTravelMm: topic(
-    'How far the axle rises, starting from the unloaded spring, before the overload touches. Add the sag that the spring has now to the travel that is left before contact.',
+    'How far the axle rises, starting from the unloaded spring, before the overload touches. It is not the gap that you can see: for that, choose the gap.',
     CONTACT,
     '75–175 mm (3–7 in).',
   ),
@@ -86,13 +114,18 @@ export const help = {
     '40–80 mm (1.5–3 in). Leave 0 to compare with an unclamped spring.',
   ),
   pinOffsetMm: topic(
-    'How far the center pin is from the middle of the main leaf: half the difference between its distances to the two eyes. The direction does not change the rate.',
+    'How far the center pin is from the middle of the main leaf: half the difference between its distances to the two eyes. It is positive when the pin is farther from the fixed eye. The direction does not change the rate, but it does change the ride height on a shackle.',
     'The sides take s = ½ + offset ÷ L and 1 − s of every leaf’s length, and carry 1 − s and s of the load.',
-    '0–125 mm (0–5 in).',
+    'Up to 125 mm (5 in), most often toward the fixed eye.',
+  ),
+  knownRateNPerMm: topic(
+    'The maker’s rate, or one from a bench test, of the pack as it is and before any overload touches. Sag, ride height and the effect of a new leaf are all scaled to it. To test a spring, lay it on its eyes so that they can slide, put a known weight on the pin, and divide the weight by the drop.',
+    'The elastic modulus is scaled so that the pack as it is has this rate.',
+    RATES,
   ),
   elasticModulusMpa: elasticModulusHelp(QUICK),
   loadKg: topic(
-    'The sprung mass on this one spring. Weigh the axle, take off the axle itself with its wheels, and halve what is left.',
+    'The sprung mass on this one spring, before any added load. If you have a scale reading for the axle or the whole vehicle, choose that above, and it is worked out for you.',
     'Sag = load × g ÷ rate',
     '200–900 kg (440–2,000 lb).',
   ),
@@ -107,9 +140,24 @@ export const help = {
     '1.5 times the plain quick rate.',
   ),
   rateLowNPerMm: topic(
-    'The rate if the leaves touch only at their tips instead of along their length. The two models give a range, and neither counts friction.',
+    'The rate if the leaves touch only at their tips instead of along their length. The two models give a range, and neither counts friction. A real pack can lie outside it.',
     TIPS,
     '3–10 % under the headline rate.',
+  ),
+  rateBeforeNPerMm: topic(
+    'The rate of the pack as it is: with the pulled leaves, and without the added ones.',
+    CURVE,
+    RATES,
+  ),
+  rateChangePct: topic(
+    'How much stiffer the pack will be with the added leaves in and the pulled ones out.',
+    'Rate ÷ rate before − 1',
+    'A long add-a-leaf adds 20–40 %.',
+  ),
+  rideHeightChangeMm: topic(
+    'How much higher this corner will stand once the leaves are changed. Negative is lower. Without arches it counts only the change of rate. It leaves out the thickness of the leaf itself, which adds to the lift if the spring sits on top of the axle.',
+    'The height of the pack as it will be, less that of the pack as it is, both under the full load',
+    '25–60 mm (1–2.5 in) for an add-a-leaf.',
   ),
   overloadRateNPerMm: topic(
     'The rate of the whole pack once the overload is working. A real overload comes in gradually; here it comes in at once.',
@@ -123,22 +171,32 @@ export const help = {
   ),
   overloadLoadKg: topic(
     'The load on this one spring at which the overload begins to work.',
-    CONTACT,
+    `${CONTACT}. With an arch, it is the load that the mounted spring carries there.`,
     'Somewhat above the unladen load, so that the empty vehicle rides on the soft stage.',
   ),
   sagMm: topic(
-    'How far the spring flattens from its free arch under the load, through both stages if it reaches the overload.',
-    'Load × g ÷ rate, for each stage in turn',
+    'How far the vehicle settles on the spring under the full load, through both stages if it reaches the overload.',
+    'Load × g ÷ rate, for each stage in turn. With an arch, it is the change of ride height from the free spring.',
     '75–175 mm (3–7 in) on cars and trucks, and 15–40 mm (0.6–1.6 in) on trailers.',
   ),
+  sagLowMm: topic(`The sag ${STIFFEST}`, FULL_LENGTH, 'Two thirds of the sag.'),
+  addedSagMm: topic(
+    'How much lower this corner stands with the added load on. It is negative where that load lifts this end.',
+    'The sag under the full load, less the sag without the added load',
+    '25–60 mm (1–2.5 in) for a pickup under a heavy tongue.',
+  ),
+  addedSagLowMm: topic(`The squat ${STIFFEST}`, FULL_LENGTH, 'Two thirds of the squat.'),
   frequencyHz: topic(
-    'How fast this load would bounce on the spring, at the rate of the stage that it reaches. Friction between the leaves makes small bumps feel stiffer.',
+    'How fast the full load would bounce on the spring, at the installed rate if there is one, and else at the rate of the stage that it reaches. Friction between the leaves makes small bumps feel stiffer.',
     'f = √(rate ÷ load) ÷ 2π, with the rate in N/m and the load in kg',
     '1.3–2.2 Hz on cars and trucks, and 2.5–4 Hz on trailers.',
   ),
+  frequencyHighHz: topic(`The frequency ${STIFFEST}`, FULL_LENGTH, '1.22 times the frequency.'),
   stressMpa: topic(
     'The highest nominal bending stress in any leaf, at rest under the load. Bumps, axle wrap, the pin hole and assembly stresses add to it, so it is not a load rating.',
     'M·t ÷ (2·ΣI), at the clamp and, leaf by leaf, just beyond each tip. Quick takes full-length leaves to be nipped so that all share the stress equally.',
-    '350–600 MPa (50–87 ksi) at rest.',
+    '350–600 MPa (50–87 ksi) at rest. Over 700 MPa (102 ksi) leaves little for bumps.',
   ),
+  longSideMm: topic(SIDE, 'L ÷ 2 + offset', '50–60 % of the length.'),
+  shortSideMm: topic(SIDE, 'L ÷ 2 − offset', '40–50 % of the length.'),
 };
