@@ -6,7 +6,7 @@ export type Pen = readonly [Ink, PathProps & {strokeWidth?: number}];
 
 /** In the order in which they are painted. Yellow is kept for the highlight, and for what is new. */
 export const pensOf = ({colors, isDark}: Theme): Pen[] => [
-  ['body', {stroke: colors.border, strokeWidth: 1, fill: colors.ground}],
+  ['body', {stroke: colors.border, strokeWidth: 1, fill: colors.rule, fillOpacity: 0.3}],
   ['hatch', {stroke: colors.border, strokeWidth: 1}],
   ['ground', {stroke: colors.ink, strokeWidth: 1.5}],
   ['tire', {stroke: colors.border, strokeWidth: 1.2, fill: colors.rule, fillOpacity: 0.6}],
@@ -46,11 +46,11 @@ export const focusPensOf = ({colors, isDark}: Theme): Pen[] => [
     {
       stroke: colors.accent,
       strokeWidth: 6,
-      strokeOpacity: isDark ? 0.35 : 0.55,
+      strokeOpacity: isDark ? 0.22 : 0.55,
       strokeLinecap: 'round',
     },
   ],
   ['focusWitness', {stroke: colors.accentLine, strokeWidth: 1}],
-  ['focus', {stroke: colors.accentLine, strokeWidth: 1.6}],
-  ['focusArrowhead', {stroke: colors.accentLine, strokeWidth: 1.4, fill: colors.accentLine}],
+  ['focus', {stroke: colors.accentLine, strokeWidth: 1.3}],
+  ['focusArrowhead', {stroke: colors.accentLine, strokeWidth: 1.2, fill: colors.accentLine}],
 ];

@@ -1,16 +1,12 @@
 import fc from 'fast-check';
-import {existsSync, readdirSync} from 'node:fs';
 import {CALCULATORS} from '.';
 import {layOut} from '../drawing/layout';
 import {pick} from '../drawing/layout/pick';
 import {middleOf} from '../geometry/box';
 import {pointAlong} from '../geometry/polyline';
 import {clashesOf, describerOf, dimensionsOf, notFinite} from '../testing/drawings';
+import {samplesOf} from '../testing/samples';
 import {anyInputs, between, holds, plausibleInputs} from '../testing/support';
-
-const SAMPLES = readdirSync(__dirname)
-  .filter(folder => existsSync(`${__dirname}/${folder}/samples.js`))
-  .flatMap(folder => require(`./${folder}/samples`).default);
 
 const PHONE = {width: 360, height: 160};
 /** A phone, the narrowest one with its keyboard up, and the wide column. */
@@ -50,15 +46,11 @@ function reachable(diagram, describe) {
 }
 
 const DRAWN = CALCULATORS.filter(
-  calculator =>
-    calculator.outcome({}).draw() && SAMPLES.some(sample => sample.calculator === calculator.id),
+  calculator => calculator.outcome({}).draw() && samplesOf(calculator).length > 0,
 );
 
 describe.each(DRAWN)('$id', calculator => {
-  const samples = [
-    {name: 'the defaults', inputs: {}},
-    ...SAMPLES.filter(sample => sample.calculator === calculator.id),
-  ];
+  const samples = [{name: 'the defaults', inputs: {}}, ...samplesOf(calculator)];
 
   test('every length and angle has a dimension, in every mode', () => {
     const seen = new Set();

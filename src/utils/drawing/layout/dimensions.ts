@@ -2,6 +2,7 @@
 import type {Describe, Dimension, Reading} from '../../../types/diagram';
 import type {Target, TextLine} from '../../../types/layout';
 import {contains, nearestIn} from '../../geometry/box';
+import {lengthOf} from '../../geometry/polyline';
 import {bestFigures, headsOf, markFigure} from './choice';
 import {figuresOf} from './figures';
 import {lettered, sizeOfText} from './lettering';
@@ -30,6 +31,12 @@ function wordings({dimension, reading}: Entry, isTerse: boolean): TextLine[][] {
   const [name, value] = [lettered('name', words), lettered('value', reading.text)];
   if (!reading.text || dimension.measure.type === 'callout') return [[...name, ...value]];
   return isTerse || words.length > LONGEST_NAME ? [value] : [[...name, ...value], value];
+}
+
+/** A dimension of 0, or a callout with no value, says nothing until it has focus. */
+function isIdle({dimension: {measure}, reading}: Entry) {
+  if (measure.type === 'callout') return !reading.text;
+  return measure.type === 'angle' ? measure.sweepDeg === 0 : lengthOf(pointsOf(measure)) === 0;
 }
 
 /** Where a dimension would lie, for a tap to find although it is not drawn. */
@@ -91,10 +98,10 @@ export function drawDimensions(
   for (const entry of queueOf(panes, describe)) {
     const {key} = entry.dimension;
     if (targets.get(key)?.label) continue;
-    const isTried = room > 0 && misses < MOST_MISSES;
+    const isTried = room > 0 && misses < MOST_MISSES && !isIdle(entry);
     const drawn = isTried ? drawDimension(sheet, entry, !!focus) : undefined;
     if (drawn) room--;
-    else misses++;
+    else if (isTried) misses++;
     targets.set(key, drawn ?? bareTarget(entry));
   }
   return [...targets.values()];

@@ -56,11 +56,12 @@ function arrowed(line: Outline, heading: Point): Pick<Figure, 'line' | 'heads'> 
   return {line: [before, ...line, after], heads: [arrowhead(before, start), arrowhead(after, end)]};
 }
 
-/** From a measured point to just past the dimension line. */
-const witness = (from: Point, to: Point): Outline => [
-  from,
-  moved(to, unit(minus(to, from)), OVERSHOOT),
-];
+/** From a measured point to just past the dimension line, or a tick if the point is on that line. */
+function witness(from: Point, to: Point, normal: Point): Outline {
+  return distance(from, to) < 1
+    ? [moved(to, normal, -OVERSHOOT), moved(to, normal, OVERSHOOT)]
+    : [from, moved(to, unit(minus(to, from)), OVERSHOOT)];
+}
 
 const sideCost = (toward: Point, side?: Side) =>
   side && dot(toward, SIDES[side]) < 0 ? WRONG_SIDE : 0;
@@ -85,7 +86,7 @@ function straight(from: Point, to: Point, {axis, side, clear = 0, floor}: Run): 
     const [start, end] = [moved(from, normal, shift), moved(to, normal, shift - skew)];
     return {
       ...arrowed([start, end], heading),
-      witnesses: [witness(from, start), witness(to, end)],
+      witnesses: [witness(from, start, normal), witness(to, end, normal)],
       cost,
     };
   };
@@ -107,13 +108,17 @@ function curved(points: Outline, side?: Side): Figure[] {
   const [start, end] = [points[0], points.at(-1)];
   if (!start || !end) return [];
   const heading = unit(minus(end, start));
+  const normal = normalTo(heading);
   return GAPS.slice(0, 4).flatMap(gap =>
     [-1, 1].map(way => {
       const line = offset(points, way * gap);
       return {
         ...arrowed(line, heading),
-        witnesses: [witness(start, line[0] ?? start), witness(end, line.at(-1) ?? end)],
-        cost: gap + sideCost(scaled(normalTo(heading), way), side),
+        witnesses: [
+          witness(start, line[0] ?? start, normal),
+          witness(end, line.at(-1) ?? end, normal),
+        ],
+        cost: gap + sideCost(scaled(normal, way), side),
       };
     }),
   );

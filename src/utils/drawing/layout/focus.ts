@@ -1,7 +1,7 @@
 // The highlighted dimension. It is drawn before any other, and always.
 import type {Dimension, Measure, Point, Reading} from '../../../types/diagram';
 import type {Focus, Outline, Target, TextLine} from '../../../types/layout';
-import {arc} from '../../geometry/plane';
+import {arc, distance} from '../../geometry/plane';
 import {pointAlong} from '../../geometry/polyline';
 import {bestFigures, headsOf, markFigure} from './choice';
 import type {Figure} from './figures';
@@ -15,13 +15,17 @@ import {GUIDE} from './sheet';
 import {ring} from './symbols';
 
 const SPOT = 1.5;
+const LEAST_SPOT_GAP = 14;
 
 /** What lights up besides the dimension line: the thing that is measured. */
 function glowsOf(measure: Measure, {project, scale}: Pane): Outline[] {
   const spot = (point: Point) => ring(project(point), SPOT);
   switch (measure.type) {
     case 'length':
-      return [spot(measure.from), spot(measure.to)];
+      // On a short one the spots would hide the arrows.
+      return scale * distance(measure.from, measure.to) < LEAST_SPOT_GAP
+        ? []
+        : [spot(measure.from), spot(measure.to)];
     case 'curve':
       return [measure.points.map(project)];
     case 'diameter':
@@ -64,7 +68,11 @@ export function drawFocused(
   {key, measure, name, datum}: Dimension,
   {label, text}: Reading,
 ): {focus: Focus; target: Target} | undefined {
-  const lines = [...lettered('focus', text || (name ?? label)), ...lettered('value', datum)];
+  const words = name ?? label;
+  const lines = [
+    ...lettered('focus', text || words),
+    ...lettered('value', datum ?? (text && words)),
+  ];
   const tag = placeTag(sheet, bestFigures(sheet, pane, measure, true), lines);
   if (!tag) return undefined;
   const {figure, place, isRow} = tag;

@@ -1,7 +1,7 @@
 // Titles, centers, notes and arrows.
 import type {Arrow, Name} from '../../../types/diagram';
 import type {Box, TextLine} from '../../../types/layout';
-import {boxAbout, clipped, contains, grown, middleOf} from '../../geometry/box';
+import {clipped, contains, grown, middleOf} from '../../geometry/box';
 import {minus, plus, polar, scaled, unit} from '../../geometry/plane';
 import {lettered, sizeOfText} from './lettering';
 import {reserve} from './paint';
@@ -13,7 +13,7 @@ import type {Sheet} from './sheet';
 import {DIMENSION, LABEL, PART} from './sheet';
 import {arrowhead, ring} from './symbols';
 
-const EDGE = 15;
+const EDGE = 10;
 const CENTER_RADIUS = 4.5;
 const ARROW_LENGTH = 20;
 /** The room at one end of a label for its pointer to a center that is out of view. */
@@ -29,11 +29,8 @@ export function drawTitle(sheet: Sheet, {view, box}: Pane) {
   const lines = lettered('title', view.title.toUpperCase());
   if (lines.length === 0) return;
   const size = sizeOfText(lines);
-  const x =
-    box.left === 0
-      ? EDGE + size.width / 2
-      : Math.min(middleOf(box).x, box.right - size.width / 2 - 2);
-  const place = {box: boxAbout({x, y: STRIP / 2 + 1}, size)};
+  const x = box.left === 0 ? EDGE + size.width / 2 : middleOf(box).x;
+  const place = {box: sheet.boxNear({x, y: STRIP / 2 + 1}, size)};
   if (sheet.isFree(place.box, LABEL | DIMENSION)) write(sheet, place, lines);
 }
 

@@ -9,12 +9,13 @@ import {projection} from '../../geometry/viewport';
 /** No part enters this strip along the top. It holds titles, and labels with no other place. */
 export const STRIP = 19;
 /** Room for dimension lines around the parts. */
-const MARGIN = {x: 16, top: 9, bottom: 23};
+const MARGIN = {x: 16, top: 9, bottom: 25};
 /** A lower drawing gives up its margins first. */
 const FULL_HEIGHT = 160;
 const LEAST_WIDTH = 104;
 /** A view after the first takes at most this share of the height. */
 const DETAIL_HEIGHT = 0.8;
+const FAVORED_SHARE = 0.5;
 const MOST_MAGNIFIED = 12;
 
 export interface Pane extends Projection {
@@ -82,15 +83,27 @@ function closeUpPane(view: View, focused: Dimension, box: Box): Pane | undefined
   return {view, box, isCloseUp: true, ...projection(bounds, roomIn(box))};
 }
 
+const sum = (values: readonly number[]) => values.reduce((total, each) => total + each, 0);
+
 /** The views after the first are squeezed in proportion, but never to a sliver. */
 function widthsFor(wanted: readonly number[], width: number) {
-  const sum = wanted.reduce((total, each) => total + each, 0);
-  if (sum <= width) return wanted.map(each => each + (width - sum) / wanted.length);
+  const total = sum(wanted);
+  if (total <= width) return wanted.map(each => each + (width - total) / wanted.length);
   const even = width / wanted.length;
   const rest = wanted
     .slice(1)
-    .map(each => Math.max(Math.min(LEAST_WIDTH, even), Math.min(even, (each * width) / sum)));
-  return [rest.reduce((left, each) => left - each, width), ...rest];
+    .map(each => Math.max(Math.min(LEAST_WIDTH, even), Math.min(even, (each * width) / total)));
+  return [width - sum(rest), ...rest];
+}
+
+/** A later view that holds the highlighted dimension grows at the others' cost. */
+function favoring(favorite: number, widths: readonly number[], wanted: readonly number[]) {
+  const [whole, present] = [sum(widths), widths[favorite] ?? 0];
+  const favored = Math.min(wanted[favorite] ?? 0, FAVORED_SHARE * whole);
+  if (favorite === 0 || favored <= present) return widths;
+  return widths.map((each, index) =>
+    index === favorite ? favored : (each * (whole - favored)) / (whole - present),
+  );
 }
 
 export function panesOf(
@@ -111,7 +124,7 @@ export function panesOf(
     const width = (heightOf(index) * shape.width) / shape.height || 0;
     return Math.min(size.width, width + (index === 0 ? 2 : 4) * MARGIN.x);
   });
-  const widths = widthsFor(wanted, size.width);
+  const widths = favoring(home ? views.indexOf(home) : 0, widthsFor(wanted, size.width), wanted);
 
   let left = 0;
   return views.map((view, index) => {

@@ -2,7 +2,7 @@
 import type {Point} from '../../../types/diagram';
 import type {Box, Outline} from '../../../types/layout';
 import type {Size} from '../../geometry/box';
-import {boxAbout, clipped, cornersOf, grown, nearestIn} from '../../geometry/box';
+import {clipped, cornersOf, grown, nearestIn} from '../../geometry/box';
 import {distance, unit} from '../../geometry/plane';
 import {eachSegment, lengthOf, pointAlong} from '../../geometry/polyline';
 import {STRIP} from './panes';
@@ -75,9 +75,9 @@ function touches(line: Outline, box: Box) {
 function inLine(sheet: Sheet, line: Outline, size: Size, avoid: number): Place | undefined {
   const ends = [line[0], line.at(-1)];
   for (const share of [0.5, 0.35, 0.65]) {
-    const box = boxAbout(pointAlong(line, share), size);
+    const box = sheet.boxNear(pointAlong(line, share), size);
     const hasStubs = ends.every(end => end && distance(end, nearestIn(box, end)) >= STUB);
-    if (hasStubs && sheet.isFree(grown(box, CLEARANCE), avoid)) return {box, isOverLine: true};
+    if (hasStubs && sheet.isFree(box, avoid, CLEARANCE)) return {box, isOverLine: true};
   }
   return undefined;
 }
@@ -102,8 +102,6 @@ export function placeNear(
   if (broken) return broken;
   const shares = lengthOf(line) > SHORT_LINE ? [0.5, 0.72, 0.28] : [0.5, 1, 0];
   const anchors = isPoint ? line : shares.map(share => pointAlong(line, share));
-  // A label near an edge slides along it instead of falling off.
-  const room = grown(sheet.box, -size.width / 2 - CLEARANCE, -size.height / 2 - CLEARANCE);
   for (const gap of reach.gaps) {
     for (const anchor of anchors) {
       for (const {way, heading} of WAYS) {
@@ -111,9 +109,8 @@ export function placeNear(
           x: anchor.x + heading.x * gap + (way.x * size.width) / 2,
           y: anchor.y + heading.y * gap + (way.y * size.height) / 2,
         };
-        const box = boxAbout(nearestIn(room, middle), size);
-        const cleared = grown(box, CLEARANCE);
-        if (!sheet.isFree(cleared, avoid) || touches(line, cleared)) continue;
+        const box = sheet.boxNear(middle, size);
+        if (!sheet.isFree(box, avoid, CLEARANCE) || touches(line, grown(box, CLEARANCE))) continue;
         if (witnesses.some(witness => touches(witness, box))) continue;
         if (gap <= LONGEST_WITHOUT_LEADER) return {box, isOverLine};
         const leader = [anchor, nearestIn(box, anchor)];
@@ -126,10 +123,8 @@ export function placeNear(
 
 /** The last resort: the free place in the top strip that is nearest to `at`. */
 export function placeInStrip(sheet: Sheet, at: Point, size: Size): Place | undefined {
-  const room = grown(sheet.box, -size.width / 2 - 1, 0);
-  const above = nearestIn(room, {x: at.x, y: STRIP / 2});
   for (let step = 0; step < sheet.box.right; step = step > 0 ? -step : 8 - step) {
-    const box = boxAbout({...above, x: above.x + step}, size);
+    const box = sheet.boxNear({x: at.x + step, y: STRIP / 2}, size);
     if (sheet.isFree(box, LABEL | DIMENSION)) return {box, leader: [at, nearestIn(box, at)]};
   }
   return undefined;

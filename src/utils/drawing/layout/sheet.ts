@@ -1,7 +1,7 @@
 import type {Point} from '../../../types/diagram';
 import type {Box, Ink, Label, Outline, Strokes} from '../../../types/layout';
 import type {Size} from '../../geometry/box';
-import {clipped} from '../../geometry/box';
+import {boxAbout, clipped, grown, nearestIn} from '../../geometry/box';
 import {eachSegment} from '../../geometry/polyline';
 
 /** What lies on a spot of the paper, as bits. */
@@ -87,18 +87,26 @@ export class Sheet {
     });
   }
 
-  /** Whether the box is on the paper, and clear of `bits`. */
-  isFree({left, top, right, bottom}: Box, bits: number) {
-    if (!(left >= 0 && top >= 0 && right <= this.box.right && bottom <= this.box.bottom))
-      return false;
+  /** Whether all within `clearance` of the box is clear of `bits`. */
+  isFree(box: Box, bits: number, clearance = 0) {
     const {cells, columns} = this;
-    const [first, span, last] = [cell(left), cell(right) - cell(left), cell(bottom)];
-    for (let row = cell(top); row <= last; row++) {
+    const first = Math.max(0, cell(box.left - clearance));
+    const span = Math.min(columns - 1, cell(box.right + clearance)) - first;
+    const last = Math.min(this.rows - 1, cell(box.bottom + clearance));
+    for (let row = Math.max(0, cell(box.top - clearance)); row <= last; row++) {
       for (let at = row * columns + first, end = at + span; at <= end; at++) {
         if ((cells[at] ?? 0) & bits) return false;
       }
     }
     return true;
+  }
+
+  /** The box of this size that is on the paper, and as nearly about `middle` as can be. */
+  boxNear(middle: Point, size: Size) {
+    return boxAbout(
+      nearestIn(grown(this.box, -size.width / 2 - 1, -size.height / 2 - 1), middle),
+      size,
+    );
   }
 
   private bitsAt(x: number, y: number) {
