@@ -36,9 +36,8 @@ function reachable(diagram, describe) {
   for (const focusedKey of reached) {
     const layout = layOut(diagram, {...PHONE, describe, focusedKey});
     for (const {line, label} of layout.targets) {
-      const taps = label
-        ? [middleOf(label)]
-        : [0, 0.3, 0.5, 0.7, 1].map(share => pointAlong(line, share));
+      const taps = [0, 0.3, 0.5, 0.7, 1].map(share => pointAlong(line, share));
+      if (label) taps.push(middleOf(label));
       for (const tap of taps) reached.add(pick(layout, tap));
     }
   }

@@ -135,7 +135,7 @@ function angular(at: Point, fromDeg: number, sweepDeg: number): Figure[] {
     ]),
     cost:
       Math.abs(radius - 42) / 3 +
-      2 * Math.max(0, ROOM_FOR_ARROWS - radius * Math.abs(sweepDeg) * RADIANS_PER_DEGREE),
+      Math.max(0, ROOM_FOR_ARROWS - radius * Math.abs(sweepDeg) * RADIANS_PER_DEGREE),
   }));
 }
 

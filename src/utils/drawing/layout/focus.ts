@@ -77,17 +77,18 @@ export function drawFocused(
   if (!tag) return undefined;
   const {figure, place, isRow} = tag;
   const {line} = figure;
+  const glows = glowsOf(measure, pane);
   const datums = datumsOf(measure, pane);
   markFigure(sheet, figure);
   for (const each of datums) sheet.markLine(each, GUIDE);
   occupy(sheet, place);
-  sheet.draw('focusGlow', [line, ...glowsOf(measure, pane)]);
+  sheet.draw('focusGlow', [line, ...glows]);
   sheet.draw(
     'focusWitness',
     [...figure.witnesses, ...datums].flatMap(each => within(each, pane.box)),
   );
   sheet.draw('focusWitness', place.leader ? [place.leader] : []);
-  sheet.draw('focus', [line]);
+  sheet.draw('focus', measure.type === 'curve' ? [line, ...glows] : [line]);
   sheet.draw('focusArrowhead', headsOf(figure));
   return {focus: {key, box: place.box, lines, isRow}, target: {key, line, label: place.box}};
 }

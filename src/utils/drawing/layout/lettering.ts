@@ -42,7 +42,7 @@ export function sizeOfTag(lines: readonly TextLine[], isRow: boolean): Size {
         width: lines.reduce((sum, line) => sum + widthOf(line) + TAG_SPACE, TAG_SPACE),
         height: LETTERING.focus.lineHeight,
       }
-    : {width: width + TAG_SPACE, height: height + 1};
+    : {width: width + TAG_SPACE, height: height + 2};
 }
 
 export const lettered = (lettering: Lettering, text = ''): TextLine[] =>

@@ -13,6 +13,8 @@ const MARGIN = {x: 16, top: 9, bottom: 25};
 /** A lower drawing gives up its margins first. */
 const FULL_HEIGHT = 160;
 const LEAST_WIDTH = 104;
+/** Of three views, the last two get this much. */
+const THIRD_WIDTH = 88;
 /** A view after the first takes at most this share of the height. */
 const DETAIL_HEIGHT = 0.8;
 const FAVORED_SHARE = 0.5;
@@ -90,9 +92,10 @@ function widthsFor(wanted: readonly number[], width: number) {
   const total = sum(wanted);
   if (total <= width) return wanted.map(each => each + (width - total) / wanted.length);
   const even = width / wanted.length;
-  const rest = wanted
-    .slice(1)
-    .map(each => Math.max(Math.min(LEAST_WIDTH, even), Math.min(even, (each * width) / total)));
+  const rest = wanted.slice(1).map(each => {
+    const share = wanted.length > 2 ? THIRD_WIDTH : Math.max(LEAST_WIDTH, (each * width) / total);
+    return Math.min(even, share);
+  });
   return [width - sum(rest), ...rest];
 }
 
@@ -107,15 +110,18 @@ function favoring(favorite: number, widths: readonly number[], wanted: readonly 
 }
 
 export function panesOf(
-  views: readonly View[],
+  all: readonly View[],
   size: Size,
   focused?: Dimension,
   zoom?: Zoom,
 ): Pane[] {
   const whole = {left: 0, top: STRIP, right: size.width, bottom: size.height};
-  const home = focused && views.find(({items}) => items.includes(focused));
+  const home = focused && all.find(({items}) => items.includes(focused));
   const closeUp = home && closeUpPane(home, focused, whole);
   if (closeUp) return [closeUp];
+  // With a dimension highlighted, a third view gives up its room.
+  const second = all[0] === home ? all[1] : home;
+  const views = home ? all.filter(view => view === all[0] || view === second) : all;
 
   const height = sizeOf(roomIn(whole)).height;
   const heightOf = (index: number) => (index === 0 ? height : DETAIL_HEIGHT * height);
