@@ -3,7 +3,7 @@ import type {State, Thunk} from './createStore';
 import {configurations, drafts, settings, sweeps, vehicles} from './tables';
 
 /** "gone": another window of the browser build has deleted what was to be changed. */
-export type Written = 'written' | 'failed' | 'gone';
+type Written = 'written' | 'failed' | 'gone';
 export type Write = Thunk<Promise<Written>>;
 
 interface Plan {
