@@ -49,3 +49,10 @@ export function readDigits(text: string, rules: DigitRules): number {
 
 /** What a division would be as a mixed number, if it may be one, or NaN. */
 export const readPointedMixed = (text: string) => readMixed(POINTED_MIXED.exec(text));
+
+/** Two whole numbers of a like size, as in "300/400". In a rate they may be two springs. */
+export function likePair(text: string): number[] {
+  const pair = /^(\d+) ?\/ ?(\d+)$/.exec(text)?.slice(1).map(Number) ?? [];
+  const [least, most] = [Math.min(...pair), Math.max(...pair)];
+  return least >= 4 && most <= 2.5 * least ? [...new Set(pair)] : [];
+}

@@ -8,8 +8,6 @@ import type {BoxContext, Value} from './values';
 import {readValues} from './values';
 import {withoutSizeWords, withoutWords, wrongWayAcross} from './words';
 
-export type {BoxContext};
-
 const MAX_CHARACTERS = 40;
 /** Enough of an oversized paste to keep its message, without filling the device's storage. */
 const MAX_HELD_CHARACTERS = 200;

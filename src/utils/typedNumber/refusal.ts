@@ -16,7 +16,9 @@ export const rejected = (message: string): Refusal => ({outcome: 'rejected', mes
 const unfinished = (message: string): Refusal => ({outcome: 'unfinished', message});
 
 export const ambiguous = (readings: readonly number[]): Refusal => ({
-  ...rejected('This can be read two ways. Choose one, or type one number'),
+  ...rejected(
+    `This can be read ${readings.length > 2 ? 'three' : 'two'} ways. Choose one, or type one number`,
+  ),
   readings: [...readings].sort((a, b) => a - b),
 });
 

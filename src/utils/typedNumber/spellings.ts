@@ -62,11 +62,11 @@ const SPELLINGS: Readonly<Record<Quantity, readonly Spelled[]>> = {
   length: LENGTHS,
   turningCircle: LENGTHS,
   mass: [
-    [KILO, UNITS.kg],
-    [POUND, UNITS.lb],
+    [KILO_FORCE, UNITS.kg],
+    [POUND_FORCE, UNITS.lb],
     [KILOPOUND, typedOnly(1000 * UNITS.lb.factor)],
     [words('st stone stones'), STONE],
-    [words('t tonne tonnes ton tons'), typedOnly(1000)],
+    [words('t tonne tonnes metricton metrictons ton tons'), typedOnly(1000)],
     [words('ton tons'), typedOnly(2000 * UNITS.lb.factor)],
   ],
   force: [

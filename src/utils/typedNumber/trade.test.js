@@ -51,6 +51,8 @@ test.each([
   ['2.600', WHEELBASE, 2.6],
   // Rates as springs are sold.
   ['450 lb', RATE, 450 * LB_PER_IN],
+  ['450 lb spring', RATE, 450 * LB_PER_IN],
+  ['500/25', RATE, 20],
   ['450#', RATE, 450 * LB_PER_IN],
   ['450 in-lbs', RATE, 450 * LB_PER_IN],
   ['1,200 lbs.', RATE, 1200 * LB_PER_IN],
@@ -81,6 +83,7 @@ test.each([
   ['42:58', PERCENT, 42],
   ['52,5 / 47,5 %', PERCENT, 52.5],
   ['60%/40%', PERCENT, 60],
+  ['60/40 split', PERCENT, 60],
   ['60-40', PERCENT, 60],
   ['52 1/2', PERCENT, 52.5],
   // Angles.
@@ -137,6 +140,7 @@ test.each([
   ['2:1', RATIO, [0.5, 2]],
   ['1 to 1.6', RATIO, [0.625, 1.6]],
   ['1.1/2', INCH, [13.97, 38.1]],
+  ['300/400', RATE, [0.75, 300, 400]],
   ['2 tons', MASS, [4000 * LB, 2000]],
   ['20 mil', MM, [0.508, 20]],
   ['700/1400', PERCENT, [100 / 3, 50]],

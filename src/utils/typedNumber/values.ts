@@ -1,9 +1,9 @@
-// Every value that a text may stand for. None is a refusal, and two are for the user to choose from.
+// Every value that a text may stand for. None is a refusal, and several are for the user to choose from.
 import type {Usual} from '../../types/field';
 import type {Quantity, Unit} from '../../types/units';
 import {groupsThousands} from '../units/grouping';
 import {UNITS} from '../units/units';
-import {isDivision, readDecimal, readDigits, readPointedMixed} from './digits';
+import {isDivision, likePair, readDecimal, readDigits, readPointedMixed} from './digits';
 import {SUBDIVISIONS, unitsSpelled} from './spellings';
 
 export interface BoxContext {
@@ -49,8 +49,9 @@ function readSingle(text: string, rules: Rules): Value[] {
   const size = readDigits(digits, rules);
   if (rules.reciprocal && suffix === '%') return valuesIn(UNITS.none, size / 100);
   const asMixed = rules.reciprocal ? NaN : readPointedMixed(digits);
+  const asTwo = rules.quantity === 'rate' ? likePair(digits) : [];
   const units = suffix ? unitsSpelled(suffix, rules.quantity) : [rules.unit];
-  return units.flatMap(unit => valuesIn(unit, size, asMixed));
+  return units.flatMap(unit => valuesIn(unit, size, asMixed, ...asTwo));
 }
 
 /** Feet and inches, or degrees and minutes. */

@@ -16,6 +16,8 @@ export const withoutWords = (text: string) =>
     .replace(SIGN_LAST, (_, number: string, word: string) => signOf(word) + number)
     .replace(/(\d) ?(?:and|&|\+) ?(?=\d+\/)/, '$1 ')
     .replace(/(\/\d+)(?:nd|th)s?\b/, '$1')
+    .replace(/per cent/, '%')
+    .replace(/(\d.*[a-z#%\d]) (?:split|springs?|rate)$/, '$1')
     .replace(/(\d) ?to ?(?=[\d.,])/, '$1:')
     .replace(/(\d) ?(?:million|mio\.?) ?/, '$1e6 ')
     .replace(/(\d) ?[x×*·⋅] ?10 ?(?:\^|\*\*) ?/, '$1e')

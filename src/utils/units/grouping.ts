@@ -22,7 +22,7 @@ const grouped = (digits: string, separator: string) =>
   digits.replace(/^-?\d{5,}/, whole => whole.replace(/\B(?=(?:\d{3})+$)/g, separator));
 
 /** Plain digits such as "-12345.6" in the device's notation, grouped from five digits up. */
-export const written = (digits: string, {decimalSeparator}: Pick<Notation, 'decimalSeparator'>) =>
+const written = (digits: string, {decimalSeparator}: Pick<Notation, 'decimalSeparator'>) =>
   decimalSeparator === '.'
     ? grouped(digits, ',')
     : grouped(digits.replace('.', decimalSeparator), SPACE);

@@ -50,17 +50,19 @@ const leverNotes = ({motionRatio, springArmMm, wheelArmMm, springAngleDeg}: Corn
     }),
 ];
 
-const resultNotes = ({sagMm, preloadNeededMm = 0, springNeededNPerMm}: CornerModel['results']) => [
-  sagMm === 0 &&
-    note('preloadMm', 'This much preload holds the suspension topped out, so it does not sag'),
-  preloadNeededMm < 0 &&
-    note(
-      'preloadNeededMm',
-      springNeededNPerMm
-        ? 'The spring for these two sags is too stiff for them, even with no preload. Ask for less free sag'
-        : 'The spring is too stiff for that sag, even with no preload. Fit a softer one',
-    ),
-];
+function resultNotes({sagMm, preloadNeededMm = 0, springNeededNPerMm}: CornerModel['results']) {
+  const tooStiff = springNeededNPerMm
+    ? 'The spring for these two sags is too stiff for them, even with no preload. Ask for less free sag'
+    : 'The spring is too stiff for that sag, even with no preload. Fit a softer one';
+  return [
+    sagMm === 0 &&
+      note('preloadMm', 'This much preload holds the suspension topped out, so it does not sag'),
+    // The result is pinned without its note, so the box says it too.
+    ...(preloadNeededMm < 0
+      ? [note('targetSagMm', tooStiff), note('preloadNeededMm', tooStiff)]
+      : []),
+  ];
+}
 
 export const notes = (corner: Corner, model: CornerModel | undefined) => [
   ...(isFork(corner) ? forkNotes(corner) : leverNotes(corner)),

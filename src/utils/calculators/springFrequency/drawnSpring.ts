@@ -53,7 +53,7 @@ export function springDimensions(corner: SprungCorner, spring: Placed) {
     corner.preloadMm > 0 && band('ghost', [top, free], widthMm),
     length('preloadMm', top, free, {
       axis: corner.preloadMm > 0 ? undefined : 'y',
-      datum: 'shorter than free, wheel hanging',
+      datum: 'shorter than free, at full droop',
     }),
     closeUp(['preloadMm'], [...around(between(foot, top, 0.3), spring), ...around(free, spring)]),
   ];
@@ -69,7 +69,7 @@ export function sagDimensions(
   const loadedMm = corner.targetSagMm || NOMINAL_SAG_MM;
   const hanging = polar(hub, loadedMm, droopDeg);
   const free = polar(hanging, -(corner.targetFreeSagMm || loadedMm / 3), droopDeg);
-  const datum = 'from the wheel hanging';
+  const datum = 'up from full droop';
   return [
     joint(hub),
 

@@ -56,7 +56,7 @@ export const fields = {
   }),
   preloadMm: sizeOrZero('Preload', 0, [0, 250], {
     standard: true,
-    hint: 'Free length, less its length with the wheel hanging',
+    hint: 'Spring compression with the wheel hanging',
   }),
   massFrom: massFromChoice('vehicle'),
   sprungCornerMassKg: mass('Sprung corner mass', 300, USUAL_CORNER_KG, {

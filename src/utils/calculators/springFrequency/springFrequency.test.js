@@ -74,6 +74,7 @@ test('two equal springs stacked are one of half the rate', () => {
 test('a spring too stiff for the target sag is said to be', () => {
   expect(results({targetSagMm: 150}).preloadNeededMm).toBeLessThan(0);
   expect(notesOn({targetSagMm: 150})).toMatchObject([
+    {key: 'targetSagMm'},
     {key: 'preloadNeededMm', message: expect.stringContaining('too stiff')},
   ]);
   expect(notesOn({targetSagMm: 90})).toEqual([]);
