@@ -132,7 +132,7 @@ function notes(bar: AntiRollBar) {
   ];
 }
 
-const inBalance = {group: 'Balance', solveBy: BY_BAR, pinned: true};
+const inBalance = {group: 'Balance', solveBy: BY_BAR};
 
 export const antiRollBar = defineCalculator(fields, {
   id: 'antiRollBar',
@@ -147,7 +147,13 @@ export const antiRollBar = defineCalculator(fields, {
       ...barRate('Most if bent from one piece'),
       bound: {of: 'rateNPerMm', name: 'Bent from one piece, at most'},
     },
-    frontRollSharePct: {label: 'Front share', quantity: 'percent', usual: [15, 90], ...inBalance},
+    frontRollSharePct: {
+      label: 'Front share',
+      quantity: 'percent',
+      usual: [15, 90],
+      pinned: true,
+      ...inBalance,
+    },
     rollGradientDegPerG: {
       label: 'Roll per g',
       quantity: 'rollGradient',

@@ -20,14 +20,15 @@ export function loadExamples(load: TypedLoad, vehicleType: VehicleType) {
   const massKg = numberOr(load.massKg, start.massKg);
   const frontWeightPct = numberOr(load.frontWeightPct, start.frontWeightPct);
   const wheelsOnAxle = vehicleType === 'motorcycle' ? 1 : 2;
-  const axle = vehicleType === 'boat' ? 'rear' : load.axle;
-  const axleKg = (massKg * (axle === 'front' ? frontWeightPct : 100 - frontWeightPct)) / 100;
-  const unsprungMassKg = Math.min(unsprungKg, twoDigits(massKg / 10));
+
+  const axleKg = (massKg * (load.axle === 'front' ? frontWeightPct : 100 - frontWeightPct)) / 100;
+  const shareKg = axleKg / load.wheelsOnAxle;
+  const unsprungMassKg = Math.min(unsprungKg, twoDigits(0.3 * shareKg));
   return {
     cornerKg: twoDigits((0.85 * axleKg) / wheelsOnAxle),
     examples: {
       ...start,
-      ...(vehicleType === 'boat' && {axle}),
+      ...(vehicleType === 'boat' && ({axle: 'rear'} as const)),
       wheelsOnAxle,
       axleMassKg: twoDigits(axleKg),
       unsprungMassKg,
