@@ -27,7 +27,8 @@ export function differences(
     const [own, theirs] = [before.values, supplied].map(from =>
       valueText(field, from[key], reader),
     );
-    if (own === theirs) return [];
+    const isUnfilled = before.values[key] === '' && !(key in setup.inputs);
+    if (own === theirs || isUnfilled) return [];
     return key in setup.inputs
       ? `${label} stays ${own}. The vehicle has ${theirs}.`
       : `${label} becomes the vehicle’s ${theirs}, not ${own}.`;

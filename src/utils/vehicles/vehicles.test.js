@@ -135,6 +135,13 @@ test('Save as names each shown value that is not the vehicle’s, and says which
   expect(named({massFrom: 'corner', frontWeightPct: 50})).toEqual([]);
 });
 
+test('Save as does not name an empty box that the vehicle fills', () => {
+  const setup = {inputs: {massFrom: 'axle'}, examples: {trackMm: ''}, fallbacks: {}};
+  const saving = {onScreen: {massFrom: 'axle', trackMm: ''}, vehicle: car, setup};
+  expect(resolved('springFrequency', car, setup).inputs.trackMm).toBe(1450);
+  expect(differences(calculatorById('springFrequency'), saving, READER)).toEqual([]);
+});
+
 test.each([
   ['front', [expect.stringMatching(/hitch/)]],
   ['rear', []],
