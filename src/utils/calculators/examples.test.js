@@ -1,0 +1,76 @@
+// What a new form starts on, for every vehicle and in both unit systems.
+import {calculatorById, CALCULATORS} from '.';
+import {farSide} from '../engine/usual';
+import {formOf, formsAround} from '../testing/forms';
+import {QUANTITIES} from '../units/units';
+
+const SETTINGS = [undefined, 'car', 'truck', 'motorcycle', 'boat'].flatMap(vehicleType =>
+  ['metric', 'english'].map(system => ({vehicleType, system})),
+);
+const isRow = ({key}) => key.includes('.');
+
+describe.each(CALCULATORS)('$id', calculator => {
+  test.each(SETTINGS)('starts a $vehicleType in $system on a real part', setting => {
+    const start = formOf(calculator, setting);
+    expect(start).toMatchObject({status: 'ok', notes: []});
+    expect(start.exampleKeys.length).toBeGreaterThan(0);
+
+    for (const {fields, values, own, status, issues} of formsAround(start)) {
+      const unusual = fields.filter(({key, usual}) => usual && values[key] !== '' && farSide(usual, values[key]));
+      // A choice may ask for a box that is still empty, and break nothing else.
+      const broken = issues.filter(({key}) => values[key] !== '');
+      expect({own, unusual, broken, status}).toEqual({
+        own,
+        unusual: [],
+        broken: [],
+        status: issues.length > 0 ? 'invalid' : 'ok',
+      });
+    }
+  });
+
+  test.each(SETTINGS)('gives a $vehicleType examples that are round in $system', setting => {
+    for (const {fields, values, exampleKeys} of formsAround(formOf(calculator, setting), 1)) {
+      for (const {key, quantity} of fields.filter(field => exampleKeys.includes(field.key) && !isRow(field))) {
+        const shown = values[key] / QUANTITIES[quantity][setting.system].factor;
+        const isRound = [16, 100].some(parts => Math.abs(shown * parts - Math.round(shown * parts)) < 1e-6);
+        expect({key, shown, isRound}).toEqual({key, shown, isRound: true});
+      }
+    }
+  });
+
+  test('in a metric Quick calc, starts on the results of its defaults', () => {
+    const [{key}] = calculator.results;
+    expect(formOf(calculator).results[key]).toBe(calculator.evaluate({}).results[key]);
+  });
+});
+
+const coil = setting => formOf(calculatorById('coilSpring'), setting);
+
+test('a coil in English starts on 1/2 in wire and a 4 in coil, with steel’s modulus as it is', () => {
+  expect(coil({system: 'english'})).toMatchObject({
+    values: {wireDiameterMm: 12.7, coilDiameterMm: 101.6, shearModulusMpa: 79_300},
+    exampleKeys: ['wireDiameterMm', 'coilDiameterMm', 'activeCoils'],
+  });
+});
+
+test('a value that is typed is no example, even if it is the same number', () => {
+  expect(coil().type({wireDiameterMm: 12}).exampleKeys).toEqual(['coilDiameterMm', 'activeCoils']);
+});
+
+test('a choice renews the examples that depend on it, and leaves what was typed', () => {
+  const car = formOf(calculatorById('antiSquat')).type({cgHeightMm: 610});
+  expect(car.choose({axle: 'chain'}).values).toMatchObject({wheelbaseMm: 1400, cgHeightMm: 610});
+});
+
+test('a choice made in English leaves the metric examples that do not depend on it', () => {
+  const bar = calculatorById('torsionBar');
+  const {values} = formOf(bar, {system: 'english'}, formOf(bar).entries).choose({section: 'tubular'});
+  expect(values).toMatchObject({outerDiameterMm: 25, innerDiameterMm: 0.75 * 25.4});
+});
+
+test('a motorcycle saved before forks existed does not become one at the next tap', () => {
+  const saved = {inputs: {motionRatio: 0.5, axle: 'rear'}, examples: {}};
+  const setting = {system: 'metric', vehicleType: 'motorcycle'};
+  const front = formOf(calculatorById('springFrequency'), setting, saved).choose({axle: 'front'});
+  expect(front.values).toMatchObject({ratioFrom: 'measured', motionRatio: 0.5});
+});

@@ -1,0 +1,53 @@
+import {calculatorById} from '../calculators';
+import {near} from '../testing/support';
+import {displayUnit} from '../units/units';
+import {fieldStates} from './fieldState';
+
+function stateOf(id, key, value, system = 'metric') {
+  const outcome = calculatorById(id).outcome({[key]: value});
+  const unitOf = ({quantity = 'number'}) => displayUnit(quantity, system);
+  const states = fieldStates(outcome, outcome, unitOf, {decimalSeparator: '.', decimals: 2});
+  return states.find(({field}) => field.key === key);
+}
+
+test.each([
+  ['coilSpring', 'shearModulusMpa', 79.3, 'metric', 'Use 79,300 MPa', 79_300],
+  ['coilSpring', 'shearModulusMpa', 79_300 * 0.00689476, 'english', 'Use 79,300 MPa', 79_300],
+  ['coilSpring', 'wireDiameterMm', 0.5, 'metric', 'Use 0.5 in', 12.7],
+  ['coilSpring', 'coilDiameterMm', 2540, 'english', 'Use 100 mm', 100],
+  ['wishbone', 'trackMm', 59, 'metric', 'Use 59 in', 1498.6],
+  ['steering', 'wheelbaseMm', 2.6, 'metric', 'Use 2600 mm', 2600],
+  ['springFrequency', 'massKg', 1.3, 'metric', 'Use 1300 kg', 1300],
+  ['springFrequency', 'frontWeightPct', 0.55, 'metric', 'Use 55 %', 55],
+])('%s notes a %s of %d in %s, and offers "%s"', (id, key, value, system, label, meant) => {
+  expect(stateOf(id, key, value, system)).toMatchObject({
+    note: expect.stringMatching(/^Far (below|above) the usual/),
+    fixes: [{label, sets: {[key]: near(meant, 1e-5)}}],
+  });
+});
+
+test('a mass of 1e30 gets a note, and no guess', () => {
+  expect(stateOf('springFrequency', 'massKg', 1e30)).toMatchObject({
+    note: 'Far above the usual 40 kg to 40,000 kg. Check the number and its unit',
+    fixes: undefined,
+  });
+});
+
+test('millimeters typed as inches are over the limit, and the correction is still offered', () => {
+  expect(stateOf('steering', 'wheelbaseMm', 2600 * 25.4, 'english')).toMatchObject({
+    error: 'Must be at most 393.7 in',
+    fixes: [{label: 'Use 2600 mm'}],
+  });
+});
+
+test('2:1 in a motion ratio offers both of its readings', () => {
+  const {error, fixes} = stateOf('springFrequency', 'motionRatio', '2:1');
+  expect(error).toMatch(/two ways/);
+  expect(fixes.map(({sets}) => sets.motionRatio).sort()).toEqual([0.5, 2]);
+});
+
+test('an inverted ratio is offered the other way up', () => {
+  expect(stateOf('springFrequency', 'motionRatio', 2.5).fixes).toMatchObject([
+    {label: 'Use 0.4', sets: {motionRatio: 0.4}},
+  ]);
+});
