@@ -70,7 +70,11 @@ for (const id of CALCULATORS) {
       for (let box = await focused(app); box?.startsWith('input-'); box = await focused(app)) {
         const key = box.slice('input-'.length);
         const unit = await app.find(`unit-${key}`).allInnerTexts();
-        const parts = ['headline', box, ...(/^(in|°)$/.test(unit[0]?.trim()) ? [`focused-${key}`] : [])];
+        const parts = [
+          'headline',
+          box,
+          ...(/^(in|°)$/.test(unit[0]?.trim()) ? [`focused-${key}`] : []),
+        ];
         await eventually(async () => {
           const sketch = await app.find('sketch').boundingBox();
           for (const part of parts) {
@@ -89,20 +93,24 @@ for (const id of CALCULATORS) {
   );
 }
 
-scenario('an invalid input dims the drawing and moves nothing; a tap on it focuses a box', async app => {
-  await app.quickCalc('coilSpring');
-  const places = () => Promise.all(['sketch', 'input-activeCoils', 'more'].map(id => app.find(id).boundingBox()));
-  const before = await places();
-  await app.type({wireDiameterMm: '0'});
-  await app.shows('error-wireDiameterMm', /more than 0/);
-  assert.deepEqual(await places(), before);
-  await app.counts('focused-wireDiameterMm', 1);
+scenario(
+  'an invalid input dims the drawing and moves nothing; a tap on it focuses a box',
+  async app => {
+    await app.quickCalc('coilSpring');
+    const places = () =>
+      Promise.all(['sketch', 'input-activeCoils', 'more'].map(id => app.find(id).boundingBox()));
+    const before = await places();
+    await app.type({wireDiameterMm: '0'});
+    await app.shows('error-wireDiameterMm', /more than 0/);
+    assert.deepEqual(await places(), before);
+    await app.counts('focused-wireDiameterMm', 1);
 
-  await app.type({wireDiameterMm: '12'});
-  const label = await app.find('sketch').getByText('Free length').first().boundingBox();
-  await app.page.mouse.click(label.x + label.width / 2, label.y + label.height / 2);
-  await eventually(async () => assert.equal(await focused(app), 'input-freeLengthMm'));
-});
+    await app.type({wireDiameterMm: '12'});
+    const label = await app.find('sketch').getByText('Free length').first().boundingBox();
+    await app.page.mouse.click(label.x + label.width / 2, label.y + label.height / 2);
+    await eventually(async () => assert.equal(await focused(app), 'input-freeLengthMm'));
+  },
+);
 
 scenario('a pinned result stays in the readout, also after a restart', async app => {
   await app.quickCalc('wishbone');

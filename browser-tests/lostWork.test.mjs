@@ -42,26 +42,31 @@ for (const gapMs of [0, 200]) {
 
 scenario('a quick tap on another spot still works', async app => {
   await app.quickCalc('torsionBar');
-  const spots = await Promise.all(['option-section-tubular', 'units-english'].map(id => app.find(id).boundingBox()));
+  const spots = await Promise.all(
+    ['option-section-tubular', 'units-english'].map(id => app.find(id).boundingBox()),
+  );
   await app.page.waitForTimeout(500);
   for (const {x, y} of spots) await app.page.mouse.click(x + 20, y + 20);
   await app.shows('unit-innerDiameterMm', 'in');
 });
 
-scenario('Undo is in sight, and goes back through every removal without undoing typing', async app => {
-  await app.quickCalc('leafSpring');
-  await app.tap('option-method-pack', 'remove-row-1');
-  await app.type({'leaves.0.thicknessMm': '9'});
-  await app.tap('remove-row-1', 'remove-row-2');
-  const {y, height} = await app.find('undo').boundingBox();
-  assert.ok(y + height <= 740);
-  await app.tap('undo', 'undo', 'undo');
-  await app.counts('undo', 0);
-  for (const [row, length] of ['1200', '960', '720', '480', '240'].entries()) {
-    await app.holds(`leaves.${row}.lengthMm`, length);
-  }
-  await app.holds('leaves.0.thicknessMm', '9');
-});
+scenario(
+  'Undo is in sight, and goes back through every removal without undoing typing',
+  async app => {
+    await app.quickCalc('leafSpring');
+    await app.tap('option-method-pack', 'remove-row-1');
+    await app.type({'leaves.0.thicknessMm': '9'});
+    await app.tap('remove-row-1', 'remove-row-2');
+    const {y, height} = await app.find('undo').boundingBox();
+    assert.ok(y + height <= 740);
+    await app.tap('undo', 'undo', 'undo');
+    await app.counts('undo', 0);
+    for (const [row, length] of ['1200', '960', '720', '480', '240'].entries()) {
+      await app.holds(`leaves.${row}.lengthMm`, length);
+    }
+    await app.holds('leaves.0.thicknessMm', '9');
+  },
+);
 
 scenario('neither a tap nor Restore loses a Quick calc’s numbers, across restarts', async app => {
   const reopen = async () => {
@@ -101,7 +106,13 @@ scenario('a target goes with its result, and never passes to another', async app
 
 scenario('a baseline does not hide that work is unsaved, and Revert can be undone', async app => {
   await app.newVehicle({name: 'Track car'});
-  await app.tap('add-configuration', 'calculator-coilSpring', 'accept-examples', 'save', 'set-baseline');
+  await app.tap(
+    'add-configuration',
+    'calculator-coilSpring',
+    'accept-examples',
+    'save',
+    'set-baseline',
+  );
   await app.type({activeCoils: '4'});
   await app.shows('headline', /From baseline: \+25\.69 N\/mm[^]*Unsaved changes/);
   await app.tap('revert');

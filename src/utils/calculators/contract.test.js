@@ -41,7 +41,11 @@ describe.each(CALCULATORS)('$id', calculator => {
       usual && typeof value === 'number' && value !== 0 && (value < usual[0] || value > usual[1]);
     const outside = (items, amounts) =>
       items.filter(item => isOutside(amounts[item.key], item)).map(({key}) => [key, amounts[key]]);
-    expect({status, notes, outside: [...outside(fields, values), ...outside(listed, results)]}).toEqual({
+    expect({
+      status,
+      notes,
+      outside: [...outside(fields, values), ...outside(listed, results)],
+    }).toEqual({
       status: 'ok',
       notes: [],
       outside: [],

@@ -7,6 +7,9 @@ import {QUANTITIES} from '../units/units';
 const SETTINGS = [undefined, 'car', 'truck', 'motorcycle', 'boat'].flatMap(vehicleType =>
   ['metric', 'english'].map(system => ({vehicleType, system})),
 );
+/** No motorcycle or hitch has a tandem axle. */
+const isSensible = ({values, own}) =>
+  !(own.wheelsOnAxle > 2 && (values.axle === 'front' || values.massKg < 400));
 const isRow = ({key}) => key.includes('.');
 
 describe.each(CALCULATORS)('$id', calculator => {
@@ -15,10 +18,12 @@ describe.each(CALCULATORS)('$id', calculator => {
     expect(start).toMatchObject({status: 'ok', notes: []});
     expect(start.exampleKeys.length).toBeGreaterThan(0);
 
-    for (const {fields, values, own, status, issues} of formsAround(start)) {
-      const unusual = fields.filter(({key, usual}) => usual && values[key] !== '' && farSide(usual, values[key]));
-      // A choice may ask for a box that is still empty, and break nothing else.
-      const broken = issues.filter(({key}) => values[key] !== '');
+    for (const {fields, values, own, status, issues} of formsAround(start).filter(isSensible)) {
+      const unusual = fields.filter(
+        ({key, usual}) => usual && values[key] !== '' && farSide(usual, values[key]),
+      );
+      // A choice may ask for a box that is still empty, or be refused itself. It breaks no example.
+      const broken = issues.filter(({key}) => typeof values[key] === 'number');
       expect({own, unusual, broken, status}).toEqual({
         own,
         unusual: [],
@@ -30,9 +35,13 @@ describe.each(CALCULATORS)('$id', calculator => {
 
   test.each(SETTINGS)('gives a $vehicleType examples that are round in $system', setting => {
     for (const {fields, values, exampleKeys} of formsAround(formOf(calculator, setting), 1)) {
-      for (const {key, quantity} of fields.filter(field => exampleKeys.includes(field.key) && !isRow(field))) {
+      for (const {key, quantity} of fields.filter(
+        field => exampleKeys.includes(field.key) && !isRow(field),
+      )) {
         const shown = values[key] / QUANTITIES[quantity][setting.system].factor;
-        const isRound = [16, 100].some(parts => Math.abs(shown * parts - Math.round(shown * parts)) < 1e-6);
+        const isRound = [16, 100].some(
+          parts => Math.abs(shown * parts - Math.round(shown * parts)) < 1e-6,
+        );
         expect({key, shown, isRound}).toEqual({key, shown, isRound: true});
       }
     }
@@ -64,7 +73,9 @@ test('a choice renews the examples that depend on it, and leaves what was typed'
 
 test('a choice made in English leaves the metric examples that do not depend on it', () => {
   const bar = calculatorById('torsionBar');
-  const {values} = formOf(bar, {system: 'english'}, formOf(bar).entries).choose({section: 'tubular'});
+  const {values} = formOf(bar, {system: 'english'}, formOf(bar).entries).choose({
+    section: 'tubular',
+  });
   expect(values).toMatchObject({outerDiameterMm: 25, innerDiameterMm: 0.75 * 25.4});
 });
 

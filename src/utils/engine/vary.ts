@@ -9,7 +9,7 @@ import {shownRows} from './rows';
 type Rule = (values: Inputs) => unknown;
 
 /** For each `shown` or default that reads `key`, a test of whether it now says something else. */
-function watchRules({fields, rowSet}: Engine, values: Inputs, key: string) {
+function watchRules({fields, rowSet}: Engine, inputs: Inputs, values: Inputs, key: string) {
   const changes: (() => boolean)[] = [];
   let hasRead = false;
   const spied = new Proxy(values, {
@@ -24,9 +24,11 @@ function watchRules({fields, rowSet}: Engine, values: Inputs, key: string) {
     if (hasRead) changes.push(() => rule(values) !== said);
   };
   if (rowSet) watch(now => shownRows(rowSet, now).length);
-  for (const {shown, defaultFor} of fields.concat(...(rowSet ? shownRows(rowSet, values) : []))) {
+  for (const field of fields.concat(...(rowSet ? shownRows(rowSet, values) : []))) {
+    const {shown, defaultFor} = field;
     if (shown) watch(shown);
-    if (defaultFor) watch(defaultFor);
+    if (defaultFor && (inputs[field.key] === undefined || shown?.(values) === false))
+      watch(defaultFor);
   }
   return changes;
 }
@@ -54,7 +56,7 @@ export function vary(
   if (!form.fields.includes(field) || fieldIssues(form).length > 0) return afresh;
 
   const values: Record<string, InputValue | undefined> = form.values;
-  const changes = watchRules(engine, values, key);
+  const changes = watchRules(engine, inputs, values, key);
   const isWatched = changes.length > 0;
   const isPrepared = recipe.varying?.includes(key);
   const prepared = isPrepared ? recipe.prepare(values) : undefined;

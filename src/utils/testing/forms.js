@@ -1,7 +1,11 @@
 // A form as the screen drives it, without the screen.
 import {exampleFields, startEntries, withExamples, withInputs} from '../engine/entries';
 
-export function formOf(calculator, setting = {system: 'metric'}, entries = startEntries(calculator, setting)) {
+export function formOf(
+  calculator,
+  setting = {system: 'metric'},
+  entries = startEntries(calculator, setting),
+) {
   const inputs = {...entries.examples, ...entries.inputs};
   const outcome = calculator.outcome(inputs, setting.vehicleType);
   const edited = isTyping => changes => {
@@ -25,5 +29,7 @@ export function formsAround(form, taps = 2) {
     options.filter(({value}) => value !== form.values[key]).map(({value}) => ({[key]: value})),
   );
   const fresh = tapped.filter(choice => !Object.keys(choice).some(key => key in form.own));
-  return taps === 0 ? [form] : [form, ...fresh.flatMap(choice => formsAround(form.choose(choice), taps - 1))];
+  return taps === 0
+    ? [form]
+    : [form, ...fresh.flatMap(choice => formsAround(form.choose(choice), taps - 1))];
 }
