@@ -54,7 +54,7 @@ scenario(
   async app => {
     await app.quickCalc('coilSpring');
     await app.type({wireDiameterMm: '12,0', shearModulusMpa: '79.300'});
-    await app.shows('echo-shearModulusMpa', '= 79300 MPa');
+    await app.shows('echo-shearModulusMpa', '= 79\u00a0300 MPa');
     await app.shows('result-rateNPerMm', '25,69 N/mm');
   },
   {locale: 'de-DE'},
@@ -91,7 +91,7 @@ scenario(
     await app.quickCalc('springFrequency');
     await app.tap('option-massFrom-corner', 'open-solve');
     await app.type({sprungCornerMassKg: '312 kg', motionRatio: '0.7334', target: '2.2'});
-    await app.shows('solution', 'Rate of one spring: 632.9 lb/in');
+    await app.shows('solution', 'Spring rate: 632.9 lb/in\n110.84 N/mm · 11.30 kg/mm');
     await app.tap('apply');
     await app.shows('result-frequencyHz', '2.20 Hz');
     await app.holds('springRateNPerMm', '632.9');
@@ -132,5 +132,5 @@ scenario('job: 25 % anti-dive needs 5.6°', async app => {
   await app.tap('option-geometry-angle', 'open-solve', 'solve-input', 'choose-armAngleDeg');
   await app.type({wheelbaseMm: '2,550', cgHeightMm: '600', frontBrakePct: '60', target: '25%'});
   // atan(0.25 × 600/2550 ÷ 0.6)
-  await app.shows('solution', 'Side-view arm angle: 5.599°');
+  await app.shows('solution', 'Side-view angle: 5.599°');
 });

@@ -144,7 +144,7 @@ scenario('a box takes the last Quick calc’s number once, and it can be undone'
   await app.tap('calculator-springFrequency', 'borrow-springRateNPerMm');
   await app.shows('choose-0', /Coil spring: 51\.39 N\/mm[^]*rests on 2 examples/);
   await app.tap('choose-0');
-  await app.holds('springRateNPerMm', '51.39');
+  await app.holds('springRateNPerMm', '51.3864');
   await app.counts('example-springRateNPerMm', 1);
   await app.tap('undo');
   await app.holds('springRateNPerMm', '50');
