@@ -17,11 +17,24 @@ export const toFields = (specs: Readonly<Record<string, FieldSpec>>): Field[] =>
 export const defaultOf = (field: Field, values: Inputs): InputValue =>
   field.defaultFor ? field.defaultFor(values) : field.default;
 
+const knownDefaults = new WeakMap<readonly Field[], Readonly<Record<string, InputValue>>>();
+
+/** A copy of one object is much quicker to make, and to read, than one that is built key by key. */
+function defaultsOf(all: readonly Field[]) {
+  const defaults =
+    knownDefaults.get(all) ?? Object.fromEntries(all.map(field => [field.key, field.default]));
+  knownDefaults.set(all, defaults);
+  return defaults;
+}
+
 /** Every field's value as it was given, shown or not, or else its default. */
 export function givenValues(all: readonly Field[], inputs: Inputs): Record<string, InputValue> {
-  return Object.fromEntries(
-    all.map(({key, default: missing}) => [key, inputs[key] === undefined ? missing : inputs[key]]),
-  );
+  const values = {...defaultsOf(all)};
+  for (const key in values) {
+    const given = inputs[key];
+    if (given !== undefined) values[key] = given;
+  }
+  return values;
 }
 
 /** Fills in defaults, in the fields' order. A hidden field holds its default, whatever was typed. */
@@ -35,8 +48,9 @@ export function resolveForm(all: readonly Field[], inputs: Inputs, rowSet?: RowS
     if (isShown) fields.push(field);
   };
   for (const field of all) {
-    resolve(field);
-    if (field.key !== rowSet?.after) continue;
+    if (field.shown || field.defaultFor) resolve(field);
+    else fields.push(field);
+    if (!rowSet || field.key !== rowSet.after) continue;
     for (const row of shownRows(rowSet, values)) row.forEach(resolve);
   }
   return {fields, values};

@@ -21,7 +21,7 @@ const hasValue = (raw: unknown): raw is ResultValue => Number.isFinite(raw) || r
 const isAllFinite = (raw: RawResults): raw is Results => Object.values(raw).every(Number.isFinite);
 
 /** Leaves out what has no value, and every overflow and division by zero. */
-export function finiteOnly(raw: RawResults): Results {
+function finiteOnly(raw: RawResults): Results {
   if (isAllFinite(raw)) return raw;
   const results: Record<string, ResultValue> = {};
   for (const key in raw) {
@@ -30,6 +30,12 @@ export function finiteOnly(raw: RawResults): Results {
   }
   return results;
 }
+
+const isComplete = (solved: Solved): solved is Solved & {results: Results} =>
+  solved.isComplete === true;
+
+export const resultsOf = (solved: Solved) =>
+  isComplete(solved) ? solved.results : finiteOnly(solved.results);
 
 export function solveValid(recipe: Recipe, values: Inputs): Solved | Refusal {
   const prepared = recipe.prepare(values);
@@ -44,7 +50,7 @@ export function evaluationOf({recipe, resolve}: Engine, inputs: Inputs): Evaluat
   const issues = fieldIssues(form);
   if (issues.length > 0) return {status: 'invalid', issues};
   const solved = solveValid(recipe, form.values);
-  if (!solved.isRefusal) return {status: 'ok', results: finiteOnly(solved.results)};
+  if (!solved.isRefusal) return {status: 'ok', results: resultsOf(solved)};
   return statusOf(solved) === 'invalid'
     ? {status: 'invalid', issues: solved.issues}
     : {status: 'cannotAssemble'};

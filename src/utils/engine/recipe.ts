@@ -18,6 +18,8 @@ import type {Rows, RowSet} from '../../types/rows';
 export interface Solved {
   readonly isRefusal?: undefined;
   readonly results: RawResults;
+  /** The model vouches that every result that it gives has a value, so none needs looking at. */
+  readonly isComplete?: boolean;
 }
 
 type ByKey<Item> = Readonly<Record<string, Item | undefined>>;

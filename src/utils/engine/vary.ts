@@ -1,8 +1,8 @@
 import type {Results} from '../../types/calculator';
-import type {Inputs, InputValue} from '../../types/field';
+import type {Field, Inputs, InputValue} from '../../types/field';
 import {isRefusal} from './definition';
-import {fieldIssues, isWithin} from './form';
-import {evaluationOf, finiteOnly, solveValid} from './outcome';
+import {fieldIssue, isWithin} from './form';
+import {evaluationOf, resultsOf, solveValid} from './outcome';
 import type {Engine} from './recipe';
 import {shownRows} from './rows';
 
@@ -53,7 +53,8 @@ export function vary(
   const field = engine.fields.find(isVaried) ?? rowSet?.rows.flat().find(isVaried);
   if (field?.kind !== 'number') return afresh;
   const form = engine.resolve({...inputs, [key]: field.max});
-  if (!form.fields.includes(field) || fieldIssues(form).length > 0) return afresh;
+  const hasIssue = (shown: Field) => fieldIssue(shown, form.values[shown.key]);
+  if (!form.fields.includes(field) || form.fields.some(hasIssue)) return afresh;
 
   const values: Record<string, InputValue | undefined> = form.values;
   const changes = watchRules(engine, inputs, values, key);
@@ -66,6 +67,6 @@ export function vary(
     if (isWatched && changes.some(hasChanged)) return afresh(x);
     if (!isWithin(field, x)) return undefined;
     const solved = isPrepared ? recipe.solve(values, prepared) : solveValid(recipe, values);
-    return solved.isRefusal ? undefined : finiteOnly(solved.results);
+    return solved.isRefusal ? undefined : resultsOf(solved);
   };
 }
