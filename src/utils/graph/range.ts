@@ -47,7 +47,7 @@ function rounded({min, max}: Ends, field: NumberField, {factor}: Unit, present =
     const shown = end / factor;
     if (!field.whole && Math.abs(Number(shown.toPrecision(2)) - shown) < 1e-9) return end;
     const holdsPresent = outward * (end - present) >= 0;
-    for (const step of [coarsest, coarsest / 10, coarsest / 100]) {
+    for (const step of [coarsest, coarsest / 10, roundStep(Math.abs(shown) / 8)]) {
       // It goes outward only a little way, since a preset may end where the linkage does.
       const inner = outward * Math.floor((outward * shown) / step + 0.3);
       const fitting = [inner, inner + outward]
