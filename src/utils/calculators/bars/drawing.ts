@@ -33,18 +33,22 @@ function section(bar: Bar) {
       'outerDiameterMm',
       {x: -outer / 2, y: 0},
       {x: outer / 2, y: 0},
-      {side: 'below', name: 'OD'},
+      {side: 'below', datum: 'across bare metal', name: 'OD'},
     ),
-    diameter('innerDiameterMm', ORIGIN, bore, {name: 'ID'}),
-    length('wallThicknessMm', across(bore / 2), across(outer / 2), {axis: 'y', name: 'Wall'}),
+    diameter('innerDiameterMm', ORIGIN, bore, {datum: 'across the bore', name: 'ID'}),
+    length('wallThicknessMm', across(bore / 2), across(outer / 2), {
+      axis: 'y',
+      datum: 'on one side',
+      name: 'Wall',
+    }),
   ]);
 }
 
 /** The bar lies along y = 0 with its arms up the page. `tip` is the right-hand link. */
-function barDimensions(bar: Bar, tip: Point, side: Side) {
+function barDimensions(bar: Bar, tip: Point, side: Side, datum: string) {
   const bend = {x: bar.lengthMm / 2, y: 0};
   return [
-    length('lengthMm', mirrored(bend), bend, {side: 'below', name: 'Length'}),
+    length('lengthMm', mirrored(bend), bend, {side: 'below', datum, name: 'Length'}),
     length('armLengthMm', bend, tip, {
       axis: 'y',
       side,
@@ -68,7 +72,7 @@ export function drawTorsionBar(bar: TorsionBar) {
       band('farSteel', [{x: armX, y: 0}, end], 1.5 * thickness),
       [anchorX, armX].map(x => part('clamp', socket(x))),
       joint(end),
-      barDimensions(bar, tip, 'left'),
+      barDimensions(bar, tip, 'left', 'between the splines'),
       bar.loadKg !== '' && callout('loadKg', end, {name: 'Load'}),
       note('Anchor', {x: anchorX, y: 3 * thickness}),
     ]),
@@ -121,12 +125,16 @@ export function drawAntiRollBar(bar: AntiRollBar) {
         joint(side(tip)),
         bush(side(clamp), thickness),
       ]),
-      barDimensions(bar, tip, 'right'),
+      barDimensions(bar, tip, 'right', 'from arm to arm'),
       length('bendingArmLengthMm', mirrored(bend), mirrored(tip), {
         datum: 'from the bend to the link',
         name: 'Along arm',
       }),
-      length('bushSpacingMm', mirrored(clamp), clamp, {side: 'above', name: 'Bushes'}),
+      length('bushSpacingMm', mirrored(clamp), clamp, {
+        side: 'above',
+        datum: 'between their centers',
+        name: 'Bushes',
+      }),
       !isBalanced && track(hub, 'above'),
       closeUp(
         ['lengthMm', 'armLengthMm', 'bendingArmLengthMm', 'bushSpacingMm'],

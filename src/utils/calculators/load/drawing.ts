@@ -40,7 +40,10 @@ export function loadView(load: Load, vehicleType?: VehicleType) {
     part('steel', outline),
     !isBike && arrow('Front', at(foremost, 3.7), 180),
     coordinate('addedBehindAxleMm', crate, 'x', {datum: 'behind the rear axle', name: 'Place'}),
-    length('wheelbaseMm', at(front.x, 0), at(0, 0), {side: 'below'}),
+    length('wheelbaseMm', at(front.x, 0), at(0, 0), {
+      side: 'below',
+      datum: vehicleType === 'boat' ? 'from the hitch' : 'between the axles',
+    }),
     callout('addedLoadKg', crate, {outlines: [outline], name: 'Load'}),
   ]);
 }
