@@ -6,28 +6,33 @@ import type {RowSet} from '../../types/rows';
 import {withRowAdded, withRowsRefilled} from '../../utils/engine/rowEdits';
 import {Button} from '../controls/Button';
 import {HelpButton} from '../controls/HelpButton';
-import {Hint, Row} from '../controls/layout';
+import {Hint, Row, Spread} from '../controls/layout';
 import {Text} from '../controls/Text';
 import {SPACE} from '../theme/tokens';
 import {RowItem} from './RowItem';
 
-/** Names the columns that every row has, in their order. */
+/** Explains the choices, and names the boxes that every row has. */
 const Header = memo(function Header({set, onHelp}: {set: RowSet; onHelp: FieldActions['help']}) {
+  const columns = (set.rows[0] ?? [])
+    .map((field, column) => ({...field, label: set.columnLabels[column] ?? field.label}))
+    .filter(({shown}) => !shown);
+  const help = (column: (typeof columns)[number]) => (
+    <HelpButton key={column.key} about={column} onHelp={onHelp} />
+  );
   return (
     <View>
-      <Hint>{set.hint}</Hint>
-      <Row style={styles.header}>
-        {set.rows[0]?.map((field, column) => {
-          const label = set.columnLabels[column] ?? field.label;
-          return (
-            !field.shown && (
-              <Row key={field.key} style={styles.column}>
-                <Text>{label}</Text>
-                <HelpButton about={{...field, label}} onHelp={onHelp} />
-              </Row>
-            )
-          );
-        })}
+      <Spread end={columns.filter(({kind}) => kind === 'choice').map(help)}>
+        <Hint>{set.hint}</Hint>
+      </Spread>
+      <Row>
+        {columns
+          .filter(({kind}) => kind === 'number')
+          .map(column => (
+            <Row key={column.key} style={styles.column}>
+              <Text>{column.label}</Text>
+              {help(column)}
+            </Row>
+          ))}
       </Row>
     </View>
   );
@@ -75,6 +80,5 @@ export function RowList({set, rows, actions}: Props) {
 
 const styles = StyleSheet.create({
   list: {marginBottom: SPACE.medium},
-  header: {justifyContent: 'space-between', gap: 0},
-  column: {gap: 0},
+  column: {flexGrow: 1, flexBasis: 140, gap: 0},
 });

@@ -73,11 +73,14 @@ export const leafSpring = defineCalculator(fields, {
   end: loadEnd,
   examples: leafExamples,
   notes: leafNotes,
-  cautions: ({method, archMm, knownRateNPerMm}) => [
+  cautions: ({method, archMm, archAt, mount, knownRateNPerMm}) => [
     'A rate is not a load rating.',
     archMm === ''
       ? 'Shackle angle and friction change the installed rate. “On the vehicle” works out the first.'
       : 'Friction between the leaves, and the bushings, add to the installed rate.',
+    archAt === 'loaded' &&
+      mount === 'shackle' &&
+      'An arch taken on the vehicle belongs to the hangers that it has now. To try others, enter the free arch, as taken off the vehicle.',
     method === 'quick' &&
       knownRateNPerMm === '' &&
       'The quick formula assumes an ideally stepped pack, and reads low for most real ones.',

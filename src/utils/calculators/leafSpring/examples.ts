@@ -21,10 +21,12 @@ function hangers(values: TypedLeaf, lengthMm: number, isStraight: boolean) {
   const shorteningMm = (8 * rise * rise) / (3 * lengthMm);
   const flatMm = isStraight ? lengthMm + shorteningMm : lengthMm;
   const shackleLengthMm = Math.round(Math.max(60, 0.09 * flatMm, shorteningMm));
+  // A spring is more arched when it is free than it was on the vehicle.
+  const looseness = values.archAt === 'loaded' ? 1.2 : 0.6;
   const side = values.shackleType === 'tension' ? -1 : 1;
   return {
     shackleLengthMm,
-    hangerSpanMm: Math.round(flatMm - 0.6 * shorteningMm - 0.2 * shackleLengthMm),
+    hangerSpanMm: Math.round(flatMm - looseness * shorteningMm - 0.2 * shackleLengthMm),
     hangerRiseMm: Math.round(side * 0.9 * shackleLengthMm),
   };
 }

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import {calculatorById, sweep} from '..';
 import {exampleFields, merged, startEntries, withExamples, withInputs} from '../../engine/entries';
 import {withRowAdded, withRowRemoved, withRowsRefilled} from '../../engine/rowEdits';
+import {solve} from '../../engine/solve';
 import {between, holds, near, packOf} from '../../testing/support';
 import {leavesOf} from './leafRows';
 import {OVERLOAD, pickup, shackle} from './testing/springs';
@@ -204,6 +205,16 @@ describe('in words', () => {
     [/this load.*could flip/, shackle(1205, -60, 100), {archMm: 120, loadKg: 500}],
   ])('a shackle at risk says %p', (words, hangers, rest) => {
     expect(noteOn('hangerSpanMm', mounted(hangers, rest)).message).toMatch(words);
+  });
+
+  test.each([900, 1180, 1500])('from hangers %d mm apart, Solve finds a 25° shackle', span => {
+    const inputs = mounted(shackle(span, 110, 120));
+    expect(calculator.outcome(inputs).listed.map(({key}) => key)).toContain('shackleAngleDeg');
+    const goal = {result: 'shackleAngleDeg', target: 25, variable: 'hangerSpanMm'};
+    // Reference cases lean 2.4° at 1,270 mm, and 28.5° at 1,225.
+    const {value} = solve(calculator, inputs, goal);
+    expect(value).toBeGreaterThan(1225);
+    expect(value).toBeLessThan(1235);
   });
 
   test('a static stress over 700 MPa gets a note', () => {

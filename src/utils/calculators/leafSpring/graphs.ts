@@ -36,7 +36,8 @@ export function leafGraphs(values: LeafValues, model: LeafModel | undefined) {
     {label: `Installed rate by ${by}`, result: 'installedRateNPerMm', ...range},
     {label: `Ride height by ${by}`, result: 'rideHeightMm', ...range},
   ] as const;
-  if (model?.results.shackleAngleDeg === undefined) return installed;
+  // Another hanger would give another loaded arch.
+  if (!model?.standing || values.mount === 'slider' || values.archAt === 'loaded') return installed;
   const reachMm = values.shackleLengthMm / 4;
   return [
     ...installed,

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {evaluate, sweep} from '..';
 import {between, holds, near, packOf, resultsOf} from '../../testing/support';
-import {slowSpring} from './testing/slowSpring';
+import {slowSpring} from './testing/slowSpring.mjs';
 import {OVERLOAD, PICKUP, pickup, shackle} from './testing/springs';
 
 const leaf = inputs => resultsOf('leafSpring', inputs);
@@ -61,7 +61,12 @@ function expectAsSlow(spring, rows) {
   const slow = slowSpring(spring, rows, 2);
   const {status, results} = evaluate('leafSpring', spring);
   expect(status).toBe(slow ? 'ok' : 'cannotAssemble');
-  for (const [key, value] of Object.entries(slow ?? {})) {
+  const {bendN, ...wanted} = slow ?? {};
+  if (slow && spring.method === 'quick') {
+    const flat = {...spring, archMm: '', loadKg: bendN / 9.80665, addedLoadKg: ''};
+    expect(results.stressMpa).toEqual(near(leaf(flat).stressMpa, 0.003));
+  }
+  for (const [key, value] of Object.entries(wanted)) {
     const allowed = 0.003 * Math.abs(value) + 0.1;
     expect({[key]: results[key]}).toEqual({
       [key]: Number.isNaN(value) ? undefined : expect.closeTo(value, -Math.log10(2 * allowed)),

@@ -46,10 +46,10 @@ export const results = {
     solveBy: ['thicknessMm', 'leaves.0.thicknessMm', 'widthMm'],
   },
   rateHighNPerMm: {
-    ...rate('Upper bound, all leaves full length', RATE),
+    ...rate('Rate, upper bound', RATE),
     bound: {of: 'rateNPerMm', name: 'Upper bound'},
   },
-  rateLowNPerMm: {...rate('Spring rate, low end', RATE), bound: {of: 'rateNPerMm'}},
+  rateLowNPerMm: {...rate('Rate, low end', RATE), bound: {of: 'rateNPerMm'}},
 
   rateBeforeNPerMm: {...rate('Rate before', CHANGE), pinned: true},
   rateChangePct: {
@@ -59,7 +59,12 @@ export const results = {
     group: CHANGE,
     signed: true,
   },
-  rideHeightChangeMm: {...length('Ride height change', CHANGE, SHIFT), pinned: true},
+  rideHeightChangeMm: {
+    ...length('Ride height change', CHANGE, SHIFT),
+    pinned: true,
+    word: (changeMm: number) =>
+      Math.abs(changeMm) < 0.01 ? 'no change' : changeMm > 0 ? 'higher' : 'lower',
+  },
 
   cornerMassKg: mass('Load on the spring', LOADED),
   sagMm: {...length('Sag', LOADED, SAG), missing: NO_FIT},
@@ -89,7 +94,10 @@ export const results = {
     ...length('Ride height, pin below the fixed eye', MOUNTED, [-200, 450]),
     solveBy: ['archMm'],
   },
-  shackleAngleDeg: shackleAngle('Shackle angle, loaded'),
+  shackleAngleDeg: {
+    ...shackleAngle('Shackle angle, loaded'),
+    missing: 'Solve for an angle, to find hangers that fit',
+  },
   droopShackleAngleDeg: {...shackleAngle('Shackle angle, hanging'), missing: NO_FIT},
   freeArchMm: length('Free arch', MOUNTED, USUAL_ARCH_MM),
   loadedArchMm: length('Loaded arch', MOUNTED, USUAL_ARCH_MM),
@@ -123,7 +131,7 @@ export const resultAdaptations = {
     missing:
       values.massFrom === 'corner' && values.loadKg === ''
         ? 'Enter the load on this spring'
-        : 'The pack as it is cannot stand under this load',
+        : 'The spring cannot stand under this load, before or after the change',
   }),
   sagMm: measured,
   sagLowMm: measured,

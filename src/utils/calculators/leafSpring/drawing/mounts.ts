@@ -50,10 +50,14 @@ export function clampOf(values: LeafValues, outline: Outline, gripMm: number) {
   };
 }
 
-export function eyesOf({shape}: LeafValues, {eyes}: Outline, radiusMm: number) {
+/** The main leaf, rolled around each bolt. */
+export function eyesOf({shape}: LeafValues, {eyes}: Outline, boreRadiusMm: number, leafMm: number) {
   return eyes
     .slice(shape === 'semi' ? 0 : 1)
-    .map(eye => [circle('steel', eye, 2 * radiusMm), circle('hole', eye, 1.2 * radiusMm)]);
+    .map(eye => [
+      circle('steel', eye, 2 * boreRadiusMm + 2 * leafMm),
+      circle('hole', eye, 2 * boreRadiusMm),
+    ]);
 }
 
 /** A bracket from the frame down to a bolt. */
@@ -102,7 +106,7 @@ export function hangersOf(values: LeafValues, model: LeafModel, now: Outline, ha
       joint(end),
     ],
     dimensions: [
-      lean !== undefined &&
+      typeof lean === 'number' &&
         angle('shackleAngleDeg', bolt, isUnder ? -90 : 90, isUnder ? lean : -lean, {
           name: 'Shackle',
           datum: 'from vertical',

@@ -100,3 +100,15 @@ export function roundOutline(fixedMm: number, freeMm: number, curvature: number,
   });
   return outlineOf(armOf(fixedMm), armOf(freeMm), eyeHeightMm, fixedMm > 0 ? 0 : undefined);
 }
+
+/** Every leaf is shared between the two sides as the main leaf is. */
+export function tipsOf({ends: [from, to]}: Outline, lengthMm: number) {
+  const share = lengthMm / (to - from);
+  return [from * share, to * share] as const;
+}
+
+/** How far along its own side a place is: 0 at the pin, and 1 at the tip of a leaf of this length. */
+export function shareOut(outline: Outline, lengthMm: number, along: number) {
+  const [from, to] = tipsOf(outline, lengthMm);
+  return along / (along < 0 ? from : to);
+}

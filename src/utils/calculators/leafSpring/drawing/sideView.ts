@@ -4,10 +4,11 @@ import {between, dot, minus, plus} from '../../../geometry/plane';
 import {loadView} from '../../load/drawing';
 import type {LeafValues} from '../fields';
 import type {LeafModel} from '../model/formula';
-import {depthOf, leavesFromSide, section, stackOf} from './leaves';
+import {leavesFromSide} from './leaves';
 import {clampOf, eyesOf, hangersOf} from './mounts';
 import type {Outline} from './outline';
 import {bentOutline, roundOutline} from './outline';
+import {depthOf, sectionOf, stackOf} from './stack';
 
 /** With no arch given, the main leaf is drawn bent through this many radians. */
 const NOMINAL_TURN = 0.7;
@@ -78,12 +79,16 @@ export function drawLeafSpring(values: LeafValues, model: LeafModel, vehicleType
   const sideKey = (isFixed: boolean) =>
     isFixed === values.pinOffsetMm > 0 ? 'longSideMm' : 'shortSideMm';
 
+  // Three views would crowd the spring, so beside the load's the section moves under it.
+  const load = loadView(values, vehicleType);
+  const section = sectionOf(values, stack, {x: 0, y: now.at(0).y - packs.lengthMm / 12});
+
   const side = view('From the side', [
     standing?.pose && ghost(free),
     isMeasuredElsewhere && ghost(measured),
     hangers?.parts,
     leaves.parts,
-    eyesOf(values, now, eyeMm),
+    eyesOf(values, now, eyeMm, Math.min(eyeMm, stack[0]?.thicknessMm ?? 0)),
     clamp.parts,
     values.method !== 'pack' &&
       (values.lengthBy === 'straight'
@@ -108,11 +113,9 @@ export function drawLeafSpring(values: LeafValues, model: LeafModel, vehicleType
       callout('loadKg', values.shape === 'semi' ? now.at(0, depthOf(stack)) : now.eyes[1], {
         name: 'Load',
       }),
+    load && [section.items, section.closeUp],
     clamp.dimensions,
   ]);
-  return diagram(captionOf(values, model), [
-    side,
-    section(values, stack),
-    loadView(values, vehicleType),
-  ]);
+  const sectionView = !load && view('Section', [section.frame, section.items]);
+  return diagram(captionOf(values, model), [side, sectionView, load]);
 }

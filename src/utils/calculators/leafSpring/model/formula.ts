@@ -36,7 +36,7 @@ export interface LeafResults {
   loadedArchMm?: number;
   eyeSpanMm?: number;
   rideHeightMm?: number;
-  shackleAngleDeg?: number;
+  shackleAngleDeg?: number | null;
   droopShackleAngleDeg?: number | null;
 }
 
@@ -88,8 +88,11 @@ function solver(spring: LeafSpring, rows: readonly Leaf[]) {
   const flat = flatResults(spring, packs);
 
   return (load: WheelLoad | undefined): LeafModel => {
-    const results = {...flat};
+    // Adding keys to a spread's copy would cost a sweep a third of its time.
+    const results: LeafResults = Object.assign({}, flat);
     if (load) results.cornerMassKg = load.fullKg;
+    // It stays listed, so that Solve can look for hangers that fit.
+    if (load && spring.mount === 'shackle') results.shackleAngleDeg = null;
     const supports = packs.supports((load?.presentKg ?? NaN) * GRAVITY);
     if (typeof supports === 'string') return {results, rows, packs, failure: supports};
 

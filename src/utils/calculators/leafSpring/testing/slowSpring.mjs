@@ -155,6 +155,7 @@ export function slowSpring(spring, rows, stepMm = 1) {
   const isChanged = rows.some(([, , stage]) => stage === 'added' || stage === 'pulled');
   const onShackle = angle => (spring.mount === 'shackle' ? angle : NaN);
   return {
+    bendN: full.F,
     rateNPerMm: 1 / after.give[0],
     freeArchMm: asItWillBe.free.arch,
     overloadLoadKg: asItWillBe.contactKg >= 0 ? asItWillBe.contactKg : NaN,
