@@ -103,6 +103,13 @@ describe('agrees with the slow model', () => {
     expect(check([], {...rest, loadKg: 400})).toBeUndefined();
   });
 
+  test('just short of snapping through', () => {
+    const spring = pickup([], {archMm: 220, ...shackle(1180, 90, 110)});
+    const loads = {variable: 'loadKg', min: 150, max: 400, steps: 2000};
+    const heights = sweep('leafSpring', spring, loads).map(at => at.results.rideHeightMm);
+    expect(heights).toEqual([...new Set(heights)].sort((a, b) => b - a));
+  });
+
   test('where only the pack as it was would snap through', () => {
     const rest = {archMm: 220, ...shackle(1180, 90, 110), loadKg: 300};
     expect(check([[1250, 11, 'added']], rest)).not.toHaveProperty('rideHeightChangeMm');

@@ -110,5 +110,5 @@ export function tipsOf({ends: [from, to]}: Outline, lengthMm: number) {
 /** How far along its own side a place is: 0 at the pin, and 1 at the tip of a leaf of this length. */
 export function shareOut(outline: Outline, lengthMm: number, along: number) {
   const [from, to] = tipsOf(outline, lengthMm);
-  return along / (along < 0 ? from : to);
+  return along / (along < 0 && from < 0 ? from : to) || 0;
 }

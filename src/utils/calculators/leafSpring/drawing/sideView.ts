@@ -76,6 +76,7 @@ export function drawLeafSpring(values: LeafValues, model: LeafModel, vehicleType
   const clamp = clampOf(values, now, depthOf(stack));
   const hangers = isArched ? hangersOf(values, model, now, free) : undefined;
   const isMeasuredElsewhere = Math.abs(measured.at(0).y - now.at(0).y) > 1;
+  const axle = values.shape === 'semi' ? free.at(0, depthOf(stack)) : free.eyes[1];
   const sideKey = (isFixed: boolean) =>
     isFixed === values.pinOffsetMm > 0 ? 'longSideMm' : 'shortSideMm';
 
@@ -104,7 +105,7 @@ export function drawLeafSpring(values: LeafValues, model: LeafModel, vehicleType
     ],
     packs.asItIs.overload &&
       values.overloadBy === 'travel' &&
-      length('overloadTravelMm', free.at(0), plus(free.at(0), {x: 0, y: values.overloadTravelMm}), {
+      length('overloadTravelMm', axle, plus(axle, {x: 0, y: values.overloadTravelMm}), {
         axis: 'y',
         name: 'Travel',
         datum: 'from the unloaded spring',

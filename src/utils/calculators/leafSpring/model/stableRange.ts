@@ -1,5 +1,6 @@
 // Follows the spring as it bends, to find the one range of F in which it can stand. The load that
 // it carries has a pole where a shackle is about to flip, so a plain root search is not enough.
+import type {Link} from './beam';
 import type {Hung, Pose} from './pose';
 import {fits, isStable, poseOf} from './pose';
 
@@ -11,6 +12,8 @@ const STEP_TURN = 0.15;
 const MOST_STEPS = 40;
 /** An edge of the range is placed to this share of a step. */
 const FINEST = 2 ** -14;
+/** Enough for every edge that a spring has. Sizes that overflow are never plain. */
+const MOST_SPLITS = 200;
 
 /** Why the range is no wider, or there is none. */
 export type Limit = 'tooShort' | 'tooLong' | 'flips' | 'bentOver';
@@ -36,13 +39,15 @@ function isPlain(from: Pose, to: Pose): boolean {
 function* posesAlong(hung: Hung, fromN: number, toN: number, turn: number, isOnOverload: boolean) {
   const steps = Math.min(MOST_STEPS, Math.ceil(turn / STEP_TURN));
   const stepN = (toN - fromN) / steps;
+  let splits = 0;
   let last = poseOf(hung, fromN, isOnOverload);
   yield last;
   for (let step = 1; step <= steps; step++) {
     const ahead = [poseOf(hung, step === steps ? toN : fromN + step * stepN, isOnOverload)];
     for (let next = ahead.pop(); next; next = ahead.pop()) {
       const width = next.bendN - last.bendN;
-      if (width > FINEST * stepN && width > 1e-9 * toN && !isPlain(last, next)) {
+      if (width > FINEST * stepN && splits < MOST_SPLITS && !isPlain(last, next)) {
+        splits++;
         ahead.push(next, poseOf(hung, last.bendN + width / 2, isOnOverload));
       } else {
         last = next;
@@ -52,25 +57,28 @@ function* posesAlong(hung: Hung, fromN: number, toN: number, turn: number, isOnO
   }
 }
 
-/** Both stages in turn, each with a pose at the contact. */
-function* posesOf(hung: Hung) {
-  const {chains, curvature, contactN} = hung;
-  let turn = LAST_TURN;
-  let first = 0;
-  let second = 0;
-  for (const eye of [chains.fixed.at(-1), chains.free.at(-1)]) {
-    if (!eye) return;
-    turn += (curvature * eye.following + eye.own - Math.PI / 2) / 2;
-    first += eye.first / 2;
-    second += eye.second / 2;
-  }
-  const firstN = Math.min(contactN, turn / first);
-  if (firstN > 0) yield* posesAlong(hung, 0, firstN, firstN * first, false);
-  const rest = turn - contactN * first;
-  if (rest > 0) yield* posesAlong(hung, contactN, contactN + rest / second, rest, true);
+/** The mean of the two eyes' links. */
+const atEyes = ({chains}: Hung, share: keyof Link) =>
+  ((chains.fixed.at(-1)?.[share] ?? NaN) + (chains.free.at(-1)?.[share] ?? NaN)) / 2;
+
+/** How much further the ends can turn before the search ends, at an F on the first stage. */
+export function turnLeft(hung: Hung, bendN: number): number {
+  const free = hung.curvature * atEyes(hung, 'following') + atEyes(hung, 'own') - Math.PI / 2;
+  return LAST_TURN + free - bendN * atEyes(hung, 'first');
 }
 
-export function misfitOf({spanMm}: Pose, {hangerSpanMm, hangerRiseMm}: Hung['hangers']): Limit {
+/** Both stages in turn, each with a pose at the contact. */
+function* posesOf(hung: Hung) {
+  const {contactN} = hung;
+  const first = atEyes(hung, 'first');
+  const firstN = Math.min(contactN, turnLeft(hung, 0) / first);
+  if (firstN > 0) yield* posesAlong(hung, 0, firstN, firstN * first, false);
+  const rest = turnLeft(hung, contactN);
+  if (rest > 0)
+    yield* posesAlong(hung, contactN, contactN + rest / atEyes(hung, 'second'), rest, true);
+}
+
+function misfitOf({spanMm}: Pose, {hangerSpanMm, hangerRiseMm}: Hung['hangers']): Limit {
   return spanMm < Math.hypot(hangerSpanMm, hangerRiseMm) ? 'tooShort' : 'tooLong';
 }
 

@@ -2,7 +2,7 @@
 import type {Hung, Pose} from './pose';
 import {fits, poseOf} from './pose';
 import type {Limit} from './stableRange';
-import {stablePoses} from './stableRange';
+import {stablePoses, turnLeft} from './stableRange';
 
 export interface Standing {
   /** F: the load that would bend a flat spring as much. */
@@ -52,10 +52,12 @@ function poseBetween(hung: Hung, below: Pose, above: Pose, loadN: number): Pose 
     const rise = high.loadN - low.loadN;
     const width = high.bendN - low.bendN;
     const t = (loadN - low.loadN) / rise;
-    const bow = (rise * ((1 - t) / low.loadN1 - t / high.loadN1)) / width;
-    const share = t * t * (3 - 2 * t) + t * (1 - t) * bow;
-    const bendN = low.bendN + width * (share > 0 && share < 1 ? share : 0.5);
-    const pose = poseOf(hung, bendN, high.isOnOverload);
+    const first = rise / (width * low.loadN1);
+    const last = rise / (width * high.loadN1);
+    // Beside a peak of P the cubic would turn back, so the gap is halved instead.
+    const isTame = first < 3 && last < 3;
+    const share = isTame ? t * t * (3 - 2 * t) + t * (1 - t) * (first * (1 - t) - last * t) : 0.5;
+    const pose = poseOf(hung, low.bendN + share * width, high.isOnOverload);
     if (Math.abs(pose.loadN - loadN) <= (SAME_LOAD / 2) * loadN) return pose;
     if (pose.loadN < loadN) low = pose;
     else high = pose;
@@ -105,7 +107,7 @@ export function archedSupport(hung: Hung): Support {
   }
 
   const free = poseOf(hung, 0, false);
-  const contactLoadN = contactN < Infinity ? poseOf(hung, contactN, false).loadN : NaN;
+  const contactLoadN = turnLeft(hung, contactN) > 0 ? poseOf(hung, contactN, false).loadN : NaN;
   return {
     contactN,
     contactLoadN: contactLoadN >= 0 ? Math.abs(contactLoadN) : undefined,

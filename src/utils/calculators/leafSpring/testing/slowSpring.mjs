@@ -119,7 +119,8 @@ function hang(spring, pack, k, contactN) {
     }
     return undefined;
   }
-  return {under, free: shape(0, 0), contactKg: load(contactN, 0) / G};
+  const contactKg = shape(contactN, 0).endTurn > -1.2 ? load(contactN, 0) / G : NaN;
+  return {under, free: shape(0, 0), contactKg};
 }
 
 /** The results of a spring with a free arch, or undefined if it cannot stand. */
