@@ -51,7 +51,7 @@ export const help = {
   lengthBy: topic(
     'Along the leaf is the length that the formulas need. Straight across is the shorter distance between the eye centers, which catalogs give for trailer springs. It needs the arch, measured at the same time.',
     'L = 2·(ρ + e)·asin(c ÷ 2ρ), where c is the straight length, e the eye height, r = arch − e and ρ = (c² ÷ 4 + r²) ÷ 2r',
-    'Along the leaf is 2–6 % the longer.',
+    'On a trailer spring, along the leaf is about 25 mm (1 in) the longer.',
   ),
   widthMm: topic(
     'b, measured across one leaf. All leaves are taken to have this width.',

@@ -11,7 +11,7 @@ import type {Hangers, Leaf, LeafSpring} from './spring';
 import type {Standing} from './support';
 
 /** A key that is left out does not apply. `null` applies, but the spring has no such position. */
-export interface LeafResults {
+interface LeafResults {
   rateNPerMm: number;
   rateHighNPerMm?: number;
   rateLowNPerMm?: number;

@@ -5,7 +5,7 @@ import type {Link} from './beam';
 import type {Hangers} from './spring';
 
 /** The links from the pin to each eye. */
-export interface Chains {
+interface Chains {
   readonly fixed: readonly Link[];
   readonly free: readonly Link[];
 }
