@@ -2,7 +2,7 @@
 import type {Measure} from '../../../types/diagram';
 import type {Outline} from '../../../types/layout';
 import {contains, grown} from '../../geometry/box';
-import {lengthOf, offset} from '../../geometry/polyline';
+import {lengthOf} from '../../geometry/polyline';
 import type {Figure} from './figures';
 import {figuresOf} from './figures';
 import type {Pane} from './panes';
@@ -18,6 +18,8 @@ const CROSSING_COST = 1.5;
 const OWN_PARTS = 10;
 /** A line may cross others, but not run along them. */
 const MOST_SHARED = 0.3;
+/** Kept clear on each side of a dimension line. */
+const LINE_ROOM = 2;
 const FIGURES_TRIED = 3;
 /** A figure that costs this much more than the best is not worth a better place for its label. */
 const MOST_REGRET = 30;
@@ -42,20 +44,29 @@ function rated(sheet: Sheet, pane: Pane, figure: Figure) {
   };
 }
 
+const byCost = (a: {cost: number}, b: {cost: number}) => a.cost - b.cost;
+
 /** The few best figures, best first. Unless one `isNeeded`, each is clear of labels and dimensions. */
 export function bestFigures(sheet: Sheet, pane: Pane, measure: Measure, isNeeded = false) {
   const isClear = (witness: Outline) => sheet.survey(witness).label === 0;
-  const ranked = figuresOf(measure, pane)
-    .map(figure => rated(sheet, pane, figure))
-    .filter(({figure, isClean}) => isNeeded || (isClean && figure.witnesses.every(isClear)))
-    .sort((a, b) => a.cost - b.cost)
-    .slice(0, FIGURES_TRIED);
-  const limit = (ranked[0]?.cost ?? 0) + MOST_REGRET;
-  return ranked.filter(({cost}) => cost <= limit).map(({figure}) => figure);
+  const rivals: ReturnType<typeof rated>[] = [];
+  let limit = Infinity;
+  for (const figure of figuresOf(measure, pane).sort(byCost)) {
+    if (figure.cost > limit) break;
+    const rival = rated(sheet, pane, figure);
+    if (!isNeeded && !(rival.isClean && figure.witnesses.every(isClear))) continue;
+    rivals.push(rival);
+    limit = Math.min(limit, rival.cost + MOST_REGRET);
+  }
+  return rivals
+    .filter(({cost}) => cost <= limit)
+    .sort(byCost)
+    .slice(0, FIGURES_TRIED)
+    .map(({figure}) => figure);
 }
 
 export function markFigure(sheet: Sheet, {line, witnesses}: Figure) {
-  for (const side of [-2, 0, 2]) sheet.markLine(offset(line, side), DIMENSION);
+  sheet.markLine(line, DIMENSION, LINE_ROOM);
   for (const witness of witnesses) sheet.markLine(witness, GUIDE);
 }
 

@@ -55,10 +55,11 @@ function drawDimension(sheet: Sheet, entry: Entry, isTerse: boolean): Target | u
   const figures = bestFigures(sheet, pane, measure);
   // A label beside any of the lines is better than one on a leader.
   const reaches = [measure.type !== 'callout' && BESIDE, !isTerse && NEAR].filter(reach => !!reach);
+  const texts = wordings(entry, isTerse).map(lines => ({lines, size: sizeOfText(lines)}));
   for (const reach of reaches) {
-    for (const figure of figures) {
-      for (const lines of wordings(entry, isTerse)) {
-        const place = placeNear(sheet, figure, sizeOfText(lines), reach);
+    for (const figure of reach === NEAR ? figures.slice(0, 1) : figures) {
+      for (const {lines, size} of texts) {
+        const place = placeNear(sheet, figure, size, reach);
         if (!place) continue;
         markFigure(sheet, figure);
         sheet.draw('witness', figure.witnesses);

@@ -52,7 +52,7 @@ export function outlinesOf({role, points}: Part, {project, box}: Pane): Outline[
 
 function hatch(sheet: Sheet, line: Outline) {
   eachSegment(line, (from, to) => sheet.draw('hatch', hatching(from, to)));
-  for (const depth of [HATCH_DEPTH / 2, HATCH_DEPTH]) sheet.markLine(offset(line, depth), PART);
+  sheet.markLine(offset(line, HATCH_DEPTH / 2), PART, HATCH_DEPTH / 2);
 }
 
 function paintParts(sheet: Sheet, pane: Pane, parts: readonly Part[]) {
@@ -61,9 +61,10 @@ function paintParts(sheet: Sheet, pane: Pane, parts: readonly Part[]) {
   );
   for (const {role, outline} of drawn) {
     const fill = FILLS[role];
-    if (fill) sheet.markInside(outline, fill);
+    if (fill) sheet.fill('set', outline, fill);
   }
-  for (const {role, outline} of drawn) if (role === 'hole') sheet.markInside(outline, 0);
+  for (const {role, outline} of drawn)
+    if (role === 'hole') sheet.fill('clear', outline, PART | TINT);
   for (const {role, outline} of drawn) {
     if (role === 'frame') continue;
     sheet.draw(role, [outline]);

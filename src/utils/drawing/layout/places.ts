@@ -25,7 +25,7 @@ export interface Reach {
 }
 
 export const BESIDE: Reach = {gaps: [4]};
-export const NEAR: Reach = {gaps: [12, 20, 30]};
+export const NEAR: Reach = {gaps: [13, 26]};
 /** For a label that must be shown, from the best to the worst. */
 export const EVERY_REACH: readonly Reach[] = [
   {gaps: [4, 8]},
