@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import Svg from 'react-native-svg';
 import type {Calculator} from '../../types/calculator';
 import {thumbnail} from '../../utils/drawing/layout/thumbnail';
+import {pictureOf} from '../../utils/drawing/pictures';
 import {themed, useTheme} from '../theme';
 import {RADIUS, SPACE} from '../theme/tokens';
 import {Paths} from './Paths';
@@ -17,14 +18,14 @@ const thinned = ([ink, paint]: Pen): Pen => [
   {...paint, strokeWidth: THINNING * (paint.strokeWidth ?? 0)},
 ];
 
-/** A calculator's part, from its own drawing. */
+/** A small picture of a calculator's part. */
 export const PartPicture = memo(function PartPicture({calculator}: {calculator: Calculator}) {
   const styles = useStyles();
   const pens = pensOf(useTheme()).map(thinned);
-  const diagram = calculator.outcome({}).draw();
+  const view = pictureOf(calculator);
   return (
     <View aria-hidden testID="part-picture" style={styles.tile}>
-      <Svg {...SIZE}>{diagram && <Paths strokes={thumbnail(diagram, SIZE)} pens={pens} />}</Svg>
+      <Svg {...SIZE}>{view && <Paths strokes={thumbnail(view, SIZE)} pens={pens} />}</Svg>
     </View>
   );
 });

@@ -2,7 +2,9 @@ import fc from 'fast-check';
 import {CALCULATORS} from '.';
 import {layOut} from '../drawing/layout';
 import {pick} from '../drawing/layout/pick';
-import {middleOf} from '../geometry/box';
+import {thumbnail} from '../drawing/layout/thumbnail';
+import {pictureOf} from '../drawing/pictures';
+import {boundsOf, middleOf, sizeOf} from '../geometry/box';
 import {pointAlong} from '../geometry/polyline';
 import {clashesOf, describerOf, dimensionsOf, notFinite} from '../testing/drawings';
 import {samplesOf} from '../testing/samples';
@@ -68,6 +70,15 @@ describe.each(DRAWN)('$id', calculator => {
       options.map(({value}) => `${key}=${value}`),
     );
     expect([...measuredKeys(calculator), ...choices].filter(each => !seen.has(each))).toEqual([]);
+  });
+
+  test('its small picture fills its tile, and is like no other', () => {
+    const tile = {width: 72, height: 48};
+    const strokesOf = each => thumbnail(pictureOf(each), tile);
+    const strokes = strokesOf(calculator);
+    const {width, height} = sizeOf(boundsOf(Object.values(strokes).flat()));
+    expect(Math.max(width / tile.width, height / tile.height)).toBeGreaterThan(0.9);
+    expect(DRAWN.filter(other => other !== calculator).map(strokesOf)).not.toContainEqual(strokes);
   });
 
   test('no drawing or layout has a NaN, whatever is typed', () => {
