@@ -1,13 +1,9 @@
-// From the inputs, where Y is outward and Z is up, to the points that the solver works on.
+// From the inputs, where Y is outward from the centerline and Z is up, to the solver's points,
+// which are measured from the contact patch.
 import type {Point} from '../../../types/diagram';
-import {broken} from '../../engine/unconverted/definition';
-import {coincide} from '../../geometry/plane';
-import type {Position} from './formula';
-import {prepareLinkage} from './formula';
-import {pathOf} from './path';
-import type {Corner} from './upright';
+import type {Joints} from './upright';
 
-interface LowerArm extends Position {
+export interface LowerArm {
   readonly trackMm: number;
   readonly staticCamberDeg: number;
   readonly lowerInnerYMm: number;
@@ -16,76 +12,81 @@ interface LowerArm extends Position {
   readonly lowerOuterZMm: number;
 }
 
-interface Wishbone extends LowerArm {
+export interface Wishbone extends LowerArm {
   readonly upperInnerYMm: number;
   readonly upperInnerZMm: number;
   readonly upperOuterYMm: number;
   readonly upperOuterZMm: number;
+  readonly springMount: 'none' | 'lower';
+  readonly springArmYMm: number;
+  readonly springArmZMm: number;
+  readonly springTopYMm: number;
+  readonly springTopZMm: number;
 }
 
-interface Strut extends LowerArm {
+export interface Strut extends LowerArm {
   readonly strutTopYMm: number;
   readonly strutTopZMm: number;
   readonly strutBottomYMm: number;
   readonly strutBottomZMm: number;
 }
 
-const fromPatch = ({trackMm}: LowerArm, y: number, z: number): Point => ({
-  x: y - trackMm / 2,
-  y: z,
-});
+export interface Position {
+  readonly travelMm: number;
+  readonly rollDeg: number;
+}
+
+/** A spring from a point that is fixed to the lower arm to one on the body. */
+export interface SpringMounts {
+  readonly onArm: Point;
+  readonly top: Point;
+}
+
+export interface Corner extends Joints {
+  readonly trackMm: number;
+  readonly staticCamberDeg: number;
+  readonly spring?: SpringMounts;
+}
+
+const fromPatch = (trackMm: number, y: number, z: number): Point => ({x: y - trackMm / 2, y: z});
 
 const cornerOf = (
   arm: LowerArm,
   isStrut: boolean,
   upperInner: Point,
   upperOuter: Point,
+  spring?: SpringMounts,
 ): Corner => ({
   trackMm: arm.trackMm,
   staticCamberDeg: arm.staticCamberDeg,
   isStrut,
-  lowerInner: fromPatch(arm, arm.lowerInnerYMm, arm.lowerInnerZMm),
-  lowerOuter: fromPatch(arm, arm.lowerOuterYMm, arm.lowerOuterZMm),
+  lowerInner: fromPatch(arm.trackMm, arm.lowerInnerYMm, arm.lowerInnerZMm),
+  lowerOuter: fromPatch(arm.trackMm, arm.lowerOuterYMm, arm.lowerOuterZMm),
   upperInner,
   upperOuter,
+  spring,
 });
 
-export const wishboneCorner = (inputs: Wishbone) =>
-  cornerOf(
+export function wishboneCorner(inputs: Wishbone) {
+  const {trackMm} = inputs;
+  return cornerOf(
     inputs,
     false,
-    fromPatch(inputs, inputs.upperInnerYMm, inputs.upperInnerZMm),
-    fromPatch(inputs, inputs.upperOuterYMm, inputs.upperOuterZMm),
+    fromPatch(trackMm, inputs.upperInnerYMm, inputs.upperInnerZMm),
+    fromPatch(trackMm, inputs.upperOuterYMm, inputs.upperOuterZMm),
+    inputs.springMount === 'none'
+      ? undefined
+      : {
+          onArm: fromPatch(trackMm, inputs.springArmYMm, inputs.springArmZMm),
+          top: fromPatch(trackMm, inputs.springTopYMm, inputs.springTopZMm),
+        },
   );
+}
 
 export const strutCorner = (inputs: Strut) =>
   cornerOf(
     inputs,
     true,
-    fromPatch(inputs, inputs.strutTopYMm, inputs.strutTopZMm),
-    fromPatch(inputs, inputs.strutBottomYMm, inputs.strutBottomZMm),
+    fromPatch(inputs.trackMm, inputs.strutTopYMm, inputs.strutTopZMm),
+    fromPatch(inputs.trackMm, inputs.strutBottomYMm, inputs.strutBottomZMm),
   );
-
-/** What is wrong with the joints, or else their formula. */
-export function prepareCorner(corner: Corner) {
-  const {isStrut, lowerInner, lowerOuter, upperInner, upperOuter} = corner;
-  const lastKey = isStrut ? 'strutBottomZMm' : 'upperOuterZMm';
-  if (coincide(lowerInner, lowerOuter)) {
-    return broken('lowerOuterZMm', 'The lower arm has no length: its joints are at one point');
-  }
-  if (coincide(upperInner, upperOuter)) {
-    const part = isStrut ? 'strut axis' : 'upper arm';
-    return broken(lastKey, `The ${part} has no length: its two points are the same`);
-  }
-  if (coincide(lowerOuter, isStrut ? upperInner : upperOuter)) {
-    const message = 'The upright has no length: this point is at the lower ball joint';
-    return broken(isStrut ? 'strutTopZMm' : lastKey, message);
-  }
-  const path = pathOf(corner);
-  return path
-    ? prepareLinkage(corner, path)
-    : broken(
-        lastKey,
-        'These links do not guide the wheel upward from ride height. Check the joints',
-      );
-}

@@ -1,113 +1,89 @@
-import {track, trackAxle} from '../../engine/unconverted/commonFields';
-import type {ResultSpec} from '../../engine/unconverted/definition';
-import {defineCalculator} from '../../engine/unconverted/definition';
-import {angle, coordinate} from '../../engine/unconverted/fields';
-import {prepareCorner, strutCorner, wishboneCorner} from './corner';
-import {drawLinkage} from './diagram';
-import type {Position} from './formula';
+import type {Values} from '../../../types/definition';
+import {defineCalculator} from '../../engine/defineCalculator';
+import {cannotAssemble} from '../../engine/definition';
+import {drawAxle} from './axleDrawing';
+import {prepareCorner} from './checks';
+import type {Position} from './corner';
+import {strutCorner, wishboneCorner} from './corner';
+import {drawStrut, drawWishbone} from './drawing';
+import {strutExamples, wishboneExamples} from './examples';
+import {adapt, strutFields, wishboneFields, wishboneShown} from './fields';
+import type {LinkageModel} from './formula';
 import {strutHelp, wishboneHelp} from './help';
-import type {Corner} from './upright';
+import {strutNotes, wishboneNotes} from './notes';
+import {linkageResults, motionRatio, springResults} from './results';
 
-const lowerArmFields = (inner: {y: number; z: number}, outer: {y: number; z: number}) => ({
-  axle: trackAxle,
-  trackMm: track,
-  staticCamberDeg: angle('Static camber', -1, {hint: 'Negative: the top leans in'}),
-  lowerInnerYMm: coordinate('Lower pivot, from centerline', inner.y, {
-    heading: 'Lower arm, at ride height',
-  }),
-  lowerInnerZMm: coordinate('Lower pivot, above ground', inner.z),
-  lowerOuterYMm: coordinate('Lower ball joint, from centerline', outer.y),
-  lowerOuterZMm: coordinate('Lower ball joint, above ground', outer.z),
+const OUT_OF_REACH = cannotAssemble({
+  message: 'The links cannot reach this travel and roll from ride height. Try less of either',
 });
 
-const positionFields = {
-  travelMm: coordinate('Wheel travel', 0, {heading: 'Position', hint: 'Bump is positive'}),
-  rollDeg: angle('Body roll', 0, {hint: 'Positive leans right, loading the right wheel'}),
-};
+const solve = (position: Position, modelAt: (position: Position) => LinkageModel | undefined) =>
+  modelAt(position) ?? OUT_OF_REACH;
 
-const place = (label: string, extras?: Partial<ResultSpec>): ResultSpec => ({
-  label,
-  quantity: 'length',
-  signed: true,
-  ...extras,
-});
-const rollCenter = {infinity: 'RC at infinity'};
-const instantCenter = {infinity: 'IC at infinity'};
+/** A corner with a narrower track than this cannot move as far as a car's. */
+const CAR_TRACK_MM = 1200;
 
-const linkageResults = {
-  rollCenterHeightMm: place('Roll center height', rollCenter),
-  rollCenterOffsetMm: place('Roll center, right of centerline', rollCenter),
-  centerlineHeightMm: place('Right line’s height at centerline'),
-  centerlineHeightLeftMm: place('Left line’s height at centerline'),
-  camberDeg: {label: 'Camber, right', quantity: 'angle'},
-  camberLeftDeg: {label: 'Camber, left', quantity: 'angle'},
-  instantCenterYMm: place('Instant center, right of centerline', instantCenter),
-  instantCenterZMm: place('Instant center height', instantCenter),
-  swingArmLengthMm: place('Swing arm length', instantCenter),
-  camberGainDegPerMm: {label: 'Camber gain', quantity: 'camberGain'},
-  trackChangeMm: place('Track change'),
-  kingpinInclinationDeg: {label: 'Kingpin inclination', quantity: 'angle'},
-  scrubRadiusMm: place('Scrub radius', {missing: 'The steering axis is level with the ground'}),
-} satisfies Record<string, ResultSpec>;
+function graphsOf(trackMm: number, hasSpring: boolean) {
+  const max = trackMm < CAR_TRACK_MM ? 50 : 100;
+  const byTravel = {variable: 'travelMm', min: -max, max} as const;
+  return [
+    {label: 'By travel', result: 'camberDeg', ...byTravel},
+    {label: 'By roll', result: 'camberDeg', variable: 'rollDeg', min: -5, max: 5},
+    ...(hasSpring ? [{label: 'Motion ratio', result: 'motionRatio', ...byTravel} as const] : []),
+  ] as const;
+}
 
-/** All that a strut and a wishbone share, once their inputs have become a corner. */
-const linkage = <Input extends Position>(cornerOf: (input: Input) => Corner) =>
-  ({
-    group: 'Linkage geometry',
-    varying: ['travelMm', 'rollDeg'],
-    prepare: (input: Input) => prepareCorner(cornerOf(input)),
-    graphs: () => [
-      {label: 'By travel', result: 'camberDeg', variable: 'travelMm', min: -100, max: 100},
-      {label: 'By roll', result: 'camberDeg', variable: 'rollDeg', min: -5, max: 5},
-    ],
-    graphReadout: ['camberDeg', 'rollCenterHeightMm'],
-    geometry: {
-      controls: [
-        {key: 'travelMm', step: 10},
-        {key: 'rollDeg', step: 0.5},
-      ],
-      readout: ['rollCenterHeightMm', 'rollCenterOffsetMm', 'camberDeg', 'swingArmLengthMm'],
-      draw: (input: Input) => drawLinkage(cornerOf(input), input),
-    },
-  }) as const;
+const shared = {
+  group: 'Linkage geometry',
+  varying: ['travelMm', 'rollDeg'],
+  adapt,
+  end: ({axle}: {axle: 'front' | 'rear'}) => axle,
+  graphReadout: ['camberDeg', 'rollCenterHeightMm'],
+} as const;
 
-export const strut = defineCalculator({
+const movement = {
+  controls: [
+    {key: 'travelMm', step: 10},
+    {key: 'rollDeg', step: 0.5},
+  ],
+  readout: ['rollCenterHeightMm', 'rollCenterOffsetMm', 'camberDeg', 'swingArmLengthMm'],
+} as const;
+
+type AtRest<Fields> = Omit<Values<Fields>, keyof Position>;
+
+const STRUT = {upper: 'strut axis', upperKey: 'strutBottomZMm', uprightKey: 'strutTopZMm'} as const;
+
+export const strut = defineCalculator(strutFields, {
   id: 'strut',
   title: 'Strut',
-  summary: 'Roll center, instant centers and camber',
-  fields: {
-    ...lowerArmFields({y: 330, z: 200}, {y: 700, z: 180}),
-    strutTopYMm: coordinate('Top mount, from centerline', 560, {heading: 'Strut, at ride height'}),
-    strutTopZMm: coordinate('Top mount, above ground', 780),
-    strutBottomYMm: coordinate('Strut base, from centerline', 620, {
-      hint: 'Any point low on the strut’s own axis',
-    }),
-    strutBottomZMm: coordinate('Strut base, above ground', 380),
-    ...positionFields,
-  },
-  results: {
-    ...linkageResults,
-    motionRatio: {label: 'Strut travel ÷ wheel travel', quantity: 'number'},
-  },
-  ...linkage(strutCorner),
+  summary: 'Roll center, camber and motion ratio',
+  prepare: (values: AtRest<typeof strutFields>) => prepareCorner(strutCorner(values), STRUT),
+  solve,
+  results: {...linkageResults, motionRatio},
+  ...shared,
+  examples: strutExamples,
+  notes: strutNotes,
+  graphs: ({trackMm}) => graphsOf(trackMm, true),
+  draw: drawStrut,
+  geometry: {...movement, draw: (values, model) => drawAxle(strutCorner(values), values, model)},
   help: strutHelp,
 });
 
-export const wishbone = defineCalculator({
+const ARMS = {upper: 'upper arm', upperKey: 'upperOuterZMm', uprightKey: 'upperOuterZMm'} as const;
+
+export const wishbone = defineCalculator(wishboneFields, {
   id: 'wishbone',
   title: 'Wishbone',
-  summary: 'Double A-arm roll center, instant centers and camber',
-  fields: {
-    ...lowerArmFields({y: 300, z: 160}, {y: 690, z: 150}),
-    upperInnerYMm: coordinate('Upper pivot, from centerline', 400, {
-      heading: 'Upper arm, at ride height',
-    }),
-    upperInnerZMm: coordinate('Upper pivot, above ground', 400),
-    upperOuterYMm: coordinate('Upper ball joint, from centerline', 650),
-    upperOuterZMm: coordinate('Upper ball joint, above ground', 430),
-    ...positionFields,
-  },
-  results: linkageResults,
-  ...linkage(wishboneCorner),
+  summary: 'Double A-arm roll center, camber and motion ratio',
+  prepare: (values: AtRest<typeof wishboneFields>) => prepareCorner(wishboneCorner(values), ARMS),
+  solve,
+  results: {...linkageResults, ...springResults},
+  ...shared,
+  shown: wishboneShown,
+  examples: wishboneExamples,
+  notes: wishboneNotes,
+  graphs: ({trackMm, springMount}) => graphsOf(trackMm, springMount === 'lower'),
+  draw: drawWishbone,
+  geometry: {...movement, draw: (values, model) => drawAxle(wishboneCorner(values), values, model)},
   help: wishboneHelp,
 });

@@ -1,14 +1,16 @@
 // Front-view kinematics of rigid links, with both tires on the ground. Results are in ground axes:
 // from where the body's centerline meets the ground, with Y along the ground to the right.
 import type {ResultValue} from '../../../types/calculator';
-import {areParallel, DEGREES_PER_RADIAN, RADIANS_PER_DEGREE} from '../../geometry/plane';
-import type {Path} from './path';
-import type {Corner} from './upright';
-
-export interface Position {
-  readonly travelMm: number;
-  readonly rollDeg: number;
-}
+import {
+  DEGREES_PER_RADIAN,
+  PARALLEL_SINE,
+  RADIANS_PER_DEGREE,
+  SAME_POINT_MM,
+} from '../../geometry/plane';
+import type {Corner, Position} from './corner';
+import {pathOf} from './path';
+import {springOn, strutShortening} from './spring';
+import type {Pose} from './upright';
 
 interface LinkageResults {
   rollCenterHeightMm: ResultValue;
@@ -23,86 +25,98 @@ interface LinkageResults {
   camberGainDegPerMm: number;
   trackChangeMm: number;
   kingpinInclinationDeg: number;
-  scrubRadiusMm: number;
-  motionRatio?: number;
+  scrubRadiusMm: number | null;
+  springLengthMm?: number;
+  motionRatio?: number | null;
 }
 
-/** In body axes the ground is the line z = travel + y·tilt. */
-export const tiltOf = (rollDeg: number) => Math.tan(rollDeg * RADIANS_PER_DEGREE);
+export interface LinkageModel {
+  readonly results: LinkageResults;
+  /** No result is null. */
+  readonly isComplete: boolean;
+  readonly right: Pose;
+  /** In its own axes, where x is outward too. */
+  readonly left: Pose;
+}
 
-/** The results as a function of position. Both sides, at every position, share one path. */
-export function prepareLinkage(corner: Corner, path: Path) {
-  const {isStrut, trackMm, staticCamberDeg} = corner;
+/** The upright may turn less than 45°. */
+const MAX_TURN = Math.PI / 4;
+
+/**
+ * The model as a function of position, which is undefined where the links cannot reach. Both sides,
+ * at every position, share one path. Undefined if the wheel cannot leave ride height.
+ */
+export function prepareLinkage(corner: Corner) {
+  const path = pathOf(corner, MAX_TURN);
+  if (!path) return undefined;
+  const {isStrut, trackMm, staticCamberDeg, upperInner} = corner;
   const halfTrack = trackMm / 2;
   const {x: pivotX, y: pivotY} = corner.lowerInner;
-  const {x: mountX, y: mountY} = corner.upperInner;
-  const {asin, atan, sqrt} = Math;
+  const {x: mountX, y: mountY} = upperInner;
+  const springAt = corner.spring && springOn(corner, corner.spring);
+  const {abs, atan, sqrt, tan} = Math;
+  const {isFinite} = Number;
   const degrees = DEGREES_PER_RADIAN;
 
-  return ({travelMm, rollDeg}: Position): LinkageResults | undefined => {
+  return ({travelMm, rollDeg}: Position): LinkageModel | undefined => {
+    // In body axes the ground is the line z = travel + y·tilt. Without roll, left mirrors right.
+    const tilt = tan(rollDeg * RADIANS_PER_DEGREE);
     const isLevel = rollDeg === 0;
-    const tilt = isLevel ? 0 : tiltOf(rollDeg);
-    const secant = isLevel ? 1 : sqrt(1 + tilt * tilt);
-    const pose = path(travelMm + halfTrack * tilt, tilt);
-    if (!pose) return undefined;
-    const {rise, slide, slideRate} = pose;
+    const right = path(travelMm + halfTrack * tilt, tilt);
+    const left = isLevel ? right : path(travelMm - halfTrack * tilt, -tilt);
+    if (!right || !left) return undefined;
+    const {slide, slideRate} = right;
 
-    // Rates are for each mm that the patch rises in the body; this makes them normal to the ground.
+    // A pose's rates are for each mm that the patch rises in the body; `normal` makes them for each
+    // mm normal to the ground.
+    const secant = sqrt(1 + tilt * tilt);
     const climb = 1 - tilt * slideRate;
-    const turnRate = (pose.turnRate * secant) / climb;
-    // The patch moves at right angles to its line to the instant center, which gives that line's
-    // slope even when the center is at infinity.
-    const slope = (slideRate + tilt) / climb;
-    const patch = (halfTrack + slide) * secant;
-    const height = patch * slope;
-    const camberDeg = staticCamberDeg + rollDeg - asin(pose.sine) * degrees;
-    const swingArm = 1 / turnRate;
+    const normal = secant / climb;
+    const turnRate = right.turnRate * normal;
     const isParallel = turnRate === 0;
 
+    // A patch moves at right angles to its line to the instant center, which gives that line's
+    // slope even when the center is at infinity. The roll center is where the two lines meet.
+    const slope = (slideRate + tilt) / climb;
+    const leftSlope = (left.slideRate - tilt) / (1 + tilt * left.slideRate);
+    const patch = (halfTrack + slide) * secant;
+    const leftPatch = (halfTrack + left.slide) * secant;
+    const height = patch * slope;
+    const leftHeight = leftPatch * leftSlope;
+    const offset = isLevel ? 0 : (height - leftHeight) / (slope + leftSlope);
+    const neverMeet = !isLevel && abs(slope + leftSlope) <= PARALLEL_SINE * (1 + slope * slope);
+
     // The steering axis runs from the lower ball joint to the upper one or to the top mount.
-    const ballX = pivotX + pose.lowerX;
-    const ballY = pivotY + pose.lowerY;
+    const ballX = pivotX + right.lowerX;
+    const ballY = pivotY + right.lowerY;
     const lean = isStrut
       ? (ballX - mountX) / (mountY - ballY)
-      : (ballX - mountX - pose.upperX) / (mountY + pose.upperY - ballY);
+      : (ballX - mountX - right.upperX) / (mountY + right.upperY - ballY);
+    const scrub = ((slide - ballX - (ballY - right.rise) * lean) * secant) / (1 + tilt * lean);
+    let isComplete = isFinite(scrub);
 
-    // Without roll the left side mirrors the right.
     const results: LinkageResults = {
-      rollCenterHeightMm: height,
-      rollCenterOffsetMm: 0,
+      rollCenterHeightMm: neverMeet ? 'atInfinity' : height - offset * slope,
+      rollCenterOffsetMm: neverMeet ? 'atInfinity' : offset,
       centerlineHeightMm: height,
-      centerlineHeightLeftMm: height,
-      camberDeg,
-      camberLeftDeg: camberDeg,
-      instantCenterYMm: isParallel ? 'atInfinity' : patch - swingArm,
-      instantCenterZMm: isParallel ? 'atInfinity' : slope * swingArm,
-      swingArmLengthMm: isParallel ? 'atInfinity' : swingArm,
+      centerlineHeightLeftMm: leftHeight,
+      camberDeg: staticCamberDeg + rollDeg - right.turn * degrees,
+      camberLeftDeg: staticCamberDeg - rollDeg - left.turn * degrees,
+      instantCenterYMm: isParallel ? 'atInfinity' : patch - 1 / turnRate,
+      instantCenterZMm: isParallel ? 'atInfinity' : slope / turnRate,
+      swingArmLengthMm: isParallel ? 'atInfinity' : 1 / turnRate,
       camberGainDegPerMm: 0 - turnRate * degrees,
-      trackChangeMm: 2 * slide,
+      trackChangeMm: patch + leftPatch - trackMm,
       kingpinInclinationDeg: atan(lean) * degrees - rollDeg,
-      scrubRadiusMm: slide - ballX - (ballY - rise) * lean,
+      scrubRadiusMm: isComplete ? scrub : null,
     };
-    if (isStrut) {
-      // The speed, along the strut, of the upright's point that is at the top mount.
-      const up = 1 + pose.turnRate * (mountX - slide);
-      const outward = slideRate - pose.turnRate * (mountY - rise);
-      results.motionRatio = ((up * pose.upperX - outward * pose.upperY) * secant) / climb;
+    if (isStrut) results.motionRatio = strutShortening(upperInner, right) * normal;
+    if (springAt) {
+      const {lengthMm, shortening} = springAt(right);
+      results.springLengthMm = lengthMm;
+      results.motionRatio = lengthMm > SAME_POINT_MM ? shortening * normal : null;
+      isComplete &&= results.motionRatio !== null;
     }
-    if (isLevel) return results;
-
-    const left = path(travelMm - halfTrack * tilt, -tilt);
-    if (!left) return undefined;
-    const leftSlope = (left.slideRate - tilt) / (1 + tilt * left.slideRate);
-    const leftPatch = (halfTrack + left.slide) * secant;
-    const leftHeight = leftPatch * leftSlope;
-    const neverMeet = areParallel({x: 1, y: -slope}, {x: 1, y: leftSlope});
-    const offset = (height - leftHeight) / (slope + leftSlope);
-    results.rollCenterHeightMm = neverMeet ? 'atInfinity' : height - offset * slope;
-    results.rollCenterOffsetMm = neverMeet ? 'atInfinity' : offset;
-    results.centerlineHeightLeftMm = leftHeight;
-    results.camberLeftDeg = staticCamberDeg - rollDeg - asin(left.sine) * degrees;
-    results.trackChangeMm = patch + leftPatch - trackMm;
-    results.scrubRadiusMm *= secant / (1 + tilt * lean);
-    return results;
+    return {results, isComplete, right, left};
   };
 }

@@ -1,13 +1,8 @@
-import type {Point} from '../../../types/diagram';
 import {pathOf} from './path';
+import type {Joints} from './upright';
 
 /** Two links from the body to one carrier, measured at rest from a point on the carrier. Y is up. */
-export interface FourBar {
-  readonly lowerInner: Point;
-  readonly lowerOuter: Point;
-  readonly upperInner: Point;
-  readonly upperOuter: Point;
-}
+export type FourBar = Omit<Joints, 'isStrut'>;
 
 export interface CarrierMove {
   /** The tracked point's move along x. */
@@ -21,10 +16,10 @@ export interface CarrierMove {
  * reached continuously from rest, with the point moving one way.
  */
 export function fourBar(joints: FourBar): (riseMm: number) => CarrierMove | undefined {
-  const path = pathOf({...joints, trackMm: 0, staticCamberDeg: 0, isStrut: false}, 1);
+  const path = pathOf(joints, Infinity);
   return riseMm => {
     if (riseMm === 0) return {slideMm: 0, turnRadians: 0};
     const pose = path?.(riseMm, 0);
-    return pose && {slideMm: pose.slide, turnRadians: Math.asin(pose.sine)};
+    return pose && {slideMm: pose.slide, turnRadians: pose.turn};
   };
 }

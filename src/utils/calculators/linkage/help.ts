@@ -17,18 +17,24 @@ const BALL = 'Use the center of the ball, not the stud or the housing.';
 const MOUNT = 'Use the center of the bearing or bushing on which the strut pivots.';
 const BASE =
   'Use any point on the center of the strut tube, as low as you can reach. The strut need not point at the ball joint.';
+const ARM_MOUNT = 'Use the center of the coilover’s lower bolt, or of a separate spring’s seat.';
+const TOP_MOUNT =
+  'Use the center of the coilover’s upper bolt, or of a separate spring’s top seat.';
+const RATIO = 'Motion ratio = spring shortening ÷ contact patch rise, at this position';
+const USE_RATIO =
+  'It includes the spring’s lean, so give none in Rates and frequency, whose Motion ratio box can take this number.';
 
-const across = (joint: string, how: string, range: string) =>
+const across = (joint: string, how: string, range: string, formula = CENTER) =>
   topic(
     `How far the ${joint} is from the vehicle’s centerline, at ride height. Measure between the left and right ones, and halve it. ${how}`,
-    CENTER,
+    formula,
     range,
   );
 
-const above = (joint: string, how: string, range: string) =>
+const above = (joint: string, how: string, range: string, formula = CENTER) =>
   topic(
     `The height of the ${joint} above level ground, with the vehicle at ride height on its own tires. ${how}`,
-    CENTER,
+    formula,
     range,
   );
 
@@ -132,6 +138,35 @@ export const wishboneHelp = {
   upperInnerZMm: above('upper arm’s inner pivot', PIVOT, '320–700 mm (13–28 in).'),
   upperOuterYMm: across('upper ball joint', BALL, '30–90 mm (1–3.5 in) less than the lower one.'),
   upperOuterZMm: above('upper ball joint', BALL, '350–750 mm (14–30 in).'),
+  springMount: topic(
+    'Choose On the lower arm to get the motion ratio and length of a spring or coilover from its two mounts. It moves no joint. A spring on the upper arm, or worked by a pushrod, is not covered.',
+    RATIO,
+    'Most double wishbones carry the spring on the lower arm.',
+  ),
+  springArmYMm: across(
+    'spring’s mount on the lower arm',
+    ARM_MOUNT,
+    '50–200 mm (2–8 in) less than the ball joint.',
+    RATIO,
+  ),
+  springArmZMm: above(
+    'spring’s mount on the lower arm',
+    ARM_MOUNT,
+    'Within 60 mm (2.4 in) of the arm’s own height.',
+    RATIO,
+  ),
+  springTopYMm: across('spring’s mount on the body', TOP_MOUNT, '350–600 mm (14–24 in).', RATIO),
+  springTopZMm: above('spring’s mount on the body', TOP_MOUNT, '400–850 mm (16–33 in).', RATIO),
+  motionRatio: topic(
+    `How much the right spring shortens for each unit that its tire rises. ${USE_RATIO}`,
+    RATIO,
+    '0.5–0.85.',
+  ),
+  springLengthMm: topic(
+    'The distance between the right spring’s two mounts at this position. Read it at full bump and full droop for the closed and open lengths that a coilover must cover.',
+    'The straight distance between the mounts, with the lower one swung by the arm.',
+    '280–550 mm (11–22 in) at ride height.',
+  ),
 };
 
 export const strutHelp = {
@@ -141,8 +176,8 @@ export const strutHelp = {
   strutBottomYMm: across('base of the strut', BASE, '560–680 mm (22–27 in).'),
   strutBottomZMm: above('base of the strut', BASE, '300–480 mm (12–19 in).'),
   motionRatio: topic(
-    'How much the right strut shortens for each unit that its tire rises. Use it as the motion ratio in Rates and frequency, with no spring lean.',
-    'Strut shortening ÷ contact patch rise, at this position',
+    `How much the right strut, and so its spring, shortens for each unit that its tire rises. ${USE_RATIO}`,
+    RATIO,
     '0.9–1.',
   ),
 };

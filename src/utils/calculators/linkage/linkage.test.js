@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import {calculatorById, evaluate} from '..';
 import {around, between, holds, near, RADIANS, resultsOf} from '../../testing/support';
+import {pathOf} from './path';
+import {seriesAt} from './series';
 
 const turned = ([y, z], angle) => [
   y * Math.cos(angle) - z * Math.sin(angle),
@@ -63,8 +65,8 @@ function creep({error, patch}, travel, roll) {
 }
 
 const anyCorner = (id, reach) => {
-  const {values} = calculatorById(id).form({});
-  const joints = Object.keys(values).filter(key => /[YZ]Mm$/.test(key));
+  const {fields, values} = calculatorById(id).form({});
+  const joints = fields.map(({key}) => key).filter(key => /[YZ]Mm$/.test(key));
   return fc.record({
     ...Object.fromEntries(joints.map(key => [key, around(values[key], reach)])),
     trackMm: between(1300, 1800),
@@ -115,13 +117,11 @@ describe.each(['wishbone', 'strut'])('%s', id => {
   });
 
   test('the drawn links keep their lengths, and the drawn centers are the results', () => {
-    const {draw} = calculatorById(id).geometry;
-    const lengths = ({strokes}) =>
-      strokes
+    const draw = inputs => calculatorById(id).outcome(inputs).drawGeometry().views[0].items;
+    const lengths = items =>
+      items
         .filter(({role}) => role === 'link' || role === 'upright')
-        .map(({points: [a, b]}) => Math.hypot(a.x - b.x, a.y - b.y))
-        // Of each side's four parts, a strut's last one telescopes.
-        .filter((_, index) => id === 'wishbone' || index % 4 !== 3);
+        .map(({points: [a, b]}) => Math.hypot(a.x - b.x, a.y - b.y));
     holds(anyCorner(id, 30), inputs => {
       const moved = draw(inputs);
       const atRest = lengths(draw({...inputs, travelMm: 0, rollDeg: 0}));
@@ -133,9 +133,9 @@ describe.each(['wishbone', 'strut'])('%s', id => {
           ),
         ),
       );
-      expect(lengths(moved)).toEqual(atRest.map(length => near(length)));
+      expect(lengths(moved)).toEqual(atRest.map(length => near(length, 1e-7)));
       const {instantCenterYMm, instantCenterZMm} = resultsOf(id, inputs);
-      expect(moved.centers[0].at).toEqual({
+      expect(moved.find(({text}) => text === 'Right IC').at).toEqual({
         x: near(instantCenterYMm, 1e-6),
         y: near(instantCenterZMm, 1e-6),
       });
@@ -165,4 +165,75 @@ test('a linkage whose center is straight above the patch cannot rise, and is inv
     status: 'invalid',
     issues: [{key: 'upperOuterZMm'}],
   });
+});
+
+test('an upright that turns past 45° and back does not assemble beyond', () => {
+  const corner = {
+    lowerInnerYMm: -94,
+    lowerInnerZMm: 551.6,
+    lowerOuterYMm: 971.3,
+    lowerOuterZMm: -71.7,
+    upperInnerYMm: 477.2,
+    upperInnerZMm: 93,
+    upperOuterYMm: 1031.6,
+    upperOuterZMm: 151.3,
+  };
+  expect(creep(mechanism('wishbone', {...corner, trackMm: 1500}), -464, 0)).toBeUndefined();
+  expect(evaluate('wishbone', {...corner, travelMm: -464}).status).toBe('cannotAssemble');
+});
+
+test.each([false, true])(
+  'the series has the right terms to the fourth power (strut: %p)',
+  isStrut => {
+    const joints = {
+      isStrut,
+      lowerInner: {x: -420, y: 230},
+      lowerOuter: {x: -60, y: 150},
+      upperInner: {x: -330, y: 470},
+      upperOuter: {x: -140, y: 390},
+    };
+    const path = pathOf(joints, 1);
+    const from = path(20, 0);
+    const series = seriesAt(joints, from);
+    const error = (name, t) =>
+      [from[name], from[`${name}Rate`], ...[2, 3, 4].map(power => series[name + power])].reduce(
+        (left, term, power) => left - term * t ** power,
+        path(20 + t, 0)[name],
+      );
+    // What is left is of the fifth power, or of the sixth where that is small.
+    for (const name of ['slide', 'turn']) {
+      expect(Math.abs(error(name, 4) / error(name, 2))).toBeGreaterThan(28);
+    }
+  },
+);
+
+describe('a spring on the lower arm', () => {
+  test('on a swing axle, upright over the arm, moves by the ratio of the two levers', () => {
+    const axle = {lowerInnerYMm: 150, lowerInnerZMm: 280, upperInnerYMm: 150, upperInnerZMm: 280};
+    const spring = {springArmYMm: 450, springArmZMm: 250, springTopYMm: 450, springTopZMm: 600};
+    expect(resultsOf('wishbone', {...axle, ...spring, springMount: 'lower'})).toMatchObject({
+      motionRatio: near(300 / 600),
+      springLengthMm: near(350),
+    });
+  });
+
+  test('has the slope of its length for its motion ratio', () => {
+    holds(anyCorner('wishbone', 30), corner => {
+      const inputs = {...corner, springMount: 'lower'};
+      const at = by => resultsOf('wishbone', {...inputs, travelMm: corner.travelMm + by});
+      // Travel is along the body's centerline, and the ratio is normal to the ground.
+      const rise = 0.2 * Math.cos(corner.rollDeg * RADIANS);
+      const slope = (at(-0.1).springLengthMm - at(0.1).springLengthMm) / rise;
+      expect(at(0).motionRatio).toBeCloseTo(slope, 4);
+    });
+  });
+
+  test('of no length has no ratio', () => {
+    const inputs = {springMount: 'lower', springTopYMm: 600, springTopZMm: 180};
+    expect(resultsOf('wishbone', inputs)).not.toHaveProperty('motionRatio');
+  });
+});
+
+test('a level steering axis has no scrub radius', () => {
+  expect(resultsOf('wishbone', {upperOuterZMm: 150})).not.toHaveProperty('scrubRadiusMm');
 });
