@@ -1,103 +1,143 @@
-import type {Inputs} from '../../../types/field';
-import {track} from '../../engine/unconverted/commonFields';
-import {defineCalculator} from '../../engine/unconverted/definition';
-import {broken, NO_ISSUES, unlessBroken} from '../../engine/unconverted/definition';
-import {angle, choice, coordinate, size} from '../../engine/unconverted/fields';
-import {SAME_POINT_MM} from '../../geometry/plane';
-import {drawSteering} from './diagram';
-import type {Steering} from './formula';
-import {prepareSteering} from './formula';
+import type {Unchecked} from '../../../types/definition';
+import {defineCalculator} from '../../engine/defineCalculator';
+import {cannotAssemble} from '../../engine/definition';
+import {MORE} from '../../engine/fields';
+import {USUAL} from '../commonFields';
+import {check, notes} from './checks';
+import {drawSteering, drawTurn} from './drawing';
+import {examples, fields, shown} from './fields';
+import type {InnerWheel, SteeredAxle, Steering} from './formula';
+import {innerWheelOf, solveSteering} from './formula';
 import {help} from './help';
-import {pivotSpacingOf, restJoints} from './linkage';
 
-const hasArms = (values: Inputs) => values.linkage !== 'measured';
-const hasRack = (values: Inputs) => values.linkage === 'rack';
-const missing = 'The wheels are straight ahead';
+/** Within this many points of 0 or of 100, Ackermann by toe-out is as good as either. */
+const CLOSE_PCT = 5;
 
-function check(car: Steering) {
-  if (Math.abs(car.scrubRadiusMm) >= car.trackMm / 2) {
-    const message = 'Must be less than half the track, {0}, either way';
-    return broken('scrubRadiusMm', message, car.trackMm / 2);
-  }
-  if (car.linkage === 'measured') return NO_ISSUES;
-  const betweenTipsMm = pivotSpacingOf(car) - 2 * restJoints(car).tip.x;
-  if (betweenTipsMm < SAME_POINT_MM) {
-    const key = car.linkage === 'rack' ? 'rackLengthMm' : 'armAngleDeg';
-    return broken(key, 'The steering arms meet or cross. Check their length and angle');
-  }
-  return car.linkage === 'rack' && car.rackLengthMm > betweenTipsMm - SAME_POINT_MM
-    ? broken('rackLengthMm', 'Must be less than the {0} between the tie rod ends', betweenTipsMm)
-    : NO_ISSUES;
+function ackermannWord(toeOutPct: number) {
+  if (Math.abs(toeOutPct) <= CLOSE_PCT) return 'parallel';
+  if (Math.abs(toeOutPct - 100) <= CLOSE_PCT) return 'true';
+  if (toeOutPct < 0) return 'reverse';
+  return toeOutPct < 100 ? 'partial' : 'over';
 }
 
-export const steering = defineCalculator({
+function solve(car: Steering, innerWheel: InnerWheel) {
+  const solved = solveSteering(car, innerWheel);
+  if (solved.pose) return solved;
+  const message = 'The linkage locks with the outer wheel at {0}, and cannot steer this far';
+  const limits = [{value: solved.lockDeg, quantity: 'angle'}] as const;
+  return cannotAssemble({message, limits}, solved.kept);
+}
+
+/** A measured inner angle says nothing of any other outer angle. */
+const whereMeasured = ({linkage}: Unchecked<typeof fields>) =>
+  linkage === 'measured' ? ({measuredAt: 'outerAngleDeg'} as const) : undefined;
+
+const ackermann = {
+  quantity: 'percent',
+  group: 'Ackermann',
+  missing: 'The wheels are straight ahead',
+  solveBy: ['armAngleDeg', 'rackOffsetMm', 'innerAngleDeg'],
+} as const;
+const wheelAngle = {quantity: 'angle', usual: [1, 80], group: 'Wheel angles'} as const;
+const circle = {
+  quantity: 'turningCircle',
+  usual: [2500, 30_000],
+  group: 'Turning circle',
+  solveBy: ['outerAngleDeg'],
+} as const;
+const linkageLength = {quantity: 'length', group: 'Linkage'} as const;
+
+const TRACK_HINTS = {
+  car: undefined,
+  truck: undefined,
+  motorcycle: {hint: 'Between the steered tires of a trike or a quad'},
+  boat: {hint: 'Only for a trailer with a steered axle'},
+};
+
+export const steering = defineCalculator(fields, {
   id: 'steering',
   title: 'Steering',
   summary: 'Ackermann and turning circle',
   group: 'Steering',
-  fields: {
-    wheelbaseMm: size('Wheelbase', 2600),
-    trackMm: track,
-    scrubRadiusMm: coordinate('Scrub radius', 0, {more: true}),
-    outerAngleDeg: angle('Outer wheel angle', 30),
-    linkage: choice('Inner wheel angle from', [
-      {value: 'rack', label: 'Rack'},
-      {value: 'tieRod', label: 'One tie rod'},
-      {value: 'measured', label: 'Measured'},
-    ]),
-    innerAngleDeg: angle('Inner wheel angle', 36, {shown: values => !hasArms(values)}),
-    armPosition: choice(
-      'Steering arms point',
-      [
-        {value: 'behind', label: 'Behind the axle'},
-        {value: 'ahead', label: 'Ahead of it'},
-      ],
-      {shown: hasArms},
-    ),
-    armLengthMm: size('Steering arm length', 140, {
-      shown: hasArms,
-      hint: 'Steering axis to tie rod end',
-    }),
-    armAngleDeg: angle('Steering arm angle', 10, {
-      shown: hasArms,
-      hint: 'Positive: tips inboard if behind, outboard if ahead',
-    }),
-    rackLengthMm: size('Rack length', 700, {shown: hasRack, hint: 'Between the inner joints'}),
-    rackOffsetMm: coordinate('Rack from the axle line', 150, {
-      shown: hasRack,
-      hint: 'Positive on the arms’ side',
-    }),
-  },
+  varying: ['outerAngleDeg'],
+  prepare: (car: SteeredAxle) => check(car) ?? innerWheelOf(car),
+  solve,
   results: {
-    ackermannPct: {label: 'Ackermann, inner ÷ ideal angle', quantity: 'percent', missing},
-    ackermannToeOutPct: {label: 'Ackermann by toe-out', quantity: 'percent', missing},
-    idealInnerAngleDeg: {label: 'Ideal inner angle', quantity: 'angle'},
+    ackermannPct: {...ackermann, label: 'Ackermann, inner ÷ ideal angle', usual: [50, 130]},
+    ackermannToeOutPct: {
+      ...ackermann,
+      label: 'Ackermann by toe-out',
+      usual: [-100, 200],
+      signed: true,
+      pinned: true,
+      word: ackermannWord,
+    },
+    idealInnerAngleDeg: {...wheelAngle, label: 'Ideal inner angle', solveBy: ['outerAngleDeg']},
     actualInnerAngleDeg: {
+      ...wheelAngle,
       label: 'Actual inner angle',
-      quantity: 'angle',
       plotWith: 'idealInnerAngleDeg',
     },
-    toeOutOnTurnsDeg: {label: 'Toe-out on turns', quantity: 'angle'},
-    turningCircleMm: {label: 'Turning circle', quantity: 'turningCircle'},
-    pivotSpacingMm: {label: 'Between steering axes', quantity: 'length'},
-    tieRodLengthMm: {label: 'Tie rod length', quantity: 'length', shown: hasArms},
-    rackTravelMm: {label: 'Rack travel from center', quantity: 'length', shown: hasRack},
+    toeOutOnTurnsDeg: {
+      ...wheelAngle,
+      label: 'Toe-out on turns',
+      usual: [-10, 20],
+      signed: true,
+      solveBy: ackermann.solveBy,
+    },
+    turningCircleMm: {...circle, label: 'Turning circle'},
+    turningCircleBothMm: {...circle, label: 'Circle from both wheels'},
+    pivotSpacingMm: {
+      ...linkageLength,
+      label: 'Kingpin spacing at the ground',
+      usual: USUAL.trackMm,
+    },
+    tieRodLengthMm: {
+      ...linkageLength,
+      label: 'Tie rod length',
+      usual: [150, 2200],
+      solveBy: ['rackLengthMm'],
+    },
+    rackTravelMm: {
+      ...linkageLength,
+      label: 'Rack travel from center',
+      usual: [5, 200],
+      solveBy: ['outerAngleDeg', 'armLengthMm'],
+    },
   },
-  varying: ['outerAngleDeg'],
-  prepare: car => unlessBroken(check(car), () => prepareSteering(car)),
-  graphs: () => [
+  shown,
+  adapt: {
+    trackMm: (_, vehicleType = 'car') => TRACK_HINTS[vehicleType],
+    armAngleDeg: ({armPosition}) => ({
+      hint: `From fore-aft. Positive turns the tips ${armPosition === 'behind' ? 'inboard' : 'outboard'}, toward Ackermann`,
+    }),
+    tieRodLengthMm: ({armPivotSpacingMm}) =>
+      armPivotSpacingMm === ''
+        ? {withheld: `Needs the kingpin spacing at the arms, under ${MORE}`}
+        : undefined,
+    ackermannPct: whereMeasured,
+    ackermannToeOutPct: whereMeasured,
+    actualInnerAngleDeg: whereMeasured,
+    toeOutOnTurnsDeg: whereMeasured,
+    turningCircleBothMm: whereMeasured,
+  },
+  end: () => 'front',
+  examples,
+  notes,
+  graphs: ({outerAngleDeg}) => [
     {
       label: 'By outer angle',
       result: 'actualInnerAngleDeg',
       variable: 'outerAngleDeg',
       min: 1,
-      max: 35,
+      max: Math.max(35, 5 * Math.ceil(Math.abs(outerAngleDeg) / 5)),
     },
   ],
+  draw: drawSteering,
   geometry: {
     controls: [{key: 'outerAngleDeg', step: 2.5}],
-    readout: ['actualInnerAngleDeg', 'idealInnerAngleDeg', 'ackermannPct', 'turningCircleMm'],
-    draw: drawSteering,
+    readout: ['actualInnerAngleDeg', 'idealInnerAngleDeg', 'ackermannToeOutPct', 'turningCircleMm'],
+    draw: drawTurn,
   },
   help,
 });

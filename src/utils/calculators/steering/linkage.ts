@@ -1,26 +1,11 @@
-// Top view. Each wheel has its own axes, from its steering axis: x points inboard, and y to the
-// side that the arms are on. The two wheels then look alike, and an arm "swings" from y toward x.
+// The outer arm's tip moves its tie rod, which slides the rack or pulls on the inner arm. Every rod
+// keeps its length, so each step is a circle met by a line or by another circle. Axes are those of
+// `joints.ts`.
 import type {Point} from '../../../types/diagram';
-import {
-  cross,
-  dot,
-  magnitude,
-  minus,
-  mirrored,
-  plus,
-  RADIANS_PER_DEGREE,
-} from '../../geometry/plane';
-
-export interface SteeringLinkage {
-  readonly trackMm: number;
-  readonly scrubRadiusMm: number;
-  readonly linkage: 'rack' | 'tieRod' | 'measured';
-  readonly armPosition: 'behind' | 'ahead';
-  readonly armLengthMm: number;
-  readonly armAngleDeg: number;
-  readonly rackLengthMm: number;
-  readonly rackOffsetMm: number;
-}
+import {cross, dot, magnitude, minus, mirrored, plus} from '../../geometry/plane';
+import type {SteeringLinkage} from './joints';
+import {FULL_TURN, handOf, restJoints} from './joints';
+import {criticalAngles} from './lock';
 
 export interface SteeringPose {
   readonly innerRadians: number;
@@ -28,80 +13,20 @@ export interface SteeringPose {
   readonly rackShiftMm: number;
 }
 
-const FULL_TURN = 2 * Math.PI;
-
-export const pivotSpacingOf = (car: SteeringLinkage) => car.trackMm - 2 * car.scrubRadiusMm;
-
-/** +1 if steering toward the inside of the turn swings the inner arm inboard. */
-export const handOf = (car: SteeringLinkage) => (car.armPosition === 'behind' ? 1 : -1);
-
-/** The arm's tip, and the far end of its tie rod, with the wheels straight. */
-export function restJoints(car: SteeringLinkage) {
-  const bearing = handOf(car) * car.armAngleDeg * RADIANS_PER_DEGREE;
-  const spacing = pivotSpacingOf(car);
-  const tip = {x: car.armLengthMm * Math.sin(bearing), y: car.armLengthMm * Math.cos(bearing)};
-  const joint =
-    car.linkage === 'rack'
-      ? {x: (spacing - car.rackLengthMm) / 2, y: car.rackOffsetMm}
-      : {x: spacing - tip.x, y: tip.y};
-  return {tip, joint, bearing};
+interface Lock {
+  /** The outer angle beyond which the linkage cannot follow. */
+  readonly lockRadians: number;
 }
 
-/**
- * The outer angles at which a lock could begin: where either arm lines up with its tie rod, or a
- * tie rod stands square to the rack. Some belong to other branches.
- */
-function criticalAngles(car: SteeringLinkage, rest: ReturnType<typeof restJoints>, rodMm: number) {
-  const arm = car.armLengthMm;
-  const bearings: number[] = [];
-  const addTipsAt = (distance: number, x: number, y: number) => {
-    const span = Math.sqrt(x * x + y * y);
-    const spread = Math.acos((arm * arm + span * span - distance * distance) / (2 * arm * span));
-    const toward = Math.atan2(x, y);
-    bearings.push(toward + spread, toward - spread);
-  };
-
-  for (const side of [1, -1]) {
-    // The joint's distance along the arm when the two are in line, stretched or folded.
-    const reach = arm + side * rodMm;
-    if (car.linkage === 'rack') {
-      const {x: restX, y} = rest.joint;
-      const square = Math.acos((y + side * rodMm) / arm);
-      bearings.push(square, -square);
-      const lined = Math.sqrt(reach * reach - y * y);
-      for (const x of [lined, -lined]) {
-        bearings.push(Math.atan2(x * reach, y * reach));
-        addTipsAt(rodMm, 2 * restX - x, y);
-      }
-    } else {
-      const spacing = pivotSpacingOf(car);
-      addTipsAt(reach, spacing, 0);
-      for (const other of bearings.slice(-2)) {
-        bearings.push(
-          Math.atan2((spacing - arm * Math.sin(other)) * reach, arm * Math.cos(other) * reach),
-        );
-      }
-    }
-  }
-  const hand = handOf(car);
-  const angles: number[] = [];
-  for (const bearing of bearings) {
-    const angle = (hand * (rest.bearing - bearing) + 2 * FULL_TURN) % FULL_TURN;
-    if (angle < FULL_TURN / 4) angles.push(angle);
-  }
-  return angles.sort((a, b) => a - b);
-}
-
-/** The linkage's pose for an outer wheel angle in radians, or undefined at and beyond its lock. */
+/** The linkage's pose for an outer wheel angle in radians or, at and beyond its lock, the lock. */
 export function prepareLinkage(car: SteeringLinkage) {
   const rest = restJoints(car);
-  const {tip, joint} = rest;
+  const {tip, joint, spacing} = rest;
   const hand = handOf(car);
   const rod = minus(joint, tip);
   const rodMm = magnitude(rod);
   const swing = {x: tip.y, y: -tip.x};
   const branch = Math.sign(dot(joint, swing));
-  const spacing = pivotSpacingOf(car);
 
   // Everything is solved as a move from rest, which keeps its digits at the smallest angles.
   function tipMove(by: number): Point {
@@ -110,7 +35,14 @@ export function prepareLinkage(car: SteeringLinkage) {
     return {x: swing.x * across - tip.x * back, y: swing.y * across - tip.y * back};
   }
 
-  /** How far an arm swings when the far end of its tie rod moves. NaN if it cannot follow. */
+  /**
+   * How far an arm swings when the far end of its tie rod moves. NaN if it cannot follow.
+   *
+   * A swing φ puts the tip at tip·cos φ + swing·sin φ. For the rod to keep its length,
+   * (end·swing)·sin φ − (end·tip)·(1 − cos φ) = gain, which is half of what the move alone adds to
+   * its squared length. That is a quadratic in tan(φ/2), and the root wanted is the one that is 0 at
+   * rest.
+   */
   function swingFor(move: Point): number {
     const end = plus(joint, move);
     const across = dot(end, swing);
@@ -122,6 +54,10 @@ export function prepareLinkage(car: SteeringLinkage) {
     return swung + FULL_TURN * Math.round((endSwung - swung) / FULL_TURN);
   }
 
+  /**
+   * How far the rack slides when the outer tip moves. The rod's reach across the vehicle goes from
+   * rod.x to √(rod.x² + gain), by Pythagoras; the difference is written so that no digits cancel.
+   */
   function rackShiftFor(move: Point): number {
     const gain = move.y * (2 * rod.y - move.y);
     return move.x + gain / (Math.sqrt(rod.x * rod.x + gain) + rod.x);
@@ -141,18 +77,31 @@ export function prepareLinkage(car: SteeringLinkage) {
     return isOnBranch ? {innerRadians: hand * innerSwing, rackShiftMm} : undefined;
   }
 
-  // Nothing changes between two critical angles, so one trial settles each stretch that is passed.
+  // Nothing changes between two critical angles, so one trial settles each stretch that is reached.
   const critical = criticalAngles(car, rest, rodMm);
   const trials: boolean[] = [];
-  const isOpen = (end: number, at: number) =>
-    (trials[at] ??= poseOnBranch(((critical[at - 1] ?? 0) + end) / 2) !== undefined);
+  const isOpen = (at: number) => {
+    const middle = ((critical[at - 1] ?? 0) + (critical[at] ?? FULL_TURN / 4)) / 2;
+    return (trials[at] ??= poseOnBranch(middle) !== undefined);
+  };
+
+  /** Where the first closed stretch begins, if that is no later than this angle. */
+  function lockBy(outerRadians: number) {
+    for (let at = 0; at <= critical.length; at++) {
+      const start = critical[at - 1] ?? 0;
+      if (start > outerRadians) break;
+      if (!isOpen(at)) return start;
+    }
+    return undefined;
+  }
 
   return {
     tieRodLengthMm: rodMm,
-    poseAt(outerRadians: number): SteeringPose | undefined {
+    steer(outerRadians: number): SteeringPose | Lock {
       if (outerRadians === 0) return {innerRadians: 0, rackShiftMm: 0};
-      const isReached = critical.every((end, at) => end > outerRadians || isOpen(end, at));
-      return isReached ? poseOnBranch(outerRadians) : undefined;
+      const lockRadians = lockBy(outerRadians);
+      const pose = lockRadians === undefined ? poseOnBranch(outerRadians) : undefined;
+      return pose ?? {lockRadians: lockRadians ?? outerRadians};
     },
   };
 }

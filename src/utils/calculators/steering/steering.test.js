@@ -125,3 +125,88 @@ test('a rack longer than the gap between the arms is reported with that gap', ()
     {key: 'rackLengthMm', limits: [near(1360)]},
   ]);
 });
+
+describe('past the lock', () => {
+  const outcomeAt = (car, outerAngleDeg) =>
+    calculatorById('steering').outcome({...car, outerAngleDeg});
+
+  test('the ideal angle and the circle remain, and nothing that needs the linkage', () => {
+    expect(outcomeAt({}, 60).results).toEqual({
+      idealInnerAngleDeg: near(90 - Math.atan(1 / Math.sqrt(3) - 1500 / 2600) / RADIANS),
+      turningCircleMm: near((4 * 2600) / Math.sqrt(3)),
+      pivotSpacingMm: 1500,
+    });
+  });
+
+  test('the angle given is where small steps stop', () => {
+    let locks = 0;
+    holds(anyCar, car => {
+      const lock = outcomeAt(car, car.outerAngleDeg).why?.limits[0].value;
+      if (!(lock > 1)) return;
+      locks++;
+      expect(lock).toBeLessThanOrEqual(car.outerAngleDeg);
+      expect(outcomeAt(car, 0.9999 * lock).status).toBe('ok');
+      expect(creep(car, 0.98 * lock)).toBeDefined();
+      expect(creep(car, 1.02 * lock)).toBeUndefined();
+    });
+    expect(locks).toBeGreaterThan(30);
+  });
+});
+
+const listed = (inputs, key) =>
+  calculatorById('steering')
+    .outcome(inputs)
+    .listed.find(result => result.key === key);
+
+test('the tie rod’s length shows only from the spacing at the arms, which the ideal ignores', () => {
+  const square = {armAngleDeg: 0, rackOffsetMm: 140};
+  const {outcome} = calculatorById('steering');
+  expect(outcome(square).results).not.toHaveProperty('tieRodLengthMm');
+  expect(listed(square, 'tieRodLengthMm').withheld).toMatch(/spacing/);
+  expect(outcome({...square, armPivotSpacingMm: 1366}).results).toMatchObject({
+    tieRodLengthMm: near((1366 - 700) / 2),
+    idealInnerAngleDeg: resultsOf('steering', square).idealInnerAngleDeg,
+  });
+});
+
+test('with true Ackermann, both wheels give the outer wheel’s circle', () => {
+  holds(fc.record({outerAngleDeg: between(1, 50), scrubRadiusMm: around(0, 60)}), car => {
+    const innerAngleDeg = resultsOf('steering', {...car, linkage: 'measured'}).idealInnerAngleDeg;
+    const results = resultsOf('steering', {...car, linkage: 'measured', innerAngleDeg});
+    expect(results.turningCircleBothMm).toEqual(near(results.turningCircleMm));
+  });
+});
+
+// The ideal inner angle is 40.88° here.
+test.each([
+  [27, 'reverse'],
+  [30.2, 'parallel'],
+  [36, 'partial'],
+  [41, 'true'],
+  [44, 'over'],
+])('an inner angle of %p° at 30° is %s', (innerAngleDeg, word) => {
+  const inputs = {linkage: 'measured', innerAngleDeg};
+  const {ackermannToeOutPct} = resultsOf('steering', inputs);
+  expect(listed(inputs, 'ackermannToeOutPct').word(ackermannToeOutPct)).toBe(word);
+});
+
+test('exactly the results that rest on a measured inner angle hold only at its outer angle', () => {
+  const inputs = {linkage: 'measured'};
+  const [before, after] = [36, 38].map(innerAngleDeg =>
+    resultsOf('steering', {...inputs, innerAngleDeg}),
+  );
+  for (const key of Object.keys(before)) {
+    const expected = before[key] === after[key] ? undefined : 'outerAngleDeg';
+    expect([key, listed(inputs, key).measuredAt]).toEqual([key, expected]);
+    expect(listed({}, key).measuredAt).toBeUndefined();
+  }
+});
+
+test.each([
+  [{wheelbaseMm: 1500, trackMm: 2600}, 'trackMm'],
+  [{armPivotSpacingMm: 1560}, 'armPivotSpacingMm'],
+  [{linkage: 'tieRod', armPivotSpacingMm: 690}, 'armPivotSpacingMm'],
+  [{rackOffsetMm: -150}, 'rackOffsetMm'],
+])('%j gets a note at %s', (inputs, key) => {
+  expect(calculatorById('steering').outcome(inputs).notes).toMatchObject([{key}]);
+});
