@@ -1,7 +1,6 @@
 // The form's drawing: one corner as it is measured, beside the whole axle at the chosen position.
-import type {Point} from '../../../types/diagram';
-import type {Items} from '../../drawing/items';
-import {angle, coordinate, diagram, length, part, view} from '../../drawing/items';
+import type {Dimension, Point} from '../../../types/diagram';
+import {angle, closeUp, coordinate, diagram, length, part, view} from '../../drawing/items';
 import {ground} from '../../drawing/parts';
 import {axleOf} from './axleDrawing';
 import type {Corner, LowerArm, Position, Strut, Wishbone} from './corner';
@@ -21,13 +20,18 @@ function drawCorner<const Key extends string>(
   corner: Corner,
   position: Position,
   model: LinkageModel,
-  upperJoints: (side: Side) => Items<Key>,
+  upperJoints: (side: Side) => Dimension<Key>[],
 ) {
   const half = corner.trackMm / 2;
   const side = placeSide(corner, {rise: 0, slide: 0, turn: 0}, ({x, y}) => ({x: x + half, y}));
   const mounts = bodyMounts(side);
   const heights = mounts.map(({y}) => y);
   const [floor, top] = [Math.min(...heights), Math.max(...heights)];
+  const joints = [
+    ...jointAt('lowerInner', 'Lower pivot', side.lowerInner),
+    ...jointAt('lowerOuter', 'Lower ball joint', side.lowerOuter),
+    ...upperJoints(side),
+  ];
   const axle = axleOf(corner, position, model);
   return diagram<Key | keyof (LowerArm & Position)>(
     'One corner from the front at ride height, with each joint measured from the centerline and from the ground, and the whole axle at its travel and roll. Tire size is nominal.',
@@ -37,9 +41,11 @@ function drawCorner<const Key extends string>(
         part('body', [{x: 0, y: floor}, ...mounts, {x: 0, y: top}]),
         part('centerline', [ORIGIN, {x: 0, y: 1.1 * top}]),
         sideParts(corner, side),
-        jointAt('lowerInner', 'Lower pivot', side.lowerInner),
-        jointAt('lowerOuter', 'Lower ball joint', side.lowerOuter),
-        upperJoints(side),
+        joints,
+        closeUp(
+          joints.map(({key}) => key),
+          [ORIGIN, side.patch, side.lowerOuter, side.upperOuter, ...mounts],
+        ),
         angle('staticCamberDeg', side.patch, 90, -corner.staticCamberDeg, {
           name: 'Camber',
           datum: 'from upright',
@@ -70,8 +76,8 @@ function drawCorner<const Key extends string>(
 
 export const drawStrut = (values: Strut & Position, model: LinkageModel) =>
   drawCorner(strutCorner(values), values, model, ({upperInner, upperOuter}) => [
-    jointAt('strutTop', 'Top mount', upperInner),
-    jointAt('strutBottom', 'Strut base', upperOuter),
+    ...jointAt('strutTop', 'Top mount', upperInner),
+    ...jointAt('strutBottom', 'Strut base', upperOuter),
   ]);
 
 export const drawWishbone = (values: Wishbone & Position, model: LinkageModel) =>

@@ -135,7 +135,10 @@ export const steering = defineCalculator(fields, {
   ],
   draw: drawSteering,
   geometry: {
-    controls: [{key: 'outerAngleDeg', step: 2.5}],
+    controls: [
+      {key: 'outerAngleDeg', step: 2.5},
+      {key: 'innerAngleDeg', step: 2.5},
+    ],
     readout: ['actualInnerAngleDeg', 'idealInnerAngleDeg', 'ackermannToeOutPct', 'turningCircleMm'],
     draw: drawTurn,
   },

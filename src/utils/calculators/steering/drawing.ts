@@ -36,7 +36,7 @@ function straightView(car: Steering) {
   const otherSide = isBehind ? 'above' : 'below';
   const foreAftDeg = isBehind ? -90 : 90;
   const reach = (TIRE_LENGTH * car.trackMm) / 2;
-  const corner = rectangle(armPivot, 2 * reach, 2 * reach);
+  const corner = rectangle(armPivot, 1.6 * reach, 1.6 * reach);
   return view('Straight ahead', [
     [tires, axleLine, linkage, joints],
     arrow('Front', {x: 0, y: reach}, 90),
@@ -56,7 +56,7 @@ function straightView(car: Steering) {
       }),
       length('rackOffsetMm', {x: inner.rackEnd.x, y: 0}, inner.rackEnd, {
         axis: 'y',
-        name: 'Rack',
+        name: 'Rack offset',
         datum: 'from the axle line',
       }),
     ],
@@ -68,6 +68,7 @@ function straightView(car: Steering) {
     }),
     length('scrubRadiusMm', inner.pivot, inner.hub, {
       axis: 'x',
+      side: otherSide,
       name: 'Scrub',
       datum: 'from the steering axis',
     }),
@@ -82,7 +83,8 @@ function turningView(car: Steering, model: SteeringModel) {
   const rear = [-1, 1].map(side => ({x: (side * car.trackMm) / 2, y: -car.wheelbaseMm}));
   const middle = {x: 0, y: -car.wheelbaseMm};
   const datum = 'from straight ahead';
-  const innerKey = car.linkage === 'measured' ? 'innerAngleDeg' : 'actualInnerAngleDeg';
+  const innerKey: 'innerAngleDeg' | 'actualInnerAngleDeg' =
+    car.linkage === 'measured' ? 'innerAngleDeg' : 'actualInnerAngleDeg';
   return view('Turning left', [
     [tires, axleLine, linkage, rear.map(hub => tireAt(car, hub)), part('centerline', rear)],
     angle('outerAngleDeg', outer.pivot, 90, outer.turnDeg, {name: 'Outer', datum}),
@@ -111,8 +113,10 @@ export function drawTurn(car: Steering, model: SteeringModel) {
   ];
   const acrossMm = wheelbaseMm / Math.tan(outer.turnDeg * RADIANS_PER_DEGREE);
   const turnCenter = {x: outer.pivot.x - acrossMm, y: -wheelbaseMm};
+  const measured =
+    car.linkage === 'measured' ? ' Both angles are as measured: neither follows the other.' : '';
   return diagram(
-    'Top view, turning left, front at the top. The bold dashed line is the ideal inner angle. Tire size is nominal.',
+    `Top view, turning left, front at the top. The bold dashed line is the ideal inner angle. Tire size is nominal.${measured}`,
     [
       view('From above', [
         // The room that the tires sweep, so that the view holds still as they steer.
