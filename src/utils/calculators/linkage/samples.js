@@ -30,16 +30,16 @@ export default [
     travelMm: 30,
     rollDeg: 4,
   }),
-  wishbone('20-ton truck', 2080, [270, 560, 920, 430, 430, 860, 870, 780], {
+  wishbone('20-ton truck', 2080, [270, 560, 920, 430, 430, 830, 870, 780], {
     staticCamberDeg: 0.5,
     ...spring([690, 520, 560, 1250]),
   }),
   wishbone('quad', 950, [60, 235, 435, 185, 100, 345, 410, 320], spring([310, 225, 130, 560])),
   wishbone('trailer', 1900, [430, 240, 870, 220, 540, 430, 845, 445], {staticCamberDeg: 0}),
   strut('off-road kart', 920, [120, 140, 410, 115, 320, 480, 365, 230]),
-  strut('lowered hatchback', 1480, [350, 200, 715, 175, 570, 800, 615, 430], {
-    travelMm: 35,
-    rollDeg: 3,
+  strut('hatchback in a corner', 1480, [350, 200, 715, 175, 570, 800, 615, 430], {
+    travelMm: -20,
+    rollDeg: 1.5,
   }),
   strut('20-ton truck', 2200, [280, 580, 980, 450, 800, 1450, 880, 760], {axle: 'rear'}),
   strut('quad', 950, [90, 210, 435, 175, 315, 660, 375, 320]),
