@@ -80,9 +80,10 @@ function search(field: NumberField, start: number, missAt: MissAt, isZero: boole
 
   for (let by: number | undefined = 0; by !== undefined; by = next()) {
     const x = valueAt(by);
+    const isUnusual = x < field.usual[0] || x > field.usual[1];
     const place = by;
     const after = samples.findIndex(other => other.by > place);
-    samples.splice(after < 0 ? samples.length : after, 0, {by, x, miss: missAt(x)});
+    samples.splice(after < 0 ? samples.length : after, 0, {by, x, miss: missAt(x), isUnusual});
     best = samples
       .filter((_, at) => isAnswer(samples, at, isZero))
       .sort((a, b) => distance(a.by) - distance(b.by))[0];

@@ -6,6 +6,8 @@ export interface Sample {
   readonly x: number;
   /** The result less the target, as a share of the target, and NaN where there is no result. */
   readonly miss: number;
+  /** It is outside the input's usual range, where the search is less thorough. */
+  readonly isUnusual?: boolean;
 }
 
 /** A stretch that may hold an answer, and the next place to try in it. */
@@ -20,9 +22,11 @@ export const NOISE = 1e-11;
 /** An answer's miss is under this, so a pole or a jump across the target is never taken for one. */
 const TOLERANCE = 1e-7;
 /** How narrow a stretch gets before the search leaves it. */
-const WIDTH = {exact: 1e-13, settled: 1e-7, close: 1e-5, dip: 2e-4, rough: 0.03};
+const WIDTH = {exact: 1e-13, settled: 1e-7, close: 1e-5, dip: 2e-4, rough: 0.03, coarse: 0.12};
 /** A gap this many times as steep as those beside it is a jump. */
 const JUMP = 100;
+/** Toward an unusual edge, a result is taken to gain at most this many times as fast as it has. */
+const RUSH = 8;
 /** A narrow dip that is shallower than this share of its miss cannot reach the target. */
 const SHALLOW = 0.01;
 /** A bend is sharp when the slope changes by this share. Farther out, longer strides pass. */
@@ -83,7 +87,10 @@ function crossingLead(before: Sample, a: Sample, b: Sample, after: Sample): Lead
 function edgeLead(inner: Sample, last: Sample, invalid: Sample): Lead | undefined {
   const isLosing = sizeOf(last) >= sizeOf(inner) && !crosses(inner, last);
   const width = Math.abs(invalid.by - last.by);
-  return width > (isLosing ? WIDTH.rough : WIDTH.close) ? between(last, invalid) : undefined;
+  const isSlow = RUSH * Math.abs(slope(inner, last)) * width < sizeOf(last);
+  const isIdle = isLosing || (last.isUnusual && isSlow);
+  const least = !isIdle ? WIDTH.close : last.isUnusual ? WIDTH.coarse : WIDTH.rough;
+  return width > least ? between(last, invalid) : undefined;
 }
 
 /** The curve turns back from the target, so it may touch it close by, or have a pole there. */
