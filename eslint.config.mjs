@@ -70,4 +70,5 @@ export default defineConfig(
       globals: {...globals.node, ...globals.jest, ...globals.browser},
     },
   },
+  {files: ['scripts/hermes/**/*.js'], languageOptions: {globals: {SETUP: 'readonly'}}},
 );

@@ -11,9 +11,10 @@ npx react-native codegen --platform all --outputPath "$out/codegen" > "$out/code
 
 for platform in android ios; do
   npx react-native bundle --platform "$platform" --dev false --minify false --entry-file index.js \
-    --bundle-output "$out/$platform.js" --assets-dest "$out/$platform-assets"
+    --bundle-output "$out/$platform.js" --sourcemap-output "$out/$platform.map" \
+    --assets-dest "$out/$platform-assets"
   "node_modules/hermes-compiler/hermesc/$host/hermesc" -O -w -emit-binary \
     -out "$out/$platform.hbc" "$out/$platform.js"
 done
 
-node --test --test-reporter=spec scripts/phone-projects.test.mjs
+node --test --test-reporter=spec scripts/phone-projects.test.mjs scripts/hermes/hermes.test.mjs
