@@ -45,8 +45,9 @@ function exportsPicture(name, drawingId) {
     captured.some(({props}) => props.testID === drawingId),
     'The picture lacks the drawing',
   );
-  const {url, filename} = asked.shares.pop();
-  equal([url, filename], [PNG, SETUP.platform === 'ios' ? `${name}.png` : name]);
+  const {url, urls, filename} = asked.shares.pop();
+  if (SETUP.platform === 'ios') equal([urls, filename], [[PNG], `${name}.png`]);
+  else equal([url, filename], [PNG, name]);
 }
 
 function use(calculator) {
@@ -107,11 +108,11 @@ function use(calculator) {
     });
     ok(readings[0] !== readings[1], `The readout stays at ${readings[0]}`);
     exportsPicture(`${id}-graph`, 'chart');
-    back();
   });
 
   if (!calculator.geometry) return;
   check(`${id}: a pinch zooms about the fingers, and the view is exported`, () => {
+    back();
     tap('open-geometry');
     const corner = () =>
       pathsIn('stroke-link')[0]
