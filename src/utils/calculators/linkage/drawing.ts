@@ -84,6 +84,6 @@ export const drawWishbone = (values: Wishbone & Position, model: LinkageModel) =
   drawCorner(wishboneCorner(values), values, model, ({upperInner, upperOuter, spring}) => [
     ...jointAt('upperInner', 'Upper pivot', upperInner),
     ...jointAt('upperOuter', 'Upper ball joint', upperOuter),
-    ...(spring ? jointAt('springArm', 'Arm mount', spring.onArm) : []),
-    ...(spring ? jointAt('springTop', 'Top mount', spring.top) : []),
+    ...(spring ? jointAt('springArm', 'Spring base', spring.onArm) : []),
+    ...(spring ? jointAt('springTop', 'Spring top', spring.top) : []),
   ]);

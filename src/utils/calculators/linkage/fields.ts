@@ -65,10 +65,12 @@ export const wishboneFields = {
     ],
     {heading: 'Spring, at ride height', hint: 'Its two mounts give the motion ratio'},
   ),
-  springArmYMm: across('Spring’s arm mount', 600, [150, 1250]),
-  springArmZMm: above('Spring’s arm mount', 180, LOW),
-  springTopYMm: across('Spring’s top mount', 430, [50, 1100]),
-  springTopZMm: above('Spring’s top mount', 520, [150, 1800]),
+  springArmYMm: across('Spring base', 600, [150, 1250], {
+    hint: 'Its bolt or seat on the lower arm',
+  }),
+  springArmZMm: above('Spring base', 180, LOW),
+  springTopYMm: across('Spring top', 430, [50, 1100], {hint: 'Its bolt or seat on the body'}),
+  springTopZMm: above('Spring top', 520, [150, 1800]),
   ...position,
 };
 
