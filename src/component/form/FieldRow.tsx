@@ -107,10 +107,13 @@ function NumberRow({field, state, actions}: Props & {field: NumberField}) {
 }
 
 function ChoiceRow({field, state, actions}: Props & {field: ChoiceField}) {
+  const styles = useStyles();
   const notation = useNotation();
   return (
     <>
-      <Label state={state} actions={actions} />
+      <View style={styles.question}>
+        <Label state={state} actions={actions} />
+      </View>
       <Segments
         label={field.label}
         options={field.options}
@@ -148,6 +151,8 @@ export const FieldRow = memo(
 
 const useStyles = themed(({layoutScale}) => ({
   field: {gap: SPACE.tight},
+  // The help button is taller than its icon, and may reach into the gaps around it.
+  question: {marginVertical: -SPACE.small},
   choice: {marginBottom: SPACE.small},
   line: {columnGap: 0, rowGap: SPACE.tight},
   label: {flexGrow: 100, flexShrink: 1, flexBasis: 150 * layoutScale},

@@ -1,8 +1,8 @@
 import {useCallback, useMemo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {Banner} from '../../component/controls/Banner';
 import {Sketch} from '../../component/drawing/Sketch';
-import {useNotation} from '../../component/theme';
+import {themed, useNotation} from '../../component/theme';
 import {formatMessage} from '../../utils/engine/messages';
 import {valueText} from '../../utils/share/report';
 import {resultLine} from '../../utils/units/resultText';
@@ -24,6 +24,7 @@ interface Props {
 
 /** The part as it is typed, and over it the reason why it cannot be assembled. */
 export function Drawing({bench: {outcome, units}, room, focusedKey, onPick}: Props) {
+  const styles = useStyles();
   const notation = useNotation();
   const {unitOf} = units;
   const diagram = useMemo(() => outcome.draw(), [outcome]);
@@ -46,7 +47,7 @@ export function Drawing({bench: {outcome, units}, room, focusedKey, onPick}: Pro
   const height = Math.min(HEIGHT, room - FORM_ROOM);
   const hasRoom = height >= LEAST_HEIGHT;
   return (
-    <View>
+    <View style={hasRoom && styles.edge}>
       {hasRoom && (
         <Sketch {...{diagram, focusedKey, describe, onPick, height}} isStale={!diagram} />
       )}
@@ -59,4 +60,7 @@ export function Drawing({bench: {outcome, units}, room, focusedKey, onPick}: Pro
   );
 }
 
-const styles = StyleSheet.create({over: {position: 'absolute', left: 0, right: 0, bottom: 0}});
+const useStyles = themed(({colors}) => ({
+  edge: {borderBottomWidth: 1, borderColor: colors.rule},
+  over: {position: 'absolute', left: 0, right: 0, bottom: 0},
+}));
