@@ -46,6 +46,14 @@ scenario(
   ENGLISH,
 );
 
+scenario('typing an example’s own digits makes it the user’s', async app => {
+  await app.quickCalc('coilSpring');
+  await app.type({wireDiameterMm: '12', coilDiameterMm: '100'});
+  await app.tap('input-activeCoils');
+  await app.page.keyboard.type('8');
+  await app.counts('examples-left', 0);
+});
+
 scenario('a slip of units gets a note, and one tap corrects it', async app => {
   await app.quickCalc('steering');
   await app.type({trackMm: '59'});

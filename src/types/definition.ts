@@ -55,7 +55,15 @@ export interface Adaptation<Key extends string = string>
     Partial<
       Pick<
         NumberSpec,
-        'label' | 'hint' | 'heading' | 'fold' | 'vehicleOnly' | 'usual' | 'standard' | 'accepts'
+        | 'label'
+        | 'hint'
+        | 'heading'
+        | 'fold'
+        | 'vehicleOnly'
+        | 'usual'
+        | 'standard'
+        | 'accepts'
+        | 'end'
       >
     >,
     Pick<ResultSpec<Key>, 'missing' | 'pinned' | 'withheld' | 'measuredAt' | 'solveBy' | 'offers'> {

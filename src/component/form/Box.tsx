@@ -1,11 +1,12 @@
 import type {ReactNode} from 'react';
+import {useEffect} from 'react';
 import type {TextInputProps} from 'react-native';
 import {TextInput, View} from 'react-native';
 import {font, Text} from '../controls/Text';
 import {themed, useTheme} from '../theme';
 import {FONTS, RADIUS, SPACE, TOUCH_SIZE} from '../theme/tokens';
 import {useChainLink} from './FocusChain';
-import {selectAll} from './selectAll';
+import {onRetyped, selectAll} from './textBox';
 
 interface Props extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'onSubmitEditing'> {
   readonly name: string;
@@ -26,9 +27,11 @@ export function Box(props: Props) {
     props;
   const styles = useStyles();
   const {ref, focusNext, report} = useChainLink(name);
+  const {value, onChangeText} = props;
+  useEffect(() => onRetyped(ref.current, value, () => onChangeText?.(value)));
 
   function changeFocus(hasFocus: boolean) {
-    if (hasFocus && selectsAll && ref.current) selectAll(ref.current, props.value);
+    if (hasFocus && selectsAll && ref.current) selectAll(ref.current, value);
     onFocusChange(hasFocus);
     report(hasFocus);
   }

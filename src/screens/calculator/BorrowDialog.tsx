@@ -16,18 +16,26 @@ interface Props {
   readonly onClose: () => void;
 }
 
-export function BorrowDialog({bench: {session, units}, field, lenders, onClose}: Props) {
+export function BorrowDialog({
+  bench: {calculator, session, units},
+  field,
+  lenders,
+  onClose,
+}: Props) {
   const notation = useNotation();
   const {key, label, accepts} = field;
-  const loans = useMemo(() => (accepts ? loansOf(lenders, accepts) : []), [lenders, accepts]);
+  const end = field.end ?? calculator.end(session.live.inputs);
+  const loans = useMemo(
+    () => (accepts ? loansOf(lenders, accepts, end) : []),
+    [lenders, accepts, end],
+  );
   const amountOf = ({value}: Loan) => formatMeasure(value, units.unitOf(field), notation);
 
   const option = (loan: Loan, value: number) => ({
     value,
-    label: `${loan.lender}: ${amountOf(loan)}`,
+    label: `${loan.lender}${loan.end ? ` (${loan.end})` : ''}: ${amountOf(loan)}`,
     detail: [
       loan.result,
-      loan.end,
       loan.examples > 0 &&
         `rests on ${loan.examples} ${loan.examples === 1 ? 'example' : 'examples'}`,
     ]

@@ -23,6 +23,11 @@ test('a bar lends its roll stiffness on its vehicle’s track, and says which en
   expect(loansOf([bar], 'barRoll')).toMatchObject([{value: near(277.2775, 1e-5), end: 'rear'}]);
 });
 
+test('loans from the other end come last', () => {
+  const bars = ['rear', 'front'].map(axle => lender('antiRollBar', {axle}, {type: 'car'}));
+  expect(loansOf(bars, 'barRoll', 'front').map(({end}) => end)).toEqual(['front', 'rear']);
+});
+
 test.each([
   ['springRate', ['coilSpring', 'leafSpring', 'torsionBar'], 'springFrequency'],
   ['motionRatio', ['strut', 'wishbone'], 'springFrequency'],

@@ -36,8 +36,10 @@ export const offersOf = (lenders: readonly Lender[]): ReadonlySet<Offer | undefi
     ),
   );
 
-export const loansOf = (lenders: readonly Lender[], offer: Offer): Loan[] =>
-  lenders
+/** Those from the other end of the vehicle than `wanted` come last. */
+export function loansOf(lenders: readonly Lender[], offer: Offer, wanted?: End): Loan[] {
+  const isElsewhere = ({end}: Loan) => Number(!!end && !!wanted && end !== wanted);
+  return lenders
     .filter(({calculator}) => mayOffer(calculator, offer))
     .slice(0, MOST_LENDERS)
     .flatMap(({name, calculator, setup, vehicle}) => {
@@ -53,4 +55,6 @@ export const loansOf = (lenders: readonly Lender[], offer: Offer): Loan[] =>
           ? {lender: name, result: label, value, end, examples}
           : [];
       });
-    });
+    })
+    .sort((a, b) => isElsewhere(a) - isElsewhere(b));
+}

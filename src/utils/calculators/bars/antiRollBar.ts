@@ -1,4 +1,5 @@
 import type {Unchecked} from '../../../types/definition';
+import type {End} from '../../../types/field';
 import type {VehicleType} from '../../../types/records';
 import {defineCalculator} from '../../engine/defineCalculator';
 import {allBroken, broken, note} from '../../engine/definition';
@@ -29,9 +30,10 @@ import type {AntiRollBar} from './formula';
 import {linkOffsetMm, solveAntiRollBar} from './formula';
 import {antiRollBarHelp} from './help';
 
-const springRoll = (label: string, initial: number) =>
+const springRoll = (label: string, initial: number, end: End) =>
   torsionalRate(label, initial, USUAL.rollNmPerDeg, {
     accepts: 'springRoll',
+    end,
     hint: 'Their roll stiffness, from Rates and frequency',
   });
 
@@ -54,8 +56,8 @@ const fields = {
   ]),
   axle: trackAxle,
   trackMm: track,
-  frontSpringRollNmPerDeg: springRoll('Front springs', 620),
-  rearSpringRollNmPerDeg: springRoll('Rear springs', 480),
+  frontSpringRollNmPerDeg: springRoll('Front springs', 620, 'front'),
+  rearSpringRollNmPerDeg: springRoll('Rear springs', 480, 'rear'),
   otherBarNmPerDeg: torsionalRate('Other bar', 150, USUAL.rollNmPerDeg, {
     aboveMin: false,
     accepts: 'barRoll',
@@ -179,7 +181,8 @@ export const antiRollBar = defineCalculator(fields, {
   },
   adapt: {
     axle: bar => (isBalanced(bar) ? {vehicleOnly: false, hint: 'Where this bar is'} : undefined),
-    otherBarNmPerDeg: ({axle}) => ({label: axle === 'front' ? 'Rear bar' : 'Front bar'}),
+    otherBarNmPerDeg: ({axle}) =>
+      axle === 'front' ? {label: 'Rear bar', end: 'rear'} : {label: 'Front bar', end: 'front'},
   },
   end: ({axle}) => axle,
   examples,
