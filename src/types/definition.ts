@@ -119,7 +119,7 @@ interface Presentation<Specs, RowKey extends string, ResultKey extends string, S
     model: Solved | undefined,
   ) => readonly GraphSpec<KeyOf<Specs>, ResultKey>[];
   readonly graphReadout?: readonly ResultKey[];
-  readonly draw?: (
+  readonly draw: (
     values: Values<Specs>,
     model: Solved,
     vehicleType: VehicleType | undefined,

@@ -25,11 +25,14 @@ test('the catalog has every calculator that may be stored', () => {
 describe.each(CALCULATORS)('$id', calculator => {
   const {id} = calculator;
 
-  test('stored keys and choices do not change', () => {
-    const keys = calculator.fields.map(({key, options}) =>
-      options ? `${key}=${options.map(({value}) => value).join('|')}` : key,
-    );
-    expect(keys).toEqual(expect.arrayContaining(storedKeys[id].split(' ')));
+  test('stored keys, their defaults and their choices do not change', () => {
+    for (const entry of storedKeys[id].split(' ')) {
+      const [key, initial, ...others] = entry.split(/[=|]/);
+      const field = allFields(calculator).find(other => other.key === key);
+      expect(`${key}=${field?.default}`).toBe(`${key}=${initial}`);
+      const choices = field.options?.map(({value}) => String(value)) ?? [];
+      expect(choices).toEqual(expect.arrayContaining(others));
+    }
   });
 
   const samples = samplesOf(calculator);

@@ -1,4 +1,5 @@
 // Only `tsc` reads this. Each line under @ts-expect-error has one wrong key or choice value.
+import {diagram, length, view} from '../drawing/items';
 import {defineCalculator} from './defineCalculator';
 import {broken, cannotAssemble, note, topic, withFix} from './definition';
 import {choice, size} from './fields';
@@ -14,6 +15,9 @@ const fields = {
 const entry = topic('', '', '');
 const area = {label: 'Area', quantity: 'number', usual: [1, 9]} as const;
 const graph = {label: '', result: 'area', variable: 'boreMm', min: 1, max: 2} as const;
+const origin = {x: 0, y: 0};
+const drawingOf = <const Key extends string>(key: Key) =>
+  diagram('', [view('', [length(key, origin, origin)])]);
 const sound = {
   id: '',
   title: '',
@@ -23,6 +27,7 @@ const sound = {
   solve: () => ({results: {area: 1}}),
   results: {area},
   graphs: () => [graph],
+  draw: () => drawingOf('boreMm'),
   help: {about: entry, section: entry, boreMm: entry, travelMm: entry, area: entry},
 } as const;
 
@@ -40,6 +45,7 @@ defineCalculator(fields, {
   examples: (_, type) => (type === 'boat' ? {section: 'tube'} : {boreMm: {exact: 3}}),
   notes: (_, model) => [model?.radius === 1 && withFix(note('area', ''), '', {section: 'tube'})],
   graphs: () => [{label: '', result: 'area', variable: 'boreMm', min: 1, max: 2}],
+  draw: () => drawingOf('area'),
   help: sound.help,
 });
 
@@ -103,5 +109,7 @@ defineCalculator(fields, {...sound, graphs: () => [{...graph, variable: 'bore'}]
 defineCalculator(fields, {...sound, graphs: () => [{...graph, result: 'areo'}]});
 // @ts-expect-error A result in a graph's readout.
 defineCalculator(fields, {...sound, graphReadout: ['areo']});
+// @ts-expect-error The field that a dimension belongs to.
+defineCalculator(fields, {...sound, draw: () => drawingOf('bore')});
 // @ts-expect-error A field with no help.
 defineCalculator(fields, {...sound, help: {about: entry, section: entry, area: entry}});

@@ -98,7 +98,7 @@ export function outcomeOf(engine: Engine, inputs: Inputs, vehicleType?: VehicleT
       status === 'invalid'
         ? []
         : recipe.graphs(values, model).map(spec => withinLimits(form, spec)),
-    draw: () => model && recipe.draw?.(values, model, vehicleType),
+    draw: () => model && recipe.draw(values, model, vehicleType),
     drawGeometry: () => model && recipe.geometry?.draw(values, model),
   };
 }

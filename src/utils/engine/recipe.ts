@@ -44,7 +44,7 @@ export interface Recipe extends Identity {
   notes?(values: Inputs, model: Solved | undefined): readonly (Note | false | undefined)[];
   cautions?(values: Inputs): readonly (string | false)[];
   graphs(values: Inputs, model: Solved | undefined): readonly GraphSpec[];
-  draw?(values: Inputs, model: Solved, vehicleType: VehicleType | undefined): Diagram;
+  draw(values: Inputs, model: Solved, vehicleType: VehicleType | undefined): Diagram;
 }
 
 export interface Adapter {
