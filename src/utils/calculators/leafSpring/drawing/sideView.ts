@@ -76,6 +76,8 @@ export function drawLeafSpring(values: LeafValues, model: LeafModel, vehicleType
   const clamp = clampOf(values, now, depthOf(stack));
   const hangers = isArched ? hangersOf(values, model, now, free) : undefined;
   const isMeasuredElsewhere = Math.abs(measured.at(0).y - now.at(0).y) > 1;
+  const endMm =
+    values.method === 'parabolic' ? values.tipThicknessMm : (stack[0]?.thicknessMm ?? 0);
   const axle = values.shape === 'semi' ? free.at(0, depthOf(stack)) : free.eyes[1];
   const sideKey = (isFixed: boolean) =>
     isFixed === values.pinOffsetMm > 0 ? 'longSideMm' : 'shortSideMm';
@@ -89,7 +91,7 @@ export function drawLeafSpring(values: LeafValues, model: LeafModel, vehicleType
     isMeasuredElsewhere && ghost(measured),
     hangers?.parts,
     leaves.parts,
-    eyesOf(values, now, eyeMm, Math.min(eyeMm, stack[0]?.thicknessMm ?? 0)),
+    eyesOf(values, now, eyeMm, Math.min(eyeMm, endMm)),
     clamp.parts,
     values.method !== 'pack' &&
       (values.lengthBy === 'straight'
