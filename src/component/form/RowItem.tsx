@@ -19,11 +19,12 @@ import {useNumberBox} from './useNumberBox';
 interface CellProps {
   readonly field: NumberField;
   readonly state: FieldState;
+  readonly caption: string | undefined;
   readonly actions: FieldActions;
 }
 
-/** A box, over a line that is kept for its error or echo so that the rows below stay put. */
-function Cell({field, state, actions}: CellProps) {
+/** A box over its name, whose place an error or an echo takes so that the rows below stay put. */
+function Cell({field, state, caption, actions}: CellProps) {
   const styles = useStyles();
   const {box, error, echo} = useNumberBox(field, state, actions);
   return (
@@ -32,7 +33,7 @@ function Cell({field, state, actions}: CellProps) {
       <ErrorText isSmall testID={`error-${field.key}`}>
         {error}
       </ErrorText>
-      {!error && <Hint testID={echo ? `echo-${field.key}` : undefined}>{echo || '\u00a0'}</Hint>}
+      {!error && <Hint testID={echo ? `echo-${field.key}` : undefined}>{echo || caption}</Hint>}
     </View>
   );
 }
@@ -85,10 +86,17 @@ export const RowItem = memo(
           </View>
         </Spread>
         <Row style={styles.cells}>
-          {always.map(
-            state =>
+          {cells.map(
+            (state, column) =>
+              !state.field.shown &&
               state.field.kind === 'number' && (
-                <Cell key={state.field.key} field={state.field} state={state} actions={actions} />
+                <Cell
+                  key={state.field.key}
+                  field={state.field}
+                  state={state}
+                  caption={set.columnLabels[column]}
+                  actions={actions}
+                />
               ),
           )}
         </Row>
@@ -114,8 +122,13 @@ export const RowItem = memo(
     before.every((cell, column) => shallowEqual(cell, after[column])),
 );
 
-const useStyles = themed(({layoutScale}) => ({
-  item: {gap: SPACE.tight},
+const useStyles = themed(({colors, layoutScale}) => ({
+  item: {
+    gap: SPACE.tight,
+    paddingVertical: SPACE.tight,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
   choices: {flexDirection: 'row', alignItems: 'center'},
   number: {minWidth: 24 * layoutScale},
   cells: {alignItems: 'flex-start'},

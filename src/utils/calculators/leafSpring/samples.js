@@ -19,7 +19,7 @@ export default [
     eyeHeightMm: 8,
     loadKg: 35,
   }),
-  sample('car, by the quick formula', {...equal(5, 1220, 57, 6.7), loadKg: 260}),
+  sample('car, by the quick formula', {...equal(5, 1220, 57, 6.7), loadKg: 260, addedLoadKg: 60}),
   sample('car, quarter-elliptic with an overload', {
     ...packOf([
       [480, 6],
