@@ -1,6 +1,6 @@
 // Follows an upright from ride height by series continuation. A stride guesses from the power series
 // at its start, no farther than that series can be trusted, and settles from there. Ordinary travel
-// takes one stride and one correction. A pose is the same whatever was asked for before it.
+// takes one stride and a correction or two. A pose is the same whatever was asked for before it.
 import {seriesAt} from './series';
 import type {Joints, Pose, Upright} from './upright';
 import {uprightOf} from './upright';
@@ -18,7 +18,9 @@ const MAX_STRAY = 0.1;
 const SETTLED = 3e-4;
 /** Whatever is 0 where the patch turns back must keep this share of itself through a stride. */
 const LEAST_KEPT = 0.35;
+/** Radians by which a stride may aim past the limit of turn, so that it gets there. */
 const TURN_SLACK = 1e-3;
+/** A stride that fails is halved, down to this share of it. */
 const LEAST_SHARE = 1e-6;
 const MAX_TRIES = 2000;
 

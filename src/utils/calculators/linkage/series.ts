@@ -8,7 +8,7 @@
 // the rest through lower powers only, so the two links give one order after another.
 import type {Joints, Pose} from './upright';
 
-/** Terms in t², t³ and t⁴. The first is the pose's own rate. */
+/** The terms in t², t³ and t⁴. Those in t are the pose's own rates. */
 export function seriesAt({isStrut, lowerInner, upperInner}: Joints, pose: Pose) {
   const {
     rise,

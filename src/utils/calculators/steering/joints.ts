@@ -20,7 +20,7 @@ export const FULL_TURN = 2 * Math.PI;
 export const pivotSpacingOf = (car: SteeringLinkage) => car.trackMm - 2 * car.scrubRadiusMm;
 
 /** Between them at the height of the arms, where their lean has brought them closer. */
-export const armSpacingOf = (car: SteeringLinkage) =>
+const armSpacingOf = (car: SteeringLinkage) =>
   car.armPivotSpacingMm === '' ? pivotSpacingOf(car) : car.armPivotSpacingMm;
 
 /** +1 if steering toward the inside of the turn swings the inner arm inboard. */
