@@ -11,18 +11,20 @@ interface Props {
 /** Presets that differ only in their variable keep the result that the user chose. */
 export function Presets({presets, reading, show}: Props) {
   if (presets.length < 2) return null;
-  const keepsResult = presets.every(({result}) => result === presets[0]?.result);
+  const isShared = (key: string) => presets.filter(({result}) => result === key).length > 1;
+  const now = reading.result.key;
+  const isUsersOwn = presets.every(({result}) => result !== now);
   const options = presets.map(({label, variable, result}, index) => {
     const isFirst = presets.findIndex(other => other.variable === variable) === index;
     return {
       label,
       value: isFirst ? variable : `${variable}-${result}`,
       variable,
-      result: keepsResult ? reading.result.key : result,
+      result: isUsersOwn && isShared(result) ? now : result,
     };
   });
   const chosen = options.find(
-    ({variable, result}) => variable === reading.variable.key && result === reading.result.key,
+    ({variable, result}) => variable === reading.variable.key && result === now,
   );
   return (
     <Segments

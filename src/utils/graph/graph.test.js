@@ -82,6 +82,27 @@ test('dropped points break the line, and are no pole', () => {
   expect(result.summary).toBe('Made up. 6 points. 3 of 9 dropped: invalid or cannot be assembled.');
 });
 
+test('one dropped point breaks a line that is otherwise straight', () => {
+  const result = plot(
+    madeUp(x => (x === 3 ? NaN : x)),
+    {},
+    'y',
+    'x',
+    1,
+    6,
+    6,
+  );
+  expect(runs(result)).toEqual([2, 3]);
+});
+
+test('a measured inner angle is not swept as if it held at every lock', () => {
+  const measured = {linkage: 'measured'};
+  const {curves, summary} = plot('steering', measured, 'ackermannPct', 'outerAngleDeg', 1, 35);
+  // 36° of an ideal 40.88°.
+  expect(curves[0]).toEqual([[{x: 30, y: expect.closeTo(88.06, 1)}]]);
+  expect(summary).not.toMatch(/Held/);
+});
+
 test.each([
   ['a step up on a rising line', x => x + (x > 0.3 ? 20 : 0), [4, 4], false],
   ['a pole with level points either side', x => 1 / x ** 2, [4, 4], true],
@@ -149,7 +170,7 @@ describe('the summary', () => {
 
   test('counts the examples that it holds, and not the one that it sweeps', () => {
     expect(plot('coilSpring', {}, 'rateNPerMm', 'wireDiameterMm', 8, 14).summary).toMatch(
-      /It rests on 1 example value\./,
+      /It uses 1 example value\./,
     );
   });
 

@@ -8,9 +8,12 @@ import type {GraphReading, Subject} from './reading';
 const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 /** The position of the linkage, and whatever else differs from what a reader would assume. */
-function heldFields({calculator, inputs}: Subject, {variables, variable}: GraphReading) {
+function heldFields({calculator, inputs}: Subject, {variables, variable, results}: GraphReading) {
   const {values} = calculator.form(inputs);
-  const isControl = (key: string) => calculator.geometry?.controls.some(it => it.key === key);
+  // A measured angle is not held through the sweep: it belongs to its one point.
+  const hasMeasured = results.some(({measuredAt}) => measuredAt === variable.key);
+  const isControl = (key: string) =>
+    !hasMeasured && calculator.geometry?.controls.some(it => it.key === key);
   return variables.flatMap(field => {
     const value = values[field.key];
     const isStated = isControl(field.key) || (field.standard && value !== field.default);
@@ -47,7 +50,7 @@ export function summaryOf(subject: Subject, reading: GraphReading, plot: Plot, r
     isOutside && `The present value, ${now}, is outside this range.`,
     plot.hasPole &&
       'The line breaks where it passes through infinity, and may leave the chart there.',
-    examples > 0 && `It rests on ${counted(examples, 'example value')}.`,
+    examples > 0 && `It uses ${counted(examples, 'example value')}.`,
   ]
     .filter(Boolean)
     .join(' ');
