@@ -1,7 +1,8 @@
 import {defineCalculator} from '../../engine/defineCalculator';
 import {drawDive, drawRear, drawSquat} from './drawing';
 import {DRIVES, examplesOf, FRONT_BRAKE_PCT} from './examples';
-import {diveFields, liftFields, shown, shownAtRear, shownForSquat, squatFields} from './fields';
+import {shown, shownAtRear, shownForSquat} from './choices';
+import {diveFields, liftFields, squatFields} from './fields';
 import {graphsOf, rearGraphsOf, squatGraphsOf} from './graphs';
 import {antiDiveHelp, antiLiftHelp, antiSquatHelp} from './help';
 import {

@@ -1,8 +1,8 @@
 // What a new form starts on. The numbers are model-written.
 import type {End} from '../../../types/field';
 import type {VehicleType} from '../../../types/records';
-import type {Choices} from './fields';
-import {layoutOf, needsWheelCenter} from './fields';
+import type {Choices} from './choices';
+import {layoutOf, needsWheelCenter} from './choices';
 
 const BODIES = {
   car: {wheelbaseMm: 2600, cgHeightMm: 500, tireRadiusMm: 310},

@@ -1,4 +1,4 @@
-import type {Unchecked, Values} from '../../../types/definition';
+import type {Values} from '../../../types/definition';
 import type {End, Usual} from '../../../types/field';
 import {angle, choice, coordinate, count, MORE, percent, size} from '../../engine/fields';
 import {cgHeight, wheelbase} from '../commonFields';
@@ -135,64 +135,3 @@ type SharedFields = Omit<typeof liftFields, keyof typeof brakes | 'torqueArmXMm'
 export type Shared = Values<SharedFields>;
 export type Rear = Shared & {readonly torqueArmXMm: number};
 export type Squat = Values<typeof squatFields>;
-
-/** The choices that shape a form. Braking has no `axle`, and driving has no `brakes`. */
-export type Choices = Pick<Shared, 'geometry'> &
-  Partial<Pick<Squat, 'axle'> & Pick<Unchecked<typeof brakes>, 'brakes'>>;
-
-export const layoutOf = ({axle, geometry}: Choices) => (axle === 'chain' ? axle : geometry);
-export type Layout = ReturnType<typeof layoutOf>;
-
-export const isAtHub = (choices: Choices) =>
-  choices.brakes === 'inboard' || choices.axle === 'independent';
-
-export function needsWheelCenter(choices: Choices) {
-  const layout = layoutOf(choices);
-  return layout === 'links' || layout === 'chain' || (layout !== 'angle' && isAtHub(choices));
-}
-
-const only =
-  (...layouts: Layout[]) =>
-  (choices: Choices) =>
-    layouts.includes(layoutOf(choices));
-
-const lowerJoint = only('links', 'torqueArm', 'wishbones', 'strut');
-const upperJoint = only('links', 'wishbones');
-
-export const shown = {
-  geometry: (choices: Choices) => choices.axle !== 'chain',
-  instantCenterXMm: only('instantCenter'),
-  instantCenterZMm: only('instantCenter'),
-  armAngleDeg: only('angle'),
-  lowerAxleXMm: lowerJoint,
-  lowerAxleZMm: lowerJoint,
-  lowerChassisXMm: only('links', 'torqueArm'),
-  lowerChassisZMm: only('links', 'torqueArm'),
-  lowerFrontZMm: only('wishbones', 'strut'),
-  lowerRearZMm: only('wishbones', 'strut'),
-  lowerPivotSpanMm: only('wishbones', 'strut'),
-  upperAxleXMm: upperJoint,
-  upperAxleZMm: upperJoint,
-  upperChassisXMm: only('links'),
-  upperChassisZMm: only('links'),
-  upperFrontZMm: only('wishbones'),
-  upperRearZMm: only('wishbones'),
-  upperPivotSpanMm: only('wishbones'),
-  strutTopXMm: only('strut'),
-  strutTopZMm: only('strut'),
-  strutLeanDeg: only('strut'),
-  travelMm: only('links', 'chain'),
-};
-
-export const shownAtRear = {...shown, torqueArmXMm: only('torqueArm')};
-
-export const shownForSquat = {
-  ...shownAtRear,
-  swingarmPivotXMm: only('chain'),
-  swingarmPivotZMm: only('chain'),
-  frontSprocketXMm: only('chain'),
-  frontSprocketZMm: only('chain'),
-  frontSprocketTeeth: only('chain'),
-  rearSprocketTeeth: only('chain'),
-  chainPitchMm: only('chain'),
-};

@@ -1,6 +1,7 @@
 import type {GraphSpec} from '../../../types/definition';
-import type {Choices, Rear, Shared, Squat} from './fields';
-import {layoutOf} from './fields';
+import type {Choices} from './choices';
+import type {Rear, Shared, Squat} from './fields';
+import {layoutOf} from './choices';
 
 const TRAVEL_MM = 75;
 

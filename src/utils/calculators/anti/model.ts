@@ -2,8 +2,9 @@
 import type {Refusal} from '../../../types/definition';
 import {broken, cannotAssemble} from '../../engine/definition';
 import {areOneLine, magnitude, minus, SAME_POINT_MM} from '../../geometry/plane';
-import type {Choices, Rear, Shared, Squat} from './fields';
-import {isAtHub} from './fields';
+import type {Choices} from './choices';
+import type {Rear, Shared, Squat} from './fields';
+import {isAtHub} from './choices';
 import {antiOf} from './formula';
 import type {Rearward, Suspension} from './suspension';
 import {chain, fourLink, sprocketsOf, strut, torqueArm, wishbones} from './suspension';

@@ -2,8 +2,9 @@
 import type {End} from '../../../types/field';
 import type {VehicleType} from '../../../types/records';
 import {MORE} from '../../engine/fields';
-import type {Choices, Layout} from './fields';
-import {GEOMETRIES, isAtHub, layoutOf, needsWheelCenter, WAYS} from './fields';
+import type {Choices, Layout} from './choices';
+import {isAtHub, layoutOf, needsWheelCenter} from './choices';
+import {GEOMETRIES, WAYS} from './fields';
 
 const ABOUT: Partial<Record<Layout, string>> = {
   instantCenter: 'The point that the wheel swings about, such as a trailing arm’s pivot',
