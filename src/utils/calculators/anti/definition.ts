@@ -1,7 +1,7 @@
 import {defineCalculator} from '../../engine/defineCalculator';
+import {shown, shownAtRear, shownForSquat} from './choices';
 import {drawDive, drawRear, drawSquat} from './drawing';
 import {DRIVES, examplesOf, FRONT_BRAKE_PCT} from './examples';
-import {shown, shownAtRear, shownForSquat} from './choices';
 import {diveFields, liftFields, squatFields} from './fields';
 import {graphsOf, rearGraphsOf, squatGraphsOf} from './graphs';
 import {antiDiveHelp, antiLiftHelp, antiSquatHelp} from './help';

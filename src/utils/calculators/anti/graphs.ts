@@ -1,7 +1,7 @@
 import type {GraphSpec} from '../../../types/definition';
 import type {Choices} from './choices';
-import type {Rear, Shared, Squat} from './fields';
 import {layoutOf} from './choices';
+import type {Rear, Shared, Squat} from './fields';
 
 const TRAVEL_MM = 75;
 

@@ -2,8 +2,8 @@
 import {note, withFix} from '../../engine/definition';
 import {areParallel, magnitude, minus} from '../../geometry/plane';
 import type {Choices} from './choices';
-import type {Rear, Shared, Squat} from './fields';
 import {layoutOf} from './choices';
+import type {Rear, Shared, Squat} from './fields';
 import {fourLink, sprocketsOf} from './suspension';
 
 /** Seen from the side, a wishbone's pivot is this close to its ball joint, and a link's is not. */

@@ -97,7 +97,7 @@ export default [
     swingarmPivotXMm: 380,
     swingarmPivotZMm: 230,
     frontSprocketXMm: 310,
-    frontSprocketZMm: 300,
+    frontSprocketZMm: 270,
     frontSprocketTeeth: 10,
     rearSprocketTeeth: 60,
     chainPitchMm: 9.525,
