@@ -3,7 +3,7 @@ import {Dialog, OptionList} from '../../component/controls/Dialog';
 import {Hint} from '../../component/controls/layout';
 import {useNotation} from '../../component/theme';
 import type {NumberField} from '../../types/field';
-import {setUndoably} from '../../utils/engine/entries';
+import {withExample, withInputs} from '../../utils/engine/entries';
 import {formatMeasure} from '../../utils/units/format';
 import type {Lender, Loan} from '../../utils/vehicles/borrowing';
 import {loansOf} from '../../utils/vehicles/borrowing';
@@ -47,10 +47,8 @@ export function BorrowDialog({
     onClose();
     if (!loan) return;
     // A number that rests on examples is an example still.
-    const layer = loan.examples > 0 ? 'examples' : 'inputs';
-    session.edits.editUndoably(
-      `${label} set to ${amountOf(loan)}`,
-      setUndoably(key, loan.value, layer),
+    session.edits.setUndoably(`${label} set to ${amountOf(loan)}`, now =>
+      loan.examples > 0 ? withExample(now, key, loan.value) : withInputs(now, {[key]: loan.value}),
     );
   }
 

@@ -3,7 +3,7 @@ import {Button} from '../../component/controls/Button';
 import {useNotation} from '../../component/theme';
 import type {ResultField} from '../../types/calculator';
 import type {NumberField} from '../../types/field';
-import {setUndoably} from '../../utils/engine/entries';
+import {withInputs} from '../../utils/engine/entries';
 import type {Solution} from '../../utils/engine/solve';
 import {formatMeasure} from '../../utils/units/format';
 import {equivalents, resultLine} from '../../utils/units/resultText';
@@ -49,9 +49,8 @@ export function SolveAnswer({
       testID="apply"
       disabled={isStale || session.live.inputs[variable.key] === solution.value}
       onPress={() =>
-        session.edits.editUndoably(
-          `${variable.label} set to ${value}`,
-          setUndoably(variable.key, solution.value),
+        session.edits.setUndoably(`${variable.label} set to ${value}`, now =>
+          withInputs(now, {[variable.key]: solution.value}),
         )
       }
       style={{flexGrow: 0}}

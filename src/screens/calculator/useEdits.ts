@@ -4,7 +4,7 @@ import type {Edit, Undoable} from '../../types/edits';
 import type {Inputs, InputValue} from '../../types/field';
 import type {Entries} from '../../types/records';
 import type {Setting} from '../../utils/engine/entries';
-import {withExamples, withInputs} from '../../utils/engine/entries';
+import {undoOf, withExamples, withInputs} from '../../utils/engine/entries';
 
 interface Done {
   readonly message: string;
@@ -21,15 +21,22 @@ export function useEdits(
   const [done, setDone] = useState<readonly Done[]>([]);
 
   const edits = useMemo(() => {
-    const apply = (update: Edit, isTyping = false) =>
-      change(
-        before => withExamples(calculator, {before, after: update(before), isTyping}, setting),
-        isTyping,
-      );
-    const edit = (update: Edit) => apply(update);
-    const fix = (sets: Inputs) => apply(now => withInputs(now, sets));
+    const completed = (before: Entries, after: Entries, isTyping = false) =>
+      withExamples(calculator, {before, after, isTyping}, setting);
+    const edit = (update: Edit) => change(now => completed(now, update(now)), false);
+    const remember = (message: string, undo: () => void) =>
+      setDone(earlier => [...earlier, {message, undo}]);
+
+    /** For a change of values that moves no row. */
+    const setUndoably = (message: string, update: Edit) =>
+      change(before => {
+        const after = completed(before, update(before));
+        remember(message, () => change(undoOf(before, after), false));
+        return after;
+      }, false);
+
     const acceptAll = (keys: readonly string[]) =>
-      apply(now => {
+      edit(now => {
         const {values} = calculator.form(setting.resolve(now));
         return withInputs(now, Object.fromEntries(keys.map(key => [key, values[key]])));
       });
@@ -40,16 +47,19 @@ export function useEdits(
     }
 
     return {
-      type: (key: string, value: InputValue) => apply(now => withInputs(now, {[key]: value}), true),
-      choose: (key: string, value: InputValue | undefined) => fix({[key]: value}),
+      type: (key: string, value: InputValue) =>
+        change(now => completed(now, withInputs(now, {[key]: value}), true), true),
+      choose: (key: string, value: InputValue | undefined) =>
+        edit(now => withInputs(now, {[key]: value})),
+      fix: (sets: Inputs) => setUndoably('Correction made', now => withInputs(now, sets)),
       accept: (key: string) => acceptAll([key]),
       acceptAll,
-      fix,
       edit,
+      setUndoably,
       editUndoably: (message: string, update: (entries: Entries) => Undoable) =>
         edit(now => {
           const {after, undo} = update(now);
-          setDone(earlier => [...earlier, {message, undo: () => edit(undo)}]);
+          remember(message, () => edit(undo));
           return after;
         }),
       /** Puts other entries in the form's place, as they are. Earlier changes do not apply to them. */

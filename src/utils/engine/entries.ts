@@ -1,6 +1,6 @@
 // A form's state: what the user entered, over the examples that the form started on.
 import type {Calculator, Form} from '../../types/calculator';
-import type {Undoable} from '../../types/edits';
+import type {Edit} from '../../types/edits';
 import type {Field, Inputs, InputValue, Origin} from '../../types/field';
 import type {Entries, VehicleType} from '../../types/records';
 import type {UnitSystem} from '../../types/units';
@@ -108,22 +108,20 @@ export const withInputs = (entries: Entries, inputs: Inputs): Entries => ({
   inputs: Object.entries(inputs).reduce((own, entry) => withValue(own, ...entry), entries.inputs),
 });
 
-/** Sets one value, as the user's own or as an example. */
-export const setUndoably =
-  (key: string, value: InputValue, layer: keyof Entries = 'inputs') =>
-  (before: Entries): Undoable => {
-    const withBoth = (now: Entries, own?: InputValue, example?: InputValue) => ({
-      inputs: withValue(now.inputs, key, own),
-      examples: withValue(now.examples, key, example),
-    });
-    return {
-      after:
-        layer === 'inputs'
-          ? withInputs(before, {[key]: value})
-          : withBoth(before, undefined, value),
-      undo: now => withBoth(now, before.inputs[key], before.examples[key]),
-    };
-  };
+/** Makes a value an example, in the place of anything that was typed there. */
+export const withExample = (entries: Entries, key: string, value: InputValue): Entries => ({
+  inputs: withValue(entries.inputs, key, undefined),
+  examples: withValue(entries.examples, key, value),
+});
+
+/** Puts back every value that a change touched, and keeps whatever else was done since. */
+export function undoOf(before: Entries, after: Entries): Edit {
+  const restored = (now: Entries, layer: keyof Entries) =>
+    Object.keys({...before[layer], ...after[layer]})
+      .filter(key => before[layer][key] !== after[layer][key])
+      .reduce((map, key) => withValue(map, key, before[layer][key]), now[layer]);
+  return now => ({inputs: restored(now, 'inputs'), examples: restored(now, 'examples')});
+}
 
 /** The layers above the examples. `kept` is what a field last followed, if its vehicle has lost that. */
 export interface Layers {

@@ -73,6 +73,7 @@ export function boundText(
   if (typeof value !== 'number' || typeof limit !== 'number') return undefined;
   const line = (amount: number) => resultLine(bound, amount, unit, notation);
   if (bound.bound?.name) return `${bound.bound.name} ${line(limit)}`;
+  if (line(value) === line(limit)) return undefined;
   const least = resultText(bound, Math.min(value, limit), unit, notation).figure;
   return `Range ${least} to ${line(Math.max(value, limit))}`;
 }
