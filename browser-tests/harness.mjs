@@ -5,9 +5,10 @@ import {preview} from 'vite';
 
 const CHROMIUM = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
 
-export async function startBrowser() {
+export async function startBrowser(outDir = 'dist') {
   const server = await preview({
     base: '/any/folder/',
+    build: {outDir},
     logLevel: 'silent',
     preview: {host: '127.0.0.1', port: 0},
   });
@@ -20,7 +21,7 @@ export async function startBrowser() {
 }
 
 /** A fresh install on a 360 pt phone. `problems` collects errors, and requests that leave the app. */
-async function openApp(browser, url, {stored, textScale, slowdown, ...device} = {}) {
+async function openApp(browser, url, {stored, textScale, slowdown, beforeLoad, ...device} = {}) {
   const origin = new URL(url).origin;
   const localStorage = Object.entries(stored ?? {}).map(([name, value]) => ({name, value}));
   const context = await browser.newContext({
@@ -73,6 +74,7 @@ async function openApp(browser, url, {stored, textScale, slowdown, ...device} = 
       await find('add-configuration').waitFor();
     },
   };
+  await beforeLoad?.(page);
   await page.goto(url);
   await find('quick-calc').waitFor();
   return app;
