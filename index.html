@@ -10,13 +10,14 @@
     <title>Suspension Calculator</title>
     <link rel="icon" href="./assets/icon.svg" />
     <style>
+      /* These are assets/fonts, put through woff2_compress. */
       @font-face {
         font-family: Barlow-Medium;
-        src: url('./assets/fonts/Barlow-Medium.ttf');
+        src: url('./web/fonts/Barlow-Medium.woff2');
       }
       @font-face {
         font-family: Barlow-Bold;
-        src: url('./assets/fonts/Barlow-Bold.ttf');
+        src: url('./web/fonts/Barlow-Bold.woff2');
       }
       html,
       body,

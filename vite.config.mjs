@@ -1,3 +1,4 @@
+import {fileURLToPath} from 'node:url';
 import {defineConfig} from 'vite';
 
 const extensions = [
@@ -14,20 +15,57 @@ const extensions = [
 // Some React Native libraries ship JSX in .js files.
 const moduleTypes = {'.js': 'jsx'};
 
+/**
+ * Every request slows the launch, so there are few scripts. Each of these also takes what its
+ * modules import, unless an earlier one has it. Help and capture are left over as two more.
+ */
+const SCRIPTS = [
+  {name: 'home', tags: ['$initial']},
+  {name: 'forms', test: /src\/screens\/(?!graph|Geometry|Help|hooks)/},
+  {name: 'views', test: /src\/screens\/(graph|Geometry)|react-native-gesture-handler/},
+];
+
+/** Lists the later scripts in the page, for web/main.ts to fetch. */
+const listLaterScripts = {
+  name: 'list-later-scripts',
+  apply: 'build',
+  transformIndexHtml: (_html, {bundle}) =>
+    Object.values(bundle)
+      .filter(({type, isEntry}) => type === 'chunk' && !isEntry)
+      .map(({fileName}) => ({tag: 'link', attrs: {class: 'later', href: `./${fileName}`}})),
+};
+
+/** With one index for all, each component that any screen uses would be set up at launch. */
+const WEB_INDEX = fileURLToPath(
+  new URL('node_modules/react-native-web/dist/index.js', import.meta.url),
+);
+const indexForEachImporter = {
+  name: 'index-for-each-importer',
+  apply: 'build',
+  enforce: 'pre',
+  resolveId: (id, importer) =>
+    id === 'react-native-web'
+      ? {id: `${WEB_INDEX}?${Buffer.from(importer).toString('hex')}`, moduleSideEffects: false}
+      : undefined,
+};
+
 export default defineConfig(({mode}) => ({
   base: './',
+  plugins: [indexForEachImporter, listLaterScripts],
   define: {__DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis'},
   resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions},
   oxc: {jsx: {runtime: 'automatic'}},
   optimizeDeps: {entries: ['index.html'], rolldownOptions: {resolve: {extensions}, moduleTypes}},
   build: {
-    // One script, and the fonts inline, so that nothing is left to fetch once the app has opened.
-    assetsInlineLimit: 200_000,
+    // The fonts go in the page. An export copies the page, and would fetch them again.
+    assetsInlineLimit: 50_000,
+    modulePreload: false,
     rolldownOptions: {
       moduleTypes,
-      output: {codeSplitting: false},
+      experimental: {lazyBarrel: true},
+      output: {codeSplitting: {groups: SCRIPTS}},
       checks: {moduleLevelDirective: false},
     },
-    chunkSizeWarningLimit: 2500,
+    chunkSizeWarningLimit: 1000,
   },
 }));

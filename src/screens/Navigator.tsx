@@ -1,49 +1,53 @@
 import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {PropsWithChildren} from 'react';
 import {Platform} from 'react-native';
 import {useTheme} from '../component/theme';
 import {FONTS} from '../component/theme/tokens';
 import type {Routes} from '../types/routes';
-import {calculatorById} from '../utils/calculators';
 import {Boundary} from './Boundary';
 import * as later from './laterScreens';
+import {Stack} from './Stack';
 import {HomeScreen} from './vehicles/HomeScreen';
-
-const Stack = createNativeStackNavigator<Routes>();
 
 // iOS picks the face from the family by weight. Elsewhere the file is the bold face already.
 const TITLE_WEIGHT = Platform.OS === 'ios' ? 'bold' : 'normal';
 
-const titled =
-  (suffix: string) =>
-  ({route}: {route: {params: {calculatorId: string}}}) => ({
-    title: calculatorById(route.params.calculatorId).title + suffix,
-  });
-
 /** Only these load the gesture library, and Reanimated with it. */
 const WITH_GESTURES: readonly (keyof Routes)[] = ['Graph', 'Geometry', 'Help'];
 
+/** These are named after their calculator. */
+const TITLE_SUFFIXES: Partial<Record<keyof Routes, string>> = {
+  Calculator: '',
+  Graph: ' graph',
+  Geometry: ' geometry',
+};
+
 interface FrameProps {
-  readonly route: {name: keyof Routes};
+  readonly route: {name: keyof Routes; params?: Routes[keyof Routes]};
   readonly navigation: Pick<NativeStackNavigationProp<Routes>, 'goBack' | 'setOptions'>;
 }
 
 /** What surrounds each screen. */
-function Frame({route, navigation, children}: PropsWithChildren<FrameProps>) {
+function Frame({route: {name, params}, navigation, children}: PropsWithChildren<FrameProps>) {
+  const suffix = TITLE_SUFFIXES[name];
   return (
-    <Boundary
-      onBack={route.name === 'Home' ? undefined : navigation.goBack}
-      // A screen's buttons in the header would outlive it.
-      onError={() => navigation.setOptions({headerRight: undefined})}
-    >
-      {WITH_GESTURES.includes(route.name) ? (
-        <later.GestureHandlerRootView>{children}</later.GestureHandlerRootView>
-      ) : (
-        children
+    <>
+      {suffix !== undefined && params && 'calculatorId' in params && (
+        <later.CalculatorTitle id={params.calculatorId} suffix={suffix} />
       )}
-    </Boundary>
+      <Boundary
+        onBack={name === 'Home' ? undefined : navigation.goBack}
+        // A screen's buttons in the header would outlive it.
+        onError={() => navigation.setOptions({headerRight: undefined})}
+      >
+        {WITH_GESTURES.includes(name) ? (
+          <later.GestureHandlerRootView>{children}</later.GestureHandlerRootView>
+        ) : (
+          children
+        )}
+      </Boundary>
+    </>
   );
 }
 
@@ -96,27 +100,19 @@ export function Navigator() {
             title: route.params.vehicleId ? 'Add configuration' : 'Quick calc',
           })}
         />
-        <Stack.Screen
-          name="Calculator"
-          getComponent={() => later.CalculatorScreen}
-          options={titled('')}
-        />
+        <Stack.Screen name="Calculator" getComponent={() => later.CalculatorScreen} />
         <Stack.Screen
           name="SaveAs"
           getComponent={() => later.SaveAsScreen}
           options={{title: 'Save as configuration'}}
         />
+        <Stack.Screen name="Graph" getComponent={() => later.GraphScreen} />
+        <Stack.Screen name="Geometry" getComponent={() => later.GeometryScreen} />
         <Stack.Screen
-          name="Graph"
-          getComponent={() => later.GraphScreen}
-          options={titled(' graph')}
+          name="Settings"
+          getComponent={() => later.SettingsScreen}
+          options={{title: 'Settings'}}
         />
-        <Stack.Screen
-          name="Geometry"
-          getComponent={() => later.GeometryScreen}
-          options={titled(' geometry')}
-        />
-        <Stack.Screen name="Settings" getComponent={() => later.SettingsScreen} />
         <Stack.Screen
           name="Help"
           getComponent={() => later.HelpScreen}

@@ -2,6 +2,7 @@
 // read, so read them only as a screen opens.
 export {GestureHandlerRootView} from 'react-native-gesture-handler';
 export {CalculatorScreen} from './calculator/CalculatorScreen';
+export {CalculatorTitle} from './CalculatorTitle';
 export {CatalogScreen} from './CatalogScreen';
 export {GeometryScreen} from './GeometryScreen';
 export {GraphScreen} from './graph/GraphScreen';

@@ -1,7 +1,7 @@
 // The present shape of the stored records. Unknown properties are kept as they are.
 import * as v from 'valibot';
 import type {Configuration, Draft, StoredSettings, SweepSetting, Vehicle} from '../types/records';
-import {isCalculatorId} from '../utils/calculators';
+import {isCalculatorId} from '../utils/calculators/ids';
 import {VEHICLE_TYPES} from '../utils/vehicles/vehicle';
 import {recordRules} from './recordRules';
 import type {ConfigurationLookup} from './upgrades';

@@ -10,7 +10,7 @@ import {strut, wishbone} from './linkage/definition';
 import {springFrequency} from './springFrequency/definition';
 import {steering} from './steering/definition';
 
-/** The registry, in the catalog's order. */
+/** The registry, in the catalog's order. `ids.ts` lists the same. */
 export const CALCULATORS: readonly Calculator[] = [
   antiDive,
   antiLift,
@@ -26,8 +26,6 @@ export const CALCULATORS: readonly Calculator[] = [
 ];
 
 const BY_ID = new Map(CALCULATORS.map(calculator => [calculator.id, calculator]));
-
-export const isCalculatorId = (id: string) => BY_ID.has(id);
 
 export function calculatorById(id: string): Calculator {
   const calculator = BY_ID.get(id);
