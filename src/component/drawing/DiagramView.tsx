@@ -71,6 +71,7 @@ const useStyles = themed(({colors}) => ({
   tag: {borderRadius: RADIUS, backgroundColor: colors.accent},
   row: {flexDirection: 'row', gap: TAG_SPACE},
   title: {...LETTERING.title, fontFamily: FONTS.bold, color: colors.muted},
+  center: {...LETTERING.center, fontFamily: FONTS.bold, color: colors.ink},
   name: {...LETTERING.name, fontFamily: FONTS.regular, color: colors.muted},
   value: {...LETTERING.value, fontFamily: FONTS.regular, color: colors.ink},
   focus: {...LETTERING.focus, fontFamily: FONTS.bold},

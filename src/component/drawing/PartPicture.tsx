@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, useDeferredValue} from 'react';
 import {View} from 'react-native';
 import Svg from 'react-native-svg';
 import type {Calculator} from '../../types/calculator';
@@ -22,7 +22,9 @@ const thinned = ([ink, paint]: Pen): Pen => [
 export const PartPicture = memo(function PartPicture({calculator}: {calculator: Calculator}) {
   const styles = useStyles();
   const pens = pensOf(useTheme()).map(thinned);
-  const view = pictureOf(calculator);
+  // The list is shown first, and takes taps while its pictures are worked out.
+  const isDue = useDeferredValue(true, false);
+  const view = isDue && pictureOf(calculator);
   return (
     <View aria-hidden testID="part-picture" style={styles.tile}>
       <Svg {...SIZE}>{view && <Paths strokes={thumbnail(view, SIZE)} pens={pens} />}</Svg>

@@ -27,10 +27,11 @@ export const Sketch = memo(function Sketch(props: Props) {
   const styles = useStyles();
   const {width, onLayout} = useWidth();
   const [last, setLast] = useState(diagram);
-  if (diagram && !(isStale && last) && diagram !== last) setLast(diagram);
+  const shown = isStale ? (last ?? diagram) : (diagram ?? last);
+  if (shown !== last) setLast(shown);
   const layout = useMemo(
-    () => (last && width > 0 ? layOut(last, {width, height, describe, focusedKey}) : undefined),
-    [last, width, height, describe, focusedKey],
+    () => (shown && width > 0 ? layOut(shown, {width, height, describe, focusedKey}) : undefined),
+    [shown, width, height, describe, focusedKey],
   );
 
   // The choice is made as the finger lands: a browser then blurs the box, and the labels move.
@@ -49,7 +50,7 @@ export const Sketch = memo(function Sketch(props: Props) {
     >
       <Tap
         role="img"
-        aria-label={last?.caption ?? WAITING}
+        aria-label={shown?.caption ?? WAITING}
         tabIndex={-1}
         onPress={() => touched.current && onPick?.(touched.current)}
         style={[styles.picture, {height}]}
@@ -62,7 +63,7 @@ export const Sketch = memo(function Sketch(props: Props) {
             height={height}
           />
         )}
-        {!last && <Hint>{WAITING}</Hint>}
+        {!shown && <Hint>{WAITING}</Hint>}
       </Tap>
     </View>
   );

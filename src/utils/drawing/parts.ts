@@ -3,6 +3,7 @@ import type {Part, Point, Role} from '../../types/diagram';
 import {
   arc,
   bearingDeg,
+  magnitude,
   minus,
   normalTo,
   plus,
@@ -35,7 +36,8 @@ export function roundedBar(role: Role, from: Point, to: Point, widthMm: number) 
   return part(role, [...end(from, heading + 90), ...end(to, heading - 90)]);
 }
 
-const TURNS = 6;
+/** A short spring gets fewer turns, so that they do not run together. */
+const TURNS = {least: 3, most: 6, perDiameter: 1.5};
 /** The share of a coil-over's length, at each end, that is bare rod. */
 const ROD = 0.12;
 
@@ -45,8 +47,10 @@ export function coil(from: Point, to: Point, diameterMm: number): Part[] {
   const across = scaled(normalTo(unit(along)), diameterMm / 2);
   const at = (share: number, side: number) =>
     plus(plus(from, scaled(along, share)), scaled(across, side));
-  const turns = Array.from({length: 2 * TURNS + 1}, (_, index) =>
-    at(ROD + ((1 - 2 * ROD) * index) / (2 * TURNS), index % 2 ? 1 : -1),
+  const wanted = Math.round((TURNS.perDiameter * magnitude(along)) / diameterMm) || 0;
+  const halves = 2 * Math.min(TURNS.most, Math.max(TURNS.least, wanted));
+  const turns = Array.from({length: halves + 1}, (_, index) =>
+    at(ROD + ((1 - 2 * ROD) * index) / halves, index % 2 ? 1 : -1),
   );
   return [
     part('spring', [from, at(ROD, 0), at(ROD, 1), ...turns, at(1 - ROD, 1), at(1 - ROD, 0), to]),

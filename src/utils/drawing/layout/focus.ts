@@ -15,6 +15,8 @@ import {GUIDE} from './sheet';
 import {ring} from './symbols';
 
 const SPOT = 1.5;
+/** The ring around a point whose coordinate is highlighted. It clears a joint. */
+const TARGET = 5.5;
 const LEAST_SPOT_GAP = 14;
 
 /** What lights up besides the dimension line: the thing that is measured. */
@@ -89,6 +91,7 @@ export function drawFocused(
   );
   sheet.draw('focusWitness', place.leader ? [place.leader] : []);
   sheet.draw('focus', measure.type === 'curve' ? [line, ...glows] : [line]);
+  if (measure.type === 'coordinate') sheet.draw('focus', [ring(pane.project(measure.at), TARGET)]);
   sheet.draw('focusArrowhead', headsOf(figure));
   return {focus: {key, box: place.box, lines, isRow}, target: {key, line, label: place.box}};
 }

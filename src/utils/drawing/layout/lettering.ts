@@ -3,6 +3,7 @@ import type {Size} from '../../geometry/box';
 
 export const LETTERING: Record<Lettering, {fontSize: number; lineHeight: number}> = {
   title: {fontSize: 11, lineHeight: 13},
+  center: {fontSize: 12, lineHeight: 13},
   name: {fontSize: 11, lineHeight: 12},
   value: {fontSize: 12, lineHeight: 13},
   focus: {fontSize: 15, lineHeight: 17},

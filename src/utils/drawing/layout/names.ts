@@ -55,7 +55,7 @@ export function drawSymbol(sheet: Sheet, pane: Pane, item: Name | Arrow) {
 function drawPointer(sheet: Sheet, pane: Pane, {text, at}: Name) {
   const [middle, far] = [middleOf(pane.box), pane.project(at)];
   const exit = clipped(middle, far, roomFor(pane))?.[1] ?? middle;
-  const lines = lettered('value', text);
+  const lines = lettered('center', text);
   const {width, height} = sizeOfText(lines);
   const size = {width: width + POINTER, height};
   const found = placeAnywhere(sheet, exit, size);
@@ -73,7 +73,7 @@ export function drawCenter(sheet: Sheet, pane: Pane, center: Name) {
   const at = pane.project(center.at);
   if (!contains(roomFor(pane), at))
     return pane.isCloseUp ? undefined : drawPointer(sheet, pane, center);
-  const lines = lettered('value', center.text);
+  const lines = lettered('center', center.text);
   const size = sizeOfText(lines);
   const place = placeAnywhere(sheet, at, size);
   if (place) write(sheet, place, lines);

@@ -141,7 +141,7 @@ export function placeAnywhere(sheet: Sheet, at: Point, size: Size) {
 /** Keeps later labels and lines off a place. */
 export function occupy(sheet: Sheet, {box, leader, isOverLine}: Place) {
   sheet.markBox(box, LABEL);
-  sheet.markBox(grown(box, ELBOW_ROOM, 0), DIMENSION);
+  sheet.markBox(grown(box, ELBOW_ROOM, ELBOW_ROOM / 2), DIMENSION);
   if (isOverLine) sheet.draw('paper', [cornersOf(box)]);
   if (leader) sheet.markLine(leader, DIMENSION);
 }
