@@ -17,19 +17,30 @@ scenario(
   },
 );
 
+scenario('+ and − go to the next round value, however fast they are tapped', async app => {
+  await app.quickCalc('wishbone');
+  await app.tap('open-geometry');
+  await app.type({travelMm: '6'});
+  await app.tap('more-travelMm');
+  await app.holds('travelMm', '10');
+  await app.find('less-travelMm').dblclick();
+  await app.holds('travelMm', '-10');
+});
+
 scenario(
-  'a pinch zooms the geometry in and out',
+  'a pinch zooms the geometry in and out, about the fingers',
   async app => {
     await app.quickCalc('wishbone');
     await app.tap('open-geometry');
-    const armWidth = async () => (await app.find('stroke-link').first().boundingBox()).width;
+    const tires = () => app.find('stroke-tire').boundingBox();
     const {x, y, width, height} = await app.find('diagram').boundingBox();
+    const fingers = {x: x + 0.4 * width, y: y + 0.6 * height};
     async function pinch(from, to) {
       const touch = (type, gap) =>
         app.devtools.send('Input.dispatchTouchEvent', {
           type,
           touchPoints: gap
-            ? [-1, 1].map((side, id) => ({id, x: x + width / 2 + side * gap, y: y + height / 2}))
+            ? [-1, 1].map((side, id) => ({id, x: fingers.x + side * gap, y: fingers.y}))
             : [],
         });
       await touch('touchStart', from);
@@ -37,15 +48,90 @@ scenario(
         await touch('touchMove', from + ((to - from) * step) / 10);
       await touch('touchEnd');
     }
-    const fitted = await armWidth();
+    /** Where the fingers are, as shares of the tires' bounds. */
+    const under = box => [(fingers.x - box.x) / box.width, (fingers.y - box.y) / box.height];
+
+    const fitted = await tires();
     await pinch(30, 120);
-    await eventually(async () => assert.ok((await armWidth()) > 1.5 * fitted));
-    const enlarged = await armWidth();
+    await eventually(async () => assert.ok((await tires()).width > 1.5 * fitted.width));
+    const enlarged = await tires();
+    for (const [axis, share] of under(enlarged).entries()) {
+      assert.ok(
+        Math.abs(share - under(fitted)[axis]) < 0.03,
+        `${under(fitted)} moved to ${under(enlarged)}`,
+      );
+    }
     await pinch(120, 40);
-    await eventually(async () => assert.ok((await armWidth()) < enlarged / 1.5));
+    await eventually(async () => assert.ok((await tires()).width < enlarged.width / 1.5));
   },
   {hasTouch: true},
 );
+
+for (const hasTouch of [false, true]) {
+  scenario(
+    `a ${hasTouch ? 'tap' : 'click'} on a dimension focuses its box, and a bad value only dims the drawing`,
+    async app => {
+      await app.quickCalc('coilSpring');
+      const sketch = app.find('sketch');
+      async function press(text) {
+        const {x, y, width, height} = await sketch.getByText(text, {exact: true}).boundingBox();
+        await (hasTouch
+          ? app.page.touchscreen.tap(x + width / 2, y + height / 2)
+          : app.page.mouse.click(x + width / 2, y + height / 2));
+      }
+      const hasFocus = key =>
+        eventually(async () =>
+          assert.ok(await app.find(`input-${key}`).evaluate(box => box === document.activeElement)),
+        );
+
+      await press('12 mm');
+      await hasFocus('wireDiameterMm');
+      await app.shows('focused-wireDiameterMm', /^12 mm\s+across the bare wire$/);
+      await press('100 mm');
+      await hasFocus('coilDiameterMm');
+
+      const good = await app.find('stroke-steel').getAttribute('d');
+      const opacity = () => app.find('stroke-steel').locator('..').getAttribute('opacity');
+      await app.type({coilDiameterMm: '5'});
+      await eventually(async () => assert.ok(Number((await opacity()) ?? 1) < 0.5));
+      assert.equal(await app.find('stroke-steel').getAttribute('d'), good);
+      await app.shows('focused-coilDiameterMm', /^5 mm/);
+    },
+    {hasTouch},
+  );
+}
+
+scenario('every label fits the room that the layout gave it', async app => {
+  await app.tap('quick-calc');
+  const rows = await app.page
+    .getByTestId(/^calculator-/)
+    .evaluateAll(all => all.map(row => row.dataset.testid));
+  assert.equal(rows.length, 11);
+  for (const row of rows) {
+    await app.tap(row);
+    await app.find('sketch').locator('svg').waitFor();
+    await app.page
+      .getByTestId(/^input-/)
+      .filter({visible: true})
+      .first()
+      .focus();
+    const spilled = await app
+      .find('sketch')
+      .locator('[dir]')
+      .evaluateAll(texts =>
+        texts
+          .filter(
+            text => text.offsetHeight > 18 || text.offsetWidth > text.parentElement.offsetWidth,
+          )
+          .map(text => text.textContent),
+      );
+    assert.deepEqual(spilled, []);
+    await app.back();
+  }
+});
+
+/** The graph's line and the geometry's tires, as ABGR. */
+const COLORS = {graph: 0xff00629a, geometry: 0xffe7e5e1};
 
 for (const view of ['graph', 'geometry']) {
   scenario(`the ${view} exports as a PNG with its drawing in it, offline`, async app => {
@@ -56,8 +142,14 @@ for (const view of ['graph', 'geometry']) {
     assert.equal(download.suggestedFilename(), `strut-${view}.png`);
     await download.saveAs(`build/exports/strut-${view}.png`);
 
+    if (view === 'geometry') {
+      const card = app.find('geometry-title').locator('..');
+      assert.equal(await card.getByTestId('diagram').count(), 1);
+      assert.match(await card.innerText(), /^[^\n]*strut[^]*instant center/i);
+    }
+
     const linePixels = await app.page.evaluate(
-      async base64 => {
+      async ([base64, color]) => {
         const image = new Image();
         image.src = `data:image/png;base64,${base64}`;
         await image.decode();
@@ -66,10 +158,10 @@ for (const view of ['graph', 'geometry']) {
         const pixels = new Uint32Array(
           canvas.getImageData(0, 0, image.width, image.height).data.buffer,
         );
-        return pixels.filter(abgr => abgr === 0xff00629a).length;
+        return pixels.filter(abgr => abgr === color).length;
       },
-      readFileSync(await download.path(), 'base64'),
+      [readFileSync(await download.path(), 'base64'), COLORS[view]],
     );
-    assert.ok(linePixels > 150, `${linePixels} pixels of the line's color`);
+    assert.ok(linePixels > 150, `${linePixels} pixels of the drawing's color`);
   });
 }

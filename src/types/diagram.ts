@@ -13,7 +13,7 @@ export type Role =
   /** A line, hatched on its right-hand side: below, when it runs left to right. */
   | 'ground'
   | 'tire'
-  /** Filled: a wheel's rim, or steel that lies behind other steel. */
+  /** Filled: steel that lies behind other steel. */
   | 'farSteel'
   /** A dashed line: where a part would be, such as a spring's free arch. */
   | 'ghost'
@@ -100,7 +100,12 @@ export type Measure =
       readonly fromDeg: number;
       readonly sweepDeg: number;
     }
-  | {readonly type: 'diameter'; readonly at: Point; readonly diameterMm: number}
+  | {
+      readonly type: 'diameter';
+      readonly at: Point;
+      readonly diameterMm: number;
+      readonly side?: Side;
+    }
   | {
       readonly type: 'callout';
       readonly at: Point;

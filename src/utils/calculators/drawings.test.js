@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {CALCULATORS} from '.';
+import {calculatorById, CALCULATORS} from '.';
 import {layOut} from '../drawing/layout';
 import {pick} from '../drawing/layout/pick';
 import {thumbnail} from '../drawing/layout/thumbnail';
@@ -46,11 +46,7 @@ function reachable(diagram, describe) {
   return [...reached];
 }
 
-const DRAWN = CALCULATORS.filter(
-  calculator => calculator.outcome({}).draw() && samplesOf(calculator).length > 0,
-);
-
-describe.each(DRAWN)('$id', calculator => {
+describe.each(CALCULATORS)('$id', calculator => {
   const samples = [{name: 'the defaults', inputs: {}}, ...samplesOf(calculator)];
 
   test('every length and angle has a dimension, in every mode', () => {
@@ -78,7 +74,9 @@ describe.each(DRAWN)('$id', calculator => {
     const strokes = strokesOf(calculator);
     const {width, height} = sizeOf(boundsOf(Object.values(strokes).flat()));
     expect(Math.max(width / tile.width, height / tile.height)).toBeGreaterThan(0.9);
-    expect(DRAWN.filter(other => other !== calculator).map(strokesOf)).not.toContainEqual(strokes);
+    expect(CALCULATORS.filter(other => other !== calculator).map(strokesOf)).not.toContainEqual(
+      strokes,
+    );
   });
 
   test('no drawing or layout has a NaN, whatever is typed', () => {
@@ -132,5 +130,33 @@ describe.each(DRAWN)('$id', calculator => {
       const reached = reachable(outcome.draw(), describerOf(outcome));
       expect(measuredKeys(outcome).filter(key => !reached.includes(key))).toEqual([]);
     });
+  });
+});
+
+test('any usual coil shows its three diameters at once', () => {
+  const anyCoil = fc.tuple(
+    between(4, 30),
+    between(4, 16),
+    between(3, 20),
+    fc.constantFrom('mean', 'inside', 'outside'),
+    fc.constantFrom('metric', 'english'),
+    fc.constantFrom(undefined, 'wireDiameterMm', 'coilDiameterMm'),
+  );
+  holds(anyCoil, ([wireDiameterMm, index, activeCoils, diameterAt, system, focusedKey]) => {
+    const inputs = {
+      wireDiameterMm,
+      coilDiameterMm: index * wireDiameterMm,
+      activeCoils,
+      diameterAt,
+    };
+    const outcome = calculatorById('coilSpring').outcome(inputs);
+    const {targets} = layOut(outcome.draw(), {
+      ...PHONE,
+      describe: describerOf(outcome, system),
+      focusedKey,
+    });
+    expect(
+      targets.filter(({key, label}) => label && /^(?!wire).*DiameterMm/.test(key)),
+    ).toHaveLength(3);
   });
 });

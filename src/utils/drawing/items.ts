@@ -95,8 +95,8 @@ export const diameter = <const Key extends string>(
   key: Key,
   at: Point,
   diameterMm: number,
-  wording?: Wording,
-) => dimension(key, {type: 'diameter', at, diameterMm}, wording);
+  options: Wording & {side?: Side} = {},
+) => dimension(key, {type: 'diameter', at, diameterMm, side: options.side}, options);
 
 /** For a count or a load: a leader to `at`. With focus, `outlines` light up. */
 export const callout = <const Key extends string>(

@@ -2,40 +2,39 @@
 import type {Part, Point} from '../../../types/diagram';
 import {callout, diagram, diameter, length, part, view} from '../../drawing/items';
 import {circle, roundedBar} from '../../drawing/parts';
-import type {CoilSpring} from './formula';
-import {meanDiameterOf, solidHeightOf} from './formula';
+import type {CoilModel, CoilSpring} from './formula';
 
 const AXIS = {x: 0, y: 0};
 /** With no free length, the active coils are drawn this many coil diameters apart, clear. */
 const NOMINAL_GAP = 0.2;
 const DIAMETERS = {
-  outside: {key: 'outsideDiameterMm', wires: 1, name: 'Outside', datum: 'over the outside'},
-  inside: {key: 'insideDiameterMm', wires: -1, name: 'Inside', datum: 'across the hole'},
-  mean: {key: 'meanDiameterMm', wires: 0, name: 'Mean', datum: 'wire center to center'},
+  outside: {key: 'outsideDiameterMm', name: 'Outside', datum: 'over the outside'},
+  inside: {key: 'insideDiameterMm', name: 'Inside', datum: 'across the hole'},
+  mean: {key: 'meanDiameterMm', name: 'Mean', datum: 'wire center to center'},
 } as const;
 
 /** The wire's center at every half turn. Dead coils touch, half of them at each end. */
-function halfTurns(coil: CoilSpring, lengthMm: number) {
+function halfTurns(coil: CoilSpring, {results}: CoilModel, lengthMm: number) {
   const {wireDiameterMm: wire, activeCoils, inactiveCoils} = coil;
   const turns = activeCoils + inactiveCoils;
   const count = Math.max(1, Math.round(2 * turns));
-  const slack = lengthMm - solidHeightOf(coil);
+  const slack = lengthMm - results.solidHeightMm;
   return Array.from({length: count + 1}, (_, index) => {
     const share = index / count;
     const opened = (share * turns - inactiveCoils / 2) / activeCoils;
     return {
       x: wire / 2 + share * (lengthMm - slack - wire) + slack * Math.min(1, Math.max(0, opened)),
-      y: ((index % 2 ? 1 : -1) * meanDiameterOf(coil)) / 2,
+      y: ((index % 2 ? 1 : -1) * results.meanDiameterMm) / 2,
       isActive: opened > 0 && opened <= 1,
     };
   });
 }
 
-export function drawCoil(coil: CoilSpring) {
+export function drawCoil(coil: CoilSpring, model: CoilModel) {
   const {wireDiameterMm: wire, diameterAt, freeLengthMm} = coil;
-  const mean = meanDiameterOf(coil);
-  const lengthMm = freeLengthMm || solidHeightOf(coil) + NOMINAL_GAP * mean * coil.activeCoils;
-  const points = halfTurns(coil, lengthMm);
+  const {meanDiameterMm: mean, solidHeightMm} = model.results;
+  const lengthMm = freeLengthMm || solidHeightMm + NOMINAL_GAP * mean * coil.activeCoils;
+  const points = halfTurns(coil, model, lengthMm);
   const wires = points
     .slice(1)
     .map((to, index) => ({...to, ends: [points[index] ?? to, to] as const}));
@@ -49,10 +48,10 @@ export function drawCoil(coil: CoilSpring) {
   const {x: wireX} = crest(0.3);
   const bottom = -mean / 2;
 
-  const across = (at: CoilSpring['diameterAt']) => {
-    const {key, wires: extra, ...wording} = DIAMETERS[at];
-    return diameter(at === diameterAt ? 'coilDiameterMm' : key, AXIS, mean + extra * wire, wording);
-  };
+  const outside = mean + wire;
+  /** The diameter that was measured is the box's, and the other two are results. */
+  const keyOf = (at: CoilSpring['diameterAt']) =>
+    at === diameterAt ? 'coilDiameterMm' : DIAMETERS[at].key;
 
   return diagram('A coil spring from the side and from one end, with its three diameters.', [
     view('From the side', [
@@ -60,6 +59,14 @@ export function drawCoil(coil: CoilSpring) {
       part(
         'centerline',
         [-0.15 * mean, lengthMm + 0.15 * mean].map(x => ({x, y: 0})),
+      ),
+      // Room for the outside diameter.
+      part('frame', [{x: -Math.max(0.34 * lengthMm, 0.95 * outside), y: 0}]),
+      length(
+        keyOf('outside'),
+        {x: wire / 2, y: -outside / 2},
+        {x: crest(0).x, y: outside / 2},
+        {...DIAMETERS.outside, axis: 'y', side: 'left'},
       ),
       length(
         'wireDiameterMm',
@@ -83,12 +90,15 @@ export function drawCoil(coil: CoilSpring) {
       }),
     ]),
     view('From the end', [
-      circle('steel', AXIS, mean + wire),
+      circle('steel', AXIS, outside),
       circle('hole', AXIS, mean - wire),
       circle('centerline', AXIS, mean),
-      across('inside'),
-      across('outside'),
-      across('mean'),
+      part(
+        'frame',
+        [-1, 1].map(side => ({x: 0, y: 0.65 * side * outside})),
+      ),
+      diameter(keyOf('inside'), AXIS, mean - wire, {...DIAMETERS.inside, side: 'below'}),
+      diameter(keyOf('mean'), AXIS, mean, {...DIAMETERS.mean, side: 'above'}),
     ]),
   ]);
 }

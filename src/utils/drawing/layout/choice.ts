@@ -22,7 +22,7 @@ const MOST_SHARED = 0.3;
 const LINE_ROOM = 2;
 const FIGURES_TRIED = 3;
 /** A figure that costs this much more than the best is not worth a better place for its label. */
-const MOST_REGRET = 30;
+const MOST_REGRET = 40;
 
 function rated(sheet: Sheet, pane: Pane, figure: Figure) {
   const {line} = figure;

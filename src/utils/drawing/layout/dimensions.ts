@@ -9,11 +9,11 @@ import {lettered, sizeOfText} from './lettering';
 import {write} from './names';
 import type {Pane} from './panes';
 import {dimensionsOf, pointsOf} from './panes';
-import {BESIDE, NEAR, placeNear} from './places';
+import {BESIDE, FROM_PART, NEAR, OVER_GUIDES, placeNear} from './places';
 import type {Sheet} from './sheet';
 
 /** After this many dimensions have found no room, the sheet counts as full. */
-const MOST_MISSES = 4;
+const MOST_MISSES = 5;
 /** More than this many are clutter, even where they fit. */
 const MOST_DIMENSIONS = {plain: 8, besideFocus: 4};
 /** A longer label would crowd out other dimensions. */
@@ -33,9 +33,9 @@ function wordings({dimension, reading}: Entry, isTerse: boolean): TextLine[][] {
   return isTerse || words.length > LONGEST_NAME ? [value] : [[...name, ...value], value];
 }
 
-/** A dimension of 0, or a callout with no value, says nothing until it has focus. */
-function isIdle({dimension: {measure}, reading}: Entry) {
-  if (measure.type === 'callout') return !reading.text;
+/** A dimension of 0, or an empty callout, says nothing until it has focus. Nor does a callout beside a focus. */
+function isIdle({dimension: {measure}, reading}: Entry, isTerse: boolean) {
+  if (measure.type === 'callout') return isTerse || !reading.text;
   return measure.type === 'angle' ? measure.sweepDeg === 0 : lengthOf(pointsOf(measure)) === 0;
 }
 
@@ -54,10 +54,11 @@ function drawDimension(sheet: Sheet, entry: Entry, isTerse: boolean): Target | u
   if (!pointsOf(measure).every(point => contains(pane.box, pane.project(point)))) return undefined;
   const figures = bestFigures(sheet, pane, measure);
   // A label beside any of the lines is better than one on a leader.
-  const reaches = [measure.type !== 'callout' && BESIDE, !isTerse && NEAR].filter(reach => !!reach);
+  const reaches =
+    measure.type === 'callout' ? [FROM_PART] : isTerse ? [BESIDE] : [BESIDE, NEAR, OVER_GUIDES];
   const texts = wordings(entry, isTerse).map(lines => ({lines, size: sizeOfText(lines)}));
   for (const reach of reaches) {
-    for (const figure of reach === NEAR ? figures.slice(0, 1) : figures) {
+    for (const figure of reach === BESIDE ? figures : figures.slice(0, 1)) {
       for (const {lines, size} of texts) {
         const place = placeNear(sheet, figure, size, reach);
         if (!place) continue;
@@ -99,7 +100,7 @@ export function drawDimensions(
   for (const entry of queueOf(panes, describe)) {
     const {key} = entry.dimension;
     if (targets.get(key)?.label) continue;
-    const isTried = room > 0 && misses < MOST_MISSES && !isIdle(entry);
+    const isTried = room > 0 && misses < MOST_MISSES && !isIdle(entry, !!focus);
     const drawn = isTried ? drawDimension(sheet, entry, !!focus) : undefined;
     if (drawn) room--;
     else if (isTried) misses++;

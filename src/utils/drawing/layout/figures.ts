@@ -140,15 +140,17 @@ function angular(at: Point, fromDeg: number, sweepDeg: number): Figure[] {
 }
 
 /** Across the circle itself, or between two tangents. */
-const across = (at: Point, radius: number): Figure[] =>
-  [AXES.x, AXES.y].flatMap(axis =>
-    straight(moved(at, axis, -radius), moved(at, axis, radius), {axis, clear: radius}).map(
-      figure => ({
-        ...figure,
-        cost: figure.cost + (axis === AXES.y ? UPRIGHT_DIAMETER : 0),
-      }),
-    ),
-  );
+const across = (at: Point, radius: number, side?: Side): Figure[] =>
+  [AXES.x, AXES.y]
+    .filter(axis => !side || dot(axis, SIDES[side]) === 0)
+    .flatMap(axis =>
+      straight(moved(at, axis, -radius), moved(at, axis, radius), {axis, side, clear: radius}).map(
+        figure => ({
+          ...figure,
+          cost: figure.cost + (axis === AXES.y ? UPRIGHT_DIAMETER : 0),
+        }),
+      ),
+    );
 
 export function figuresOf(measure: Measure, {project, scale, box}: Pane): Figure[] {
   const floor = box.bottom - FLOOR;
@@ -171,7 +173,7 @@ export function figuresOf(measure: Measure, {project, scale, box}: Pane): Figure
     case 'angle':
       return angular(project(measure.at), -measure.fromDeg, -measure.sweepDeg % 360);
     case 'diameter':
-      return across(project(measure.at), (scale * measure.diameterMm) / 2);
+      return across(project(measure.at), (scale * measure.diameterMm) / 2, measure.side);
     case 'callout':
       return [{line: [project(measure.at)], heads: [], witnesses: [], cost: 0}];
   }

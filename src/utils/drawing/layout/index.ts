@@ -39,7 +39,7 @@ export function layOut({views}: Diagram, options: Options): Layout {
   for (const pane of panes) drawTitle(sheet, pane);
   for (const {pane, item} of named) if (item.kind === 'arrow') drawNote(sheet, pane, item);
   for (const {pane, item} of named) if (item.kind === 'center') drawCenter(sheet, pane, item);
-  const targets = describe ? drawDimensions(sheet, panes, describe, highlight?.target) : [];
   for (const {pane, item} of named) if (item.kind === 'note') drawNote(sheet, pane, item);
+  const targets = describe ? drawDimensions(sheet, panes, describe, highlight?.target) : [];
   return {strokes: sheet.strokes, labels: sheet.labels, focus: highlight?.focus, targets};
 }

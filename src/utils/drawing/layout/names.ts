@@ -1,14 +1,14 @@
 // Titles, centers, notes and arrows.
-import type {Arrow, Name} from '../../../types/diagram';
+import type {Arrow, Name, Point} from '../../../types/diagram';
 import type {Box, TextLine} from '../../../types/layout';
-import {clipped, contains, grown, middleOf} from '../../geometry/box';
+import {clipped, contains, grown, middleOf, nearestIn} from '../../geometry/box';
 import {minus, plus, polar, scaled, unit} from '../../geometry/plane';
 import {lettered, sizeOfText} from './lettering';
 import {reserve} from './paint';
 import type {Pane} from './panes';
 import {STRIP} from './panes';
 import type {Place} from './places';
-import {BESIDE, NEAR, occupy, placeAnywhere, placeNear} from './places';
+import {BESIDE, FROM_PART, occupy, placeAnywhere, placeNear} from './places';
 import type {Sheet} from './sheet';
 import {DIMENSION, LABEL, PART} from './sheet';
 import {arrowhead, ring} from './symbols';
@@ -25,16 +25,21 @@ export function write(sheet: Sheet, place: Place, lines: readonly TextLine[], bo
   sheet.labels.push({box, lines});
 }
 
-export function drawTitle(sheet: Sheet, {view, box}: Pane) {
-  const lines = lettered('title', view.title.toUpperCase());
+export function drawTitle(sheet: Sheet, pane: Pane) {
+  const lines = lettered('title', pane.view.title.toUpperCase());
   if (lines.length === 0) return;
   const size = sizeOfText(lines);
-  const x = box.left === 0 ? EDGE + size.width / 2 : middleOf(box).x;
-  const place = {box: sheet.boxNear({x, y: STRIP / 2 + 1}, size)};
-  if (sheet.isFree(place.box, LABEL | DIMENSION)) write(sheet, place, lines);
+  const x = pane.box.left === 0 ? EDGE + size.width / 2 : middleOf(pane.box).x;
+  const box = sheet.boxNear({x, y: STRIP / 2 - 1}, size);
+  if (!sheet.isFree(box, LABEL | DIMENSION)) return;
+  sheet.markBox(box, LABEL);
+  sheet.labels.push({box, lines});
 }
 
 const roomFor = (pane: Pane): Box => grown(pane.box, -CENTER_RADIUS);
+
+const shaftOf = ({towardDeg}: Arrow, tip: Point) =>
+  [polar(tip, -ARROW_LENGTH, -towardDeg), tip] as const;
 
 /** Dots and arrows go on the sheet before any label, so that none covers them. */
 export function drawSymbol(sheet: Sheet, pane: Pane, item: Name | Arrow) {
@@ -44,7 +49,7 @@ export function drawSymbol(sheet: Sheet, pane: Pane, item: Name | Arrow) {
     sheet.draw('center', [ring(at, CENTER_RADIUS)]);
     reserve(sheet, at, CENTER_RADIUS);
   } else if (item.kind === 'arrow') {
-    const tail = polar(at, -ARROW_LENGTH, -item.towardDeg);
+    const [tail] = shaftOf(item, at);
     const head = arrowhead(tail, at, 8, 3.5);
     sheet.draw('solid', [[tail, at], head]);
     for (const line of [[tail, at], head]) sheet.markLine(line, PART);
@@ -76,7 +81,10 @@ export function drawCenter(sheet: Sheet, pane: Pane, center: Name) {
   const lines = lettered('center', center.text);
   const size = sizeOfText(lines);
   const place = placeAnywhere(sheet, at, size);
-  if (place) write(sheet, place, lines);
+  if (!place) return;
+  // Centers can lie close together, so each is tied to its name.
+  sheet.draw('dimension', [[at, nearestIn(place.box, at)]]);
+  write(sheet, place, lines);
 }
 
 /** Left out when there is no room. */
@@ -85,9 +93,9 @@ export function drawNote(sheet: Sheet, pane: Pane, item: Name | Arrow) {
   const lines = lettered('name', item.text);
   if (lines.length === 0 || !contains(pane.box, at)) return;
   const size = sizeOfText(lines);
+  const [line, reach] = item.kind === 'arrow' ? [shaftOf(item, at), BESIDE] : [[at], FROM_PART];
   const place =
-    item.kind === 'arrow'
-      ? placeNear(sheet, {line: [polar(at, -ARROW_LENGTH, -item.towardDeg), at]}, size, BESIDE)
-      : placeNear(sheet, {line: [at]}, size, NEAR);
+    placeNear(sheet, {line}, size, reach) ??
+    placeNear(sheet, {line}, size, {...reach, coversGuides: true});
   if (place) write(sheet, place, lines);
 }

@@ -9,7 +9,7 @@ import {projection} from '../../geometry/viewport';
 /** No part enters this strip along the top. It holds titles, and labels with no other place. */
 export const STRIP = 19;
 /** Room for dimension lines around the parts. */
-const MARGIN = {x: 16, top: 9, bottom: 25};
+const MARGIN = {x: 16, detail: 11, top: 9, bottom: 25};
 /** A lower drawing gives up its margins first. */
 const FULL_HEIGHT = 160;
 const LEAST_WIDTH = 104;
@@ -138,7 +138,7 @@ export function panesOf(
     const box = {...whole, left, right: left + width};
     left += width;
     const room = boxAbout(middleOf(roomIn(box)), {
-      width: width - 2 * MARGIN.x,
+      width: width - 2 * (index === 0 ? MARGIN.x : MARGIN.detail),
       height: heightOf(index),
     });
     return {view, box, ...projection(boundsOfView(view, focused), room, zoom)};

@@ -21,18 +21,22 @@ export interface Place {
 export interface Reach {
   readonly gaps: readonly number[];
   readonly coversGuides?: boolean;
-  readonly crossesParts?: boolean;
+  /** How far a leader may run over parts. Unless that is unlimited, it crosses no dimension. */
+  readonly overParts?: number;
 }
 
 export const BESIDE: Reach = {gaps: [4]};
-export const NEAR: Reach = {gaps: [13, 26]};
+export const OVER_GUIDES: Reach = {...BESIDE, coversGuides: true};
+export const NEAR: Reach = {gaps: [13, 26], overParts: 3};
+/** From a point on a part, whose leader has to leave that part. */
+export const FROM_PART: Reach = {...NEAR, overParts: 9};
 /** For a label that must be shown, from the best to the worst. */
 export const EVERY_REACH: readonly Reach[] = [
   {gaps: [4, 8]},
   {gaps: [4, 8], coversGuides: true},
-  NEAR,
-  {gaps: [12, 20, 30, 42], coversGuides: true, crossesParts: true},
-  {gaps: [56, 72, 92], coversGuides: true, crossesParts: true},
+  FROM_PART,
+  {gaps: [12, 20, 30, 42], coversGuides: true, overParts: Infinity},
+  {gaps: [56, 72, 92], coversGuides: true, overParts: Infinity},
 ];
 
 /** Clears the width of a heavy line. */
@@ -40,8 +44,6 @@ const CLEARANCE = 2;
 /** Another dimension this close beside a label would seem to own it. */
 const ELBOW_ROOM = 4;
 const LONGEST_WITHOUT_LEADER = 8;
-/** A leader may run this far over parts and dimensions, which lets it leave its own. */
-const SHORT_CROSSING = 9;
 /** Of a dimension line, this much stays in sight on either side of a label that breaks it. */
 const STUB = 10;
 /** A label at the end of a line longer than this would seem to name something else. */
@@ -82,9 +84,9 @@ function inLine(sheet: Sheet, line: Outline, size: Size, avoid: number): Place |
   return undefined;
 }
 
-function canLead(sheet: Sheet, leader: Outline, {crossesParts}: Reach) {
+function canLead(sheet: Sheet, leader: Outline, {overParts = 0}: Reach) {
   const {label, part, dimension} = sheet.survey(leader);
-  return label === 0 && (crossesParts || (dimension === 0 && part <= SHORT_CROSSING));
+  return label === 0 && part <= overParts && (dimension === 0 || overParts === Infinity);
 }
 
 /** The nearest free place within reach, if there is one. */
