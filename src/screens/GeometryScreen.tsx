@@ -31,7 +31,7 @@ export function GeometryScreen({route}: ScreenProps<'Geometry'>) {
   const calculator = calculatorById(route.params.calculatorId);
   const {controls = [], readout = []} = calculator.geometry ?? {};
   const {live, settled, edit} = useLiveInputs(route.params.inputs);
-  const outcome = useOutcome(calculator, settled);
+  const outcome = useOutcome(calculator, settled, route.params.vehicleType);
   const diagram = useMemo(() => outcome.drawGeometry(), [outcome]);
   const {unitOf, pickUnit, unitDialog} = useUnits(calculator.id);
   const actions = useMemo(() => ({...edit, pickUnit}), [edit, pickUnit]);

@@ -65,7 +65,7 @@ export function DiagramView({layout: {strokes, labels, focus}, isStale, ...size}
 }
 
 const useStyles = themed(({colors}) => ({
-  paper: {pointerEvents: 'none', userSelect: 'none', direction: 'ltr'},
+  paper: {pointerEvents: 'none', userSelect: 'none'},
   labels: {position: 'absolute', inset: 0},
   label: {alignItems: 'center', justifyContent: 'center'},
   tag: {borderRadius: RADIUS, backgroundColor: colors.accent},

@@ -40,6 +40,10 @@ export const Sketch = memo(function Sketch(props: Props) {
     touched.current = layout && pick(layout, {x: locationX, y: locationY});
     return false;
   }
+  function press() {
+    if (touched.current) onPick?.(touched.current);
+    touched.current = undefined;
+  }
 
   return (
     <View
@@ -52,7 +56,7 @@ export const Sketch = memo(function Sketch(props: Props) {
         role="img"
         aria-label={shown?.caption ?? WAITING}
         tabIndex={-1}
-        onPress={() => touched.current && onPick?.(touched.current)}
+        onPress={press}
         style={[styles.picture, {height}]}
       >
         {layout && (

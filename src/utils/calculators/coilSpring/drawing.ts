@@ -61,7 +61,7 @@ export function drawCoil(coil: CoilSpring, model: CoilModel) {
         [-0.15 * mean, lengthMm + 0.15 * mean].map(x => ({x, y: 0})),
       ),
       // Room for the outside diameter.
-      part('frame', [{x: -Math.max(0.34 * lengthMm, 0.95 * outside), y: 0}]),
+      part('frame', [{x: -Math.max(0.34 * lengthMm, 0.85 * outside), y: 0}]),
       length(
         keyOf('outside'),
         {x: wire / 2, y: -outside / 2},
