@@ -56,10 +56,11 @@ export function resolveForm(all: readonly Field[], inputs: Inputs, rowSet?: RowS
   return {fields, values};
 }
 
-export const isWithin = (limits: Limits, value: number) =>
-  (limits.aboveMin ? value > limits.min : value >= limits.min) &&
-  value <= limits.max &&
-  (!limits.whole || Number.isInteger(value));
+/** A test of values against these limits. A sweep keeps it, and so reads the limits once. */
+export const within =
+  ({min, max, aboveMin, whole}: Limits) =>
+  (value: number) =>
+    (aboveMin ? value > min : value >= min) && value <= max && (!whole || Number.isInteger(value));
 
 function limitMessage({min, max, aboveMin, whole}: Limits, value: number): string {
   if (whole) return 'Must be a whole number from {0} to {1}';
@@ -76,7 +77,7 @@ export function fieldIssue(field: Field, value: InputValue | undefined): Issue |
     return {key, message: `Choose one of: ${field.options.map(({label}) => label).join(', ')}`};
   }
   if (typeof value === 'number' && Number.isFinite(value)) {
-    if (isWithin(field, value)) return undefined;
+    if (within(field)(value)) return undefined;
     return {key, message: limitMessage(field, value), limits: [field.min, field.max]};
   }
   return value === '' && field.optional ? undefined : {key, message: 'Enter a number'};

@@ -1,7 +1,7 @@
 import type {Results} from '../../types/calculator';
 import type {Field, Inputs, InputValue} from '../../types/field';
 import {isRefusal} from './definition';
-import {fieldIssue, isWithin} from './form';
+import {fieldIssue, within} from './form';
 import {evaluationOf, resultsOf, solveValid} from './outcome';
 import type {Engine} from './recipe';
 import {shownRows} from './rows';
@@ -59,14 +59,16 @@ export function vary(
   const values: Record<string, InputValue | undefined> = form.values;
   const changes = watchRules(engine, inputs, values, key);
   const isWatched = changes.length > 0;
+  const {solve} = recipe;
+  const isWithin = within(field);
   const isPrepared = recipe.varying?.includes(key);
   const prepared = isPrepared ? recipe.prepare(values) : undefined;
   if (isRefusal(prepared)) return afresh;
   return x => {
     values[key] = x;
     if (isWatched && changes.some(hasChanged)) return afresh(x);
-    if (!isWithin(field, x)) return undefined;
-    const solved = isPrepared ? recipe.solve(values, prepared) : solveValid(recipe, values);
+    if (!isWithin(x)) return undefined;
+    const solved = isPrepared ? solve(values, prepared) : solveValid(recipe, values);
     return solved.isRefusal ? undefined : resultsOf(solved);
   };
 }

@@ -2,7 +2,7 @@
 import type {GraphPreset} from '../../types/calculator';
 import type {NumberField} from '../../types/field';
 import type {Unit} from '../../types/units';
-import {isWithin} from '../engine/form';
+import {within} from '../engine/form';
 import {DEFAULT_STEPS, stepValue} from '../engine/sweep';
 import type {Subject} from './reading';
 
@@ -52,7 +52,7 @@ function rounded({min, max}: Ends, field: NumberField, {factor}: Unit, present =
       const inner = outward * Math.floor((outward * shown) / step + 0.3);
       const fitting = [inner, inner + outward]
         .map(steps => Number((steps * step).toPrecision(12)) * factor)
-        .find(x => isWithin(field, x) && !(holdsPresent && outward * (x - present) < 0));
+        .find(x => within(field)(x) && !(holdsPresent && outward * (x - present) < 0));
       if (fitting !== undefined) return fitting;
     }
     return end;
