@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {Banner} from '../../component/controls/Banner';
 import {Sketch} from '../../component/drawing/Sketch';
 import {themed, useNotation} from '../../component/theme';
+import {originOf} from '../../utils/engine/entries';
 import {formatMessage} from '../../utils/engine/messages';
 import {valueText} from '../../utils/share/report';
 import {resultLine} from '../../utils/units/resultText';
@@ -23,25 +24,26 @@ interface Props {
 }
 
 /** The part as it is typed, and over it the reason why it cannot be assembled. */
-export function Drawing({bench: {outcome, units}, room, focusedKey, onPick}: Props) {
+export function Drawing({bench: {session, outcome, units}, room, focusedKey, onPick}: Props) {
   const styles = useStyles();
   const notation = useNotation();
   const {unitOf} = units;
+  const {settled} = session;
   const diagram = useMemo(() => outcome.draw(), [outcome]);
   const describe = useCallback(
     (key: string) => {
       const field = outcome.fields.find(other => other.key === key);
-      if (field)
-        return {
-          label: field.label,
-          text: valueText(field, outcome.values[key], {unitOf, notation}),
-        };
+      if (field) {
+        const mark = originOf(field, outcome, settled) === 'example' ? 'e.g. ' : '';
+        const text = mark + valueText(field, outcome.values[key], {unitOf, notation});
+        return {label: field.label, text};
+      }
       const result = outcome.listed.find(other => other.key === key);
       const value = outcome.results[key];
       if (!result || value === undefined) return undefined;
       return {label: result.label, text: resultLine(result, value, unitOf(result), notation)};
     },
-    [outcome, unitOf, notation],
+    [outcome, settled, unitOf, notation],
   );
 
   const height = Math.min(HEIGHT, room - FORM_ROOM);
