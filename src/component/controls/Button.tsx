@@ -3,7 +3,7 @@ import {RADIUS, SPACE} from '../theme/tokens';
 import type {IconName} from './Icon';
 import {Icon} from './Icon';
 import type {TapProps} from './Tap';
-import {Tap} from './Tap';
+import {steady, Tap} from './Tap';
 import type {Tone} from './Text';
 import {Text} from './Text';
 
@@ -13,7 +13,11 @@ interface Props extends TapProps {
   readonly label: string;
 }
 
-export function Button({label, kind = 'outline', ...props}: Props & {kind?: keyof typeof TONES}) {
+export const Button = steady(function Button({
+  label,
+  kind = 'outline',
+  ...props
+}: Props & {kind?: keyof typeof TONES}) {
   const styles = useStyles();
   return (
     <Tap {...props} style={[styles.button, styles[kind], props.style]}>
@@ -22,23 +26,33 @@ export function Button({label, kind = 'outline', ...props}: Props & {kind?: keyo
       </Text>
     </Tap>
   );
-}
+});
 
 interface IconProps extends Props {
   readonly icon: IconName;
 }
 
-export function IconButton({label, icon, tone, ...props}: IconProps & {tone?: Tone}) {
+export const IconButton = steady(function IconButton({
+  label,
+  icon,
+  tone,
+  ...props
+}: IconProps & {tone?: Tone}) {
   const styles = useStyles();
   return (
     <Tap aria-label={label} {...props} style={[styles.icon, props.style]}>
       <Icon name={icon} tone={tone} />
     </Tap>
   );
-}
+});
 
 /** One of a row of tools: an icon over its name. */
-export function ToolButton({label, icon, isOn, ...props}: IconProps & {isOn?: boolean}) {
+export const ToolButton = steady(function ToolButton({
+  label,
+  icon,
+  isOn,
+  ...props
+}: IconProps & {isOn?: boolean}) {
   const styles = useStyles();
   const tone = isOn ? 'onAccent' : 'ink';
   return (
@@ -49,7 +63,7 @@ export function ToolButton({label, icon, isOn, ...props}: IconProps & {isOn?: bo
       </Text>
     </Tap>
   );
-}
+});
 
 const useStyles = themed(({colors}) => ({
   button: {

@@ -6,7 +6,7 @@ import type {IconName} from './Icon';
 import {Icon} from './Icon';
 import {Hint, Spread} from './layout';
 import type {TapProps} from './Tap';
-import {Tap} from './Tap';
+import {steady, Tap} from './Tap';
 import {Text} from './Text';
 
 interface Props extends TapProps {
@@ -18,7 +18,14 @@ interface Props extends TapProps {
   readonly end?: ReactNode;
 }
 
-export function ListRow({title, detail, icon, picture, end, ...props}: Props) {
+export const ListRow = steady(function ListRow({
+  title,
+  detail,
+  icon,
+  picture,
+  end,
+  ...props
+}: Props) {
   const styles = useStyles();
   return (
     <View style={styles.row}>
@@ -37,7 +44,7 @@ export function ListRow({title, detail, icon, picture, end, ...props}: Props) {
       </Spread>
     </View>
   );
-}
+});
 
 const useStyles = themed(({colors}) => ({
   row: {borderBottomWidth: 1, borderColor: colors.rule},

@@ -1,7 +1,10 @@
+import type {FunctionComponent} from 'react';
+import {memo} from 'react';
 import type {PressableProps, StyleProp, ViewStyle} from 'react-native';
 import {Pressable, StyleSheet} from 'react-native';
 import {TOUCH_SIZE} from '../theme/tokens';
 import {singleTap} from './doubleTap';
+import {useLatest} from './useLatest';
 
 export interface TapProps extends Omit<PressableProps, 'style'> {
   readonly style?: StyleProp<ViewStyle>;
@@ -19,6 +22,14 @@ export function Tap({style, repeats, onPress, ...props}: TapProps) {
       style={({pressed}) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
     />
   );
+}
+
+/** Spares a control from being redrawn, with each keystroke, for nothing but a new `onPress`. */
+export function steady<Props extends TapProps>(Control: FunctionComponent<Props>) {
+  const Drawn: FunctionComponent<Props> = memo(Control);
+  return function Steady(props: Props) {
+    return <Drawn {...props} onPress={useLatest(props.onPress)} />;
+  };
 }
 
 /** What lies behind a dialog or a sheet, and closes it. */

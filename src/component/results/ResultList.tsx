@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {Fragment, memo} from 'react';
 import {View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import type {ResultField} from '../../types/calculator';
@@ -7,7 +7,7 @@ import {wordedNote} from '../../utils/engine/fieldState';
 import type {ResultText} from '../../utils/units/resultText';
 import {IconButton} from '../controls/Button';
 import {HelpButton} from '../controls/HelpButton';
-import {Hint, Row, Spread} from '../controls/layout';
+import {Hint, Row} from '../controls/layout';
 import {Text} from '../controls/Text';
 import {Advice} from '../form/Advice';
 import {themed, useNotation} from '../theme';
@@ -51,7 +51,7 @@ const ResultRow = memo(
       );
     return (
       <View style={styles.row}>
-        <Spread end={buttons}>
+        <View style={styles.words}>
           <Row style={styles.line}>
             <Text style={styles.label}>{result.label}</Text>
             <Figure result={result} text={text} onPickUnit={view.onPickUnit} />
@@ -60,7 +60,8 @@ const ResultRow = memo(
           {aside(text.word, 'word')}
           {aside(range, 'range')}
           {aside(difference, 'difference')}
-        </Spread>
+        </View>
+        {buttons}
       </View>
     );
   },
@@ -93,7 +94,7 @@ export const ResultList = memo(function ResultList(props: Props) {
   function row(result: ResultField) {
     const {text, range, difference} = describe(result, view, notation);
     return (
-      <View key={result.key}>
+      <Fragment key={result.key}>
         <ResultRow
           {...{result, text, range, difference, onPin}}
           isPinned={pinned.includes(result)}
@@ -101,7 +102,7 @@ export const ResultList = memo(function ResultList(props: Props) {
           onPickUnit={view.onPickUnit}
         />
         {adviceOn(result)}
-      </View>
+      </Fragment>
     );
   }
 
@@ -109,14 +110,14 @@ export const ResultList = memo(function ResultList(props: Props) {
     <View>
       {adviceOn(headline)}
       {groups.map(group => (
-        <View key={group ?? ''}>
+        <Fragment key={group ?? ''}>
           {group && (
             <Text role="heading" aria-level={3} variant="strong" tone="muted" style={styles.group}>
               {group}
             </Text>
           )}
           {others.filter(result => result.group === group).map(row)}
-        </View>
+        </Fragment>
       ))}
     </View>
   );
@@ -124,7 +125,14 @@ export const ResultList = memo(function ResultList(props: Props) {
 
 const useStyles = themed(({colors, layoutScale}) => ({
   group: {marginTop: SPACE.medium},
-  row: {paddingVertical: 2, borderBottomWidth: 1, borderColor: colors.rule},
+  words: {flex: 1},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: 2,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
   line: {minHeight: TOUCH_SIZE, rowGap: 0, alignContent: 'center', justifyContent: 'flex-end'},
   label: {flexGrow: 1, flexShrink: 1, flexBasis: 100 * layoutScale},
   aside: {textAlign: 'right', paddingBottom: SPACE.tight},
