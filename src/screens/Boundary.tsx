@@ -4,7 +4,7 @@ import type {FallbackProps} from 'react-error-boundary';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {Button} from '../component/controls/Button';
 import {ErrorText} from '../component/controls/ErrorText';
-import {Page} from '../component/controls/layout';
+import {Page} from '../component/controls/Page';
 import {Text} from '../component/controls/Text';
 import {themed} from '../component/theme';
 

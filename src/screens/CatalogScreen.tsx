@@ -1,6 +1,7 @@
 import {View} from 'react-native';
-import {Heading, Page} from '../component/controls/layout';
+import {Heading} from '../component/controls/layout';
 import {ListRow} from '../component/controls/ListRow';
+import {Page} from '../component/controls/Page';
 import {SaveError} from '../component/controls/SaveError';
 import {PartPicture} from '../component/drawing/PartPicture';
 import {addConfiguration, newConfiguration} from '../store/garageActions';

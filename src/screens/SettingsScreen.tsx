@@ -1,4 +1,5 @@
-import {Heading, Hint, Page} from '../component/controls/layout';
+import {Heading, Hint} from '../component/controls/layout';
+import {Page} from '../component/controls/Page';
 import {Segments} from '../component/controls/Segments';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {selectSettings} from '../store/selectors';

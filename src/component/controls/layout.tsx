@@ -1,6 +1,6 @@
 import type {PropsWithChildren, Ref} from 'react';
 import type {ViewProps} from 'react-native';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACE} from '../theme/tokens';
 import {Text} from './Text';
@@ -14,15 +14,9 @@ export function useScrolling() {
   } as const;
 }
 
-export function Page({ref, children}: PropsWithChildren<{ref?: Ref<ScrollView>}>) {
-  return (
-    <ScrollView ref={ref} {...useScrolling()}>
-      <Stack>{children}</Stack>
-    </ScrollView>
-  );
-}
-
-export const Stack = (props: ViewProps) => <View {...props} style={[styles.stack, props.style]} />;
+export const Stack = (props: ViewProps & {ref?: Ref<View>}) => (
+  <View {...props} style={[styles.stack, props.style]} />
+);
 
 /** Side by side, and onto further lines when text is large. */
 export const Row = (props: ViewProps) => <View {...props} style={[styles.row, props.style]} />;

@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useEffect} from 'react';
 import type {TextInputProps} from 'react-native';
 import {TextInput, View} from 'react-native';
+import {useReveal} from '../controls/Page';
 import {font, Text} from '../controls/Text';
 import {themed, useTheme} from '../theme';
 import {FONTS, RADIUS, SPACE, TOUCH_SIZE} from '../theme/tokens';
@@ -26,12 +27,14 @@ export function Box(props: Props) {
   const {name, isFocused, isInvalid, isExample, selectsAll, end, onFocusChange, onNext, ...rest} =
     props;
   const styles = useStyles();
+  const reveal = useReveal();
   const {ref, focusNext, report} = useChainLink(name);
   const {value, onChangeText} = props;
   useEffect(() => onRetyped(ref.current, value, () => onChangeText?.(value)));
 
   function changeFocus(hasFocus: boolean) {
     if (hasFocus && selectsAll && ref.current) selectAll(ref.current, value);
+    reveal(hasFocus ? ref.current : null);
     onFocusChange(hasFocus);
     report(hasFocus);
   }

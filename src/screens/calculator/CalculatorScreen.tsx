@@ -1,15 +1,14 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
-import type {ScrollView} from 'react-native';
+import {useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../component/controls/Button';
-import {Heading, Hint, Page, Row} from '../../component/controls/layout';
+import {Heading, Hint, Row} from '../../component/controls/layout';
+import {Page} from '../../component/controls/Page';
 import {SaveError} from '../../component/controls/SaveError';
 import {Text} from '../../component/controls/Text';
 import type {FocusRequest} from '../../component/form/FocusChain';
 import {Headline} from '../../component/results/Headline';
 import {ResultList} from '../../component/results/ResultList';
 import {useNotation} from '../../component/theme';
-import {SPACE} from '../../component/theme/tokens';
 import {localizeFigures} from '../../utils/units/grouping';
 import type {ScreenProps} from '../routing';
 import {UnitSwitch} from '../UnitSwitch';
@@ -37,13 +36,7 @@ function Calculation({navigation, route}: ScreenProps<'Calculator'>) {
   const [firstExample] = exampleKeys;
   const findExample = useCallback(() => firstExample && focus(firstExample), [firstExample, focus]);
   const [room, setRoom] = useState(Infinity);
-
-  const page = useRef<ScrollView>(null);
-  const toolsY = useRef(0);
   const [isSolving, setSolving] = useState(false);
-  useEffect(() => {
-    if (isSolving) page.current?.scrollTo({y: toolsY.current + SPACE.small, animated: false});
-  }, [isSolving]);
 
   return (
     <>
@@ -63,7 +56,7 @@ function Calculation({navigation, route}: ScreenProps<'Calculator'>) {
         onLayout={({nativeEvent: {layout}}) => layout.height > 0 && setRoom(layout.height)}
       >
         <Drawing bench={bench} room={room} focusedKey={focusedKey} onPick={focus} />
-        <Page ref={page}>
+        <Page>
           {configuration ? (
             <Text variant="strong" testID="configuration-name">
               {configuration.name} <Text tone="muted">· {vehicle?.name}</Text>
@@ -75,7 +68,6 @@ function Calculation({navigation, route}: ScreenProps<'Calculator'>) {
             {...{bench, navigation, isSolving, hasBaseline}}
             onSolve={() => setSolving(!isSolving)}
             onBaseline={toggleBaseline}
-            onLayout={({nativeEvent: {layout}}) => (toolsY.current = layout.y)}
           />
           {isSolving && <SolvePanel bench={bench} />}
           <Row>

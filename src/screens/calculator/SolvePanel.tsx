@@ -1,6 +1,7 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {Row} from '../../component/controls/layout';
+import {useReveal} from '../../component/controls/Page';
 import {Select} from '../../component/controls/Select';
 import {Fields} from '../../component/form/Fields';
 import {themed, useNotation} from '../../component/theme';
@@ -39,6 +40,8 @@ interface Props {
 function Goal({bench, result, results, chosenKey, onChoose}: Props) {
   const {calculator, session, outcome, units} = bench;
   const styles = useStyles();
+  const panel = useRef<View>(null);
+  const reveal = useReveal();
   const {live, settled, edit} = useLiveInputs({});
   const field = [targetField(result)];
   const judged = judgeFields(resolveForm(field, settled));
@@ -75,7 +78,7 @@ function Goal({bench, result, results, chosenKey, onChoose}: Props) {
   const isStale =
     asked !== question || live !== settled || session.live.own !== session.settled.own;
   return (
-    <View testID="solve" style={styles.panel}>
+    <View ref={panel} onLayout={() => reveal(panel.current)} testID="solve" style={styles.panel}>
       <Row style={styles.selects}>
         <Select
           label="Solve for"

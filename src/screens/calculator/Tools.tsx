@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import type {ViewProps} from 'react-native';
 import {StyleSheet} from 'react-native';
 import {shareText} from '../../api/share';
 import {ToolButton} from '../../component/controls/Button';
@@ -11,7 +10,7 @@ import {reportText} from '../../utils/share/report';
 import type {ScreenProps} from '../routing';
 import type {Workbench} from './useWorkbench';
 
-interface Props extends Pick<ViewProps, 'onLayout'>, Pick<ScreenProps<'Calculator'>, 'navigation'> {
+interface Props extends Pick<ScreenProps<'Calculator'>, 'navigation'> {
   readonly bench: Workbench;
   readonly isSolving: boolean;
   readonly hasBaseline: boolean;
@@ -20,15 +19,7 @@ interface Props extends Pick<ViewProps, 'onLayout'>, Pick<ScreenProps<'Calculato
 }
 
 /** What can be done with the numbers. */
-export function Tools({
-  bench,
-  navigation,
-  isSolving,
-  hasBaseline,
-  onSolve,
-  onBaseline,
-  onLayout,
-}: Props) {
+export function Tools({bench, navigation, isSolving, hasBaseline, onSolve, onBaseline}: Props) {
   const {subject, calculator, session, outcome, exampleKeys, units} = bench;
   const {configuration, vehicle, live} = session;
   const notation = useNotation();
@@ -54,7 +45,7 @@ export function Tools({
   const isSolved = outcome.status === 'ok';
   return (
     <>
-      <Row onLayout={onLayout} style={styles.tools}>
+      <Row style={styles.tools}>
         <ToolButton
           icon="target"
           label="Solve"

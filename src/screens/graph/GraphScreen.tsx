@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {Banner} from '../../component/controls/Banner';
-import {Page} from '../../component/controls/layout';
+import {Page} from '../../component/controls/Page';
 import {Select} from '../../component/controls/Select';
 import {Vacancy} from '../../component/drawing/Picture';
 import {Fields, keysOf} from '../../component/form/Fields';

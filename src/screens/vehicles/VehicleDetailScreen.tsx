@@ -1,7 +1,8 @@
 import {useCallback, useMemo, useState} from 'react';
 import {SectionList} from 'react-native';
 import {Button} from '../../component/controls/Button';
-import {Heading, Hint, Page, Row, Stack, useScrolling} from '../../component/controls/layout';
+import {Heading, Hint, Row, Stack, useScrolling} from '../../component/controls/layout';
+import {Page} from '../../component/controls/Page';
 import {Text} from '../../component/controls/Text';
 import {SPACE} from '../../component/theme/tokens';
 import {useAppSelector} from '../../store/hooks';
