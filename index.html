@@ -8,7 +8,7 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>Suspension Calculator</title>
-    <link rel="icon" href="./assets/icon.svg" />
+    <link rel="icon" href="./android/app/src/main/res/mipmap-xhdpi/ic_launcher.png" />
     <style>
       /* These are assets/fonts, put through woff2_compress. */
       @font-face {

@@ -25,20 +25,36 @@ const SCRIPTS = [
   {name: 'views', test: /src\/screens\/(graph|Geometry)|react-native-gesture-handler/},
 ];
 
-/** Lists the later scripts in the page, for web/main.ts to fetch. */
-const listLaterScripts = {
-  name: 'list-later-scripts',
+/**
+ * Fetches the later scripts without running them. Each link removes itself when it is done, since
+ * an export copies the page and would fetch it again. web/main.ts waits for those that are left.
+ */
+const preloadLaterScripts = {
+  name: 'preload-later-scripts',
   apply: 'build',
   transformIndexHtml: (_html, {bundle}) =>
     Object.values(bundle)
       .filter(({type, isEntry}) => type === 'chunk' && !isEntry)
-      .map(({fileName}) => ({tag: 'link', attrs: {class: 'later', href: `./${fileName}`}})),
+      .map(({fileName}) => ({
+        tag: 'link',
+        attrs: {
+          rel: 'modulepreload',
+          href: `./${fileName}`,
+          onload: 'this.remove()',
+          onerror: 'this.remove()',
+        },
+        injectTo: 'head',
+      })),
 };
 
-/** With one index for all, each component that any screen uses would be set up at launch. */
 const WEB_INDEX = fileURLToPath(
   new URL('node_modules/react-native-web/dist/index.js', import.meta.url),
 );
+
+/**
+ * Gives each importer its own copy of the index, of which `lazyBarrel` loads only what is used.
+ * With one index for all, every component that any screen uses would be set up at launch.
+ */
 const indexForEachImporter = {
   name: 'index-for-each-importer',
   apply: 'build',
@@ -51,7 +67,7 @@ const indexForEachImporter = {
 
 export default defineConfig(({mode}) => ({
   base: './',
-  plugins: [indexForEachImporter, listLaterScripts],
+  plugins: [indexForEachImporter, preloadLaterScripts],
   define: {__DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis'},
   resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions},
   oxc: {jsx: {runtime: 'automatic'}},

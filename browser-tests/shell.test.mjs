@@ -8,8 +8,8 @@ scenario('only one script has run when Home shows', async ({page}) => {
   await page.coverage.startJSCoverage();
   await page.reload();
   await page.getByTestId('quick-calc').waitFor();
-  const run = (await page.coverage.stopJSCoverage()).filter(({functions}) =>
-    functions.some(({ranges}) => ranges[0].count > 0),
+  const run = (await page.coverage.stopJSCoverage()).filter(
+    ({url, functions}) => url.endsWith('.js') && functions.some(({ranges}) => ranges[0].count > 0),
   );
   assert.equal(run.length, 1);
   // A word from help, and one from the gesture library.
