@@ -29,7 +29,7 @@ export function saving() {
     quickCalc('coilSpring');
     tap('accept-examples');
     type('wireDiameterMm', '1/2”');
-    tap('save-as');
+    tap('pin-springIndex', 'save-as');
     type('vehicleName', NAME);
     tap('save');
     ok(text('configuration-name').includes(NAME), text('configuration-name'));
@@ -68,10 +68,11 @@ export function relaunch() {
     equal(boxText('cgHeightMm'), '535');
   });
 
-  check('the saved spring has its rate', () => {
+  check('the saved spring has its rate, and its pinned result', () => {
     fromHome();
     touch(findAll('vehicle-row')[1]);
     tap('configuration-row');
     near(figure('rateNPerMm'), RATE, 0.0051);
+    match(text('pinned-springIndex'), /7\.87/);
   });
 }

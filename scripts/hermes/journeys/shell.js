@@ -1,9 +1,9 @@
-// Launch, the theme, help, speech, and a screen that throws.
+// Launch, the theme, speech, examples, help, and a screen that throws.
 import {check, equal, match, ok} from '../check';
 import {asked} from '../phone/modules';
 import {complaints} from '../phone/runtime';
-import {within} from '../phone/views';
-import {find, fromHome, has, inSight, launch, quickCalc, tap, text, type} from '../user';
+import {boxOf, send, within} from '../phone/views';
+import {find, fromHome, has, inSight, launch, quickCalc, settle, tap, text, type} from '../user';
 
 const NOT_FOR_HOME = /Gesture|Reanimated|Worklets|ViewShot|Share/;
 
@@ -43,8 +43,31 @@ export function shell() {
 
     const groups = inSight().filter(({props}) => props.role === 'radiogroup');
     ok(groups.length > 0, 'There is no group of choices');
-    for (const {props} of groups) ok(props.accessibilityLabel && !props.accessible, 'A bad group');
+    for (const {props, children} of groups) {
+      ok(
+        props.accessibilityLabel && !props.accessible,
+        'A group is nameless, or hides its choices',
+      );
+      for (const choice of children)
+        equal(choice.props.accessibilityHint, props.accessibilityLabel);
+    }
   });
+
+  check(
+    'the count of examples leads to the first, and Next accepts it and selects the second',
+    () => {
+      quickCalc('coilSpring');
+      match(text('examples-left'), /3/);
+      tap('examples-left');
+      ok(has('focused-wireDiameterMm'), 'The first example has no focus');
+      send(find('input-wireDiameterMm'), 'topSubmitEditing');
+      settle();
+      match(text('examples-left'), /2/);
+      equal(boxOf(find('input-coilDiameterMm')).selection, [0, '100'.length]);
+      tap('accept-examples');
+      ok(!has('examples-left'), 'Examples are left');
+    },
+  );
 
   check('help opens, with its formula, and closes', () => {
     quickCalc('coilSpring');
