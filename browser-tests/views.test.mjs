@@ -86,7 +86,7 @@ for (const hasTouch of [false, true]) {
 
       await press('12 mm');
       await hasFocus('wireDiameterMm');
-      await app.shows('focused-wireDiameterMm', /^12 mm\s+across the bare wire$/);
+      await app.shows('focused-wireDiameterMm', /^e\.g\. 12 mm\s+across the bare wire$/);
       await press('100 mm');
       await hasFocus('coilDiameterMm');
 

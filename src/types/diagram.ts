@@ -147,6 +147,8 @@ export interface Diagram<Key extends string = string> {
 export interface Reading {
   readonly label: string;
   readonly text: string;
+  /** The user has neither typed nor accepted it. */
+  readonly isExample?: boolean;
 }
 
 /** Undefined for a key that is not on screen. */

@@ -29,7 +29,7 @@ export type Ink =
   | 'focus'
   | 'focusArrowhead';
 
-export type Lettering = 'title' | 'center' | 'name' | 'value' | 'focus';
+export type Lettering = 'title' | 'center' | 'name' | 'value' | 'example' | 'focus';
 
 export interface TextLine {
   readonly lettering: Lettering;

@@ -74,6 +74,7 @@ const useStyles = themed(({colors}) => ({
   center: {...LETTERING.center, fontFamily: FONTS.bold, color: colors.ink},
   name: {...LETTERING.name, fontFamily: FONTS.regular, color: colors.muted},
   value: {...LETTERING.value, fontFamily: FONTS.regular, color: colors.ink},
+  example: {...LETTERING.example, fontFamily: FONTS.regular, color: colors.muted},
   focus: {...LETTERING.focus, fontFamily: FONTS.bold},
   onTag: {color: colors.onAccent},
 }));

@@ -34,9 +34,12 @@ export function Drawing({bench: {session, outcome, units}, room, focusedKey, onP
     (key: string) => {
       const field = outcome.fields.find(other => other.key === key);
       if (field) {
-        const mark = originOf(field, outcome, settled) === 'example' ? 'e.g. ' : '';
-        const text = mark + valueText(field, outcome.values[key], {unitOf, notation});
-        return {label: field.label, text};
+        const text = valueText(field, outcome.values[key], {unitOf, notation});
+        return {
+          label: field.label,
+          text,
+          isExample: originOf(field, outcome, settled) === 'example',
+        };
       }
       const result = outcome.listed.find(other => other.key === key);
       const value = outcome.results[key];

@@ -28,7 +28,10 @@ interface Entry {
 /** The fullest wording first. A value with no arrows to explain it keeps its name. */
 function wordings({dimension, reading}: Entry, isTerse: boolean): TextLine[][] {
   const words = dimension.name ?? reading.label;
-  const [name, value] = [lettered('name', words), lettered('value', reading.text)];
+  const [name, value] = [
+    lettered('name', words),
+    lettered(reading.isExample ? 'example' : 'value', reading.text),
+  ];
   if (!reading.text || dimension.measure.type === 'callout') return [[...name, ...value]];
   return isTerse || words.length > LONGEST_NAME ? [value] : [[...name, ...value], value];
 }

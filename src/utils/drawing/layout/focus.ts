@@ -68,11 +68,12 @@ export function drawFocused(
   sheet: Sheet,
   pane: Pane,
   {key, measure, name, datum}: Dimension,
-  {label, text}: Reading,
+  {label, text, isExample}: Reading,
 ): {focus: Focus; target: Target} | undefined {
   const words = name ?? label;
+  const value = text && isExample ? `e.g. ${text}` : text;
   const lines = [
-    ...lettered('focus', text || words),
+    ...lettered('focus', value || words),
     ...lettered('value', datum ?? (text && words)),
   ];
   const tag = placeTag(sheet, bestFigures(sheet, pane, measure, true), lines);

@@ -111,3 +111,16 @@ test('a label stays off a solid part, but may lie in its hole', () => {
   expect([solid, bored].flatMap(layout => clashesOf(layout, SIZE))).toEqual([]);
   expect(contains(boundsOf(bored.strokes.hole), middleOf(bored.focus.box))).toBe(true);
 });
+
+test('an example is muted, and its tag says that it is one', () => {
+  const drawing = diagram('', [view('', [BEAM, coordinate('a', at(900, 300), 'y')])]);
+  const options = {...SIZE, describe: () => ({label: 'Height', text: '15 mm', isExample: true})};
+  expect(layOut(drawing, options).labels[0].lines).toContainEqual({
+    lettering: 'example',
+    text: '15 mm',
+  });
+  expect(textsOf(layOut(drawing, {...options, focusedKey: 'a'}).focus)).toEqual([
+    'e.g. 15 mm',
+    'Height',
+  ]);
+});

@@ -6,6 +6,7 @@ export const LETTERING: Record<Lettering, {fontSize: number; lineHeight: number}
   center: {fontSize: 12, lineHeight: 13},
   name: {fontSize: 11, lineHeight: 12},
   value: {fontSize: 12, lineHeight: 13},
+  example: {fontSize: 12, lineHeight: 13},
   focus: {fontSize: 15, lineHeight: 17},
 };
 
