@@ -165,6 +165,19 @@ scenario(
   {permissions: ['clipboard-read', 'clipboard-write']},
 );
 
+scenario(
+  'a ratio that is taken from a wishbone does not get a lean on top of its own',
+  async app => {
+    await app.quickCalc('wishbone');
+    await app.tap('option-springMount-lower');
+    await app.back();
+    await app.tap('calculator-springFrequency', 'option-ratioFrom-arm');
+    await app.type({springAngleDeg: '35'});
+    await app.tap('option-ratioFrom-measured', 'borrow-motionRatio', 'choose-0');
+    await app.shows('result-effectiveRatio', '0.69');
+  },
+);
+
 scenario('a box takes the last Quick calc’s number once, and it can be undone', async app => {
   await app.quickCalc('coilSpring');
   await app.type({activeCoils: '4'});

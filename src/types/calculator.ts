@@ -3,6 +3,7 @@ import type {Diagram} from './diagram';
 import type {
   End,
   Field,
+  Fix,
   Inputs,
   InputValue,
   Issue,
@@ -54,8 +55,8 @@ export interface ResultSpec<Key extends string = string, ResultKey extends strin
   readonly offers?: Offer;
   /** The screens show this reason in place of the number, which could mislead. */
   readonly withheld?: string;
-  /** It rests on a measurement, and holds only at the present value of this input. */
-  readonly measuredAt?: Key;
+  /** It rests on a measurement, and holds only at the present values of these inputs. */
+  readonly measuredAt?: readonly Key[];
 }
 
 export interface ResultField extends ResultSpec {
@@ -115,6 +116,8 @@ export interface Outcome extends Form {
   readonly cautions: readonly string[];
   /** At least one unless the inputs are invalid. */
   readonly graphs: () => readonly GraphPreset[];
+  /** Describes the same part without the measurements that hold only where it stands now. */
+  readonly restated: () => Fix | undefined;
   /** The form's drawing and the geometry view's. Both are undefined without a solution. */
   readonly draw: () => Diagram | undefined;
   readonly drawGeometry: () => Diagram | undefined;
@@ -156,6 +159,7 @@ export interface Calculator extends Identity {
   /** What fields start on, where that is not their default. */
   readonly examples: (
     inputs: Inputs,
-    vehicleType?: VehicleType,
+    vehicleType: VehicleType | undefined,
+    known: Inputs,
   ) => Readonly<Record<string, Example | undefined>>;
 }

@@ -9,7 +9,17 @@ import type {
   ResultSpec,
 } from './calculator';
 import type {Diagram} from './diagram';
-import type {ChoiceSpec, End, FieldSpec, Inputs, Issue, Message, Note, NumberSpec} from './field';
+import type {
+  ChoiceSpec,
+  End,
+  FieldSpec,
+  Fix,
+  Inputs,
+  Issue,
+  Message,
+  Note,
+  NumberSpec,
+} from './field';
 import type {VehicleType} from './records';
 import type {Rows} from './rows';
 
@@ -69,6 +79,8 @@ export interface Adaptation<Key extends string = string>
     Pick<ResultSpec<Key>, 'missing' | 'pinned' | 'withheld' | 'measuredAt' | 'solveBy' | 'offers'> {
   /** A choice's options, where only some make sense. */
   readonly options?: ChoiceSpec['options'];
+  /** Inputs that a number from another calculator already allows for, and so are set to 0 with it. */
+  readonly includes?: readonly Key[];
 }
 
 export type Adaptations<Specs, ResultKey extends string = never> = {
@@ -111,6 +123,11 @@ interface Presentation<Specs, RowKey extends string, ResultKey extends string, S
   ) => readonly (
     Note<KeyOf<Specs> | RowKey | ResultKey, Partial<Values<Specs>> & Inputs> | false | undefined
   )[];
+  /** Lets Solve change an input that a result was `measuredAt`. Its label says what is restated. */
+  readonly restate?: (
+    values: Values<Specs>,
+    model: Solved,
+  ) => Fix<string, Partial<Values<Specs>>> | undefined;
   /** What the results do not mean. */
   readonly cautions?: (values: Unchecked<Specs>) => readonly (string | false)[];
   /** Has no model where the parts cannot be assembled. */
@@ -167,10 +184,12 @@ export type Definition<
   };
   /**
    * What a new form starts on where that is not the default: choices too. It sees hidden fields as
-   * they were typed, and the vehicle's values. It is asked again whenever a choice is made.
+   * they were typed, and the vehicle's values. `known` has only what the user or the vehicle gave. It
+   * is asked again whenever a choice is made.
    */
   readonly examples?: (
     values: Unchecked<Specs>,
     vehicleType: VehicleType | undefined,
+    known: Partial<Unchecked<Specs>>,
   ) => Given & NoInfer<{readonly [Key in Exclude<AnyKeyOf<Given>, KeyOf<Specs> | RowKey>]: never}>;
 } & Presentation<Specs, NoInfer<RowKey>, NoInfer<ResultKey>, NoInfer<Solved>>;

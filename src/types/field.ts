@@ -63,6 +63,7 @@ export interface NumberSpec extends CommonSpec, Limits {
   /** It is a ratio that is also quoted upside down. This names 1 ÷ the value, shown under the box. */
   readonly reciprocal?: string;
   readonly accepts?: Offer;
+  readonly includes?: readonly string[];
   /** The end of the vehicle that it is about, where that is not the calculator's. */
   readonly end?: End;
 }

@@ -21,7 +21,7 @@ export interface Rows<RowKey extends string = string> {
   /** Examples for rows that nobody has touched, from the form as it was without them. */
   readonly start: (values: Inputs) => readonly Cells[];
   /** Examples for a row added under these. */
-  readonly next: (rows: readonly Cells[]) => Cells;
+  readonly next: (rows: readonly Cells[], values: Inputs) => Cells;
   /** One tap that puts examples in some cells of every row. */
   readonly refill: {
     readonly label: string;

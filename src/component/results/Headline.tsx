@@ -24,7 +24,7 @@ const Line = ({children, testID}: {children: string | undefined; testID?: string
 
 function Pinned({result, view}: {result: ResultField; view: ResultView}) {
   const styles = useStyles();
-  const {text, difference} = describe(result, view, useNotation());
+  const {text, isBounded, range, difference} = describe(result, view, useNotation());
   return (
     <View testID={`pinned-${result.key}`} style={styles.pinned}>
       <Text variant="small" tone="onPanel" style={styles.pinnedLabel}>
@@ -35,6 +35,11 @@ function Pinned({result, view}: {result: ResultField; view: ResultView}) {
         {text.figure + text.suffix}
         {text.word && <Text variant="strong" tone="onPanel">{` ${text.word}`}</Text>}
       </Text>
+      {isBounded && (
+        <View style={styles.range}>
+          <Line>{range}</Line>
+        </View>
+      )}
     </View>
   );
 }
@@ -138,5 +143,6 @@ const useStyles = themed(({colors}) => ({
     columnGap: SPACE.small,
     paddingRight: SPACE.medium,
   },
+  range: {width: '100%', alignItems: 'flex-end'},
   pinnedLabel: {flexGrow: 1, flexShrink: 1},
 }));

@@ -23,7 +23,7 @@ export function BorrowDialog({
   onClose,
 }: Props) {
   const notation = useNotation();
-  const {key, label, accepts} = field;
+  const {key, label, accepts, includes = []} = field;
   const end = field.end ?? calculator.end(session.live.inputs);
   const loans = useMemo(
     () => (accepts ? loansOf(lenders, accepts, end) : []),
@@ -36,6 +36,7 @@ export function BorrowDialog({
     label: `${loan.lender}${loan.end ? ` (${loan.end})` : ''}: ${amountOf(loan)}`,
     detail: [
       loan.result,
+      loan.isMoved && 'away from ride height',
       loan.examples > 0 &&
         `rests on ${loan.examples} ${loan.examples === 1 ? 'example' : 'examples'}`,
     ]
@@ -47,9 +48,12 @@ export function BorrowDialog({
     onClose();
     if (!loan) return;
     // A number that rests on examples is an example still.
-    session.edits.setUndoably(`${label} set to ${amountOf(loan)}`, now =>
-      loan.examples > 0 ? withExample(now, key, loan.value) : withInputs(now, {[key]: loan.value}),
-    );
+    session.edits.setUndoably(`${label} set to ${amountOf(loan)}`, now => {
+      const cleared = withInputs(now, Object.fromEntries(includes.map(other => [other, 0])));
+      return loan.examples > 0
+        ? withExample(cleared, key, loan.value)
+        : withInputs(cleared, {[key]: loan.value});
+    });
   }
 
   return (

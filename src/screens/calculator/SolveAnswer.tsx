@@ -1,10 +1,10 @@
 import {Banner} from '../../component/controls/Banner';
 import {Button} from '../../component/controls/Button';
+import {Hint} from '../../component/controls/layout';
 import {useNotation} from '../../component/theme';
 import type {ResultField} from '../../types/calculator';
-import type {NumberField} from '../../types/field';
 import {withInputs} from '../../utils/engine/entries';
-import type {Solution} from '../../utils/engine/solve';
+import type {Answer} from '../../utils/engine/solveFor';
 import {formatMeasure} from '../../utils/units/format';
 import {equivalents, resultLine} from '../../utils/units/resultText';
 import type {Workbench} from './useWorkbench';
@@ -12,8 +12,7 @@ import type {Workbench} from './useWorkbench';
 interface Props {
   readonly bench: Workbench;
   readonly result: ResultField;
-  readonly variable: NumberField;
-  readonly solution: Solution;
+  readonly answer: Answer;
   /** The inputs or the target have changed since. */
   readonly isStale: boolean;
 }
@@ -21,16 +20,16 @@ interface Props {
 export function SolveAnswer({
   bench: {session, outcome, units},
   result,
-  variable,
-  solution,
+  answer: {variable, solution, restated},
   isStale,
 }: Props) {
   const notation = useNotation();
   if (solution.status !== 'solved') {
-    const reason =
-      solution.status === 'noEffect'
-        ? `“${variable.label}” does not change “${result.label}”. Pick another input.`
-        : `No value of “${variable.label}” within its limits reaches this target.`;
+    const reason = {
+      noEffect: `“${variable.label}” does not change “${result.label}”. Pick another input.`,
+      measured: `“${result.label}” rests on a measurement that holds only at this “${variable.label}”. Pick another input.`,
+      outOfReach: `No value of “${variable.label}” within its limits reaches this target.`,
+    }[solution.status];
     return (
       <Banner testID="solution">
         {outcome.status === 'invalid' ? `${outcome.trouble} first.` : reason}
@@ -50,15 +49,18 @@ export function SolveAnswer({
       disabled={isStale || session.live.inputs[variable.key] === solution.value}
       onPress={() =>
         session.edits.setUndoably(`${variable.label} set to ${value}`, now =>
-          withInputs(now, {[variable.key]: solution.value}),
+          withInputs(now, {...restated?.sets, [variable.key]: solution.value}),
         )
       }
       style={{flexGrow: 0}}
     />
   );
   return (
-    <Banner isStrong testID="solution" action={apply}>
-      {`${variable.label}: ${value}${variable.whole ? `, which gives ${reached}` : ''}${otherUnits ? `\n${otherUnits}` : ''}`}
-    </Banner>
+    <>
+      <Banner isStrong testID="solution" action={apply}>
+        {`${variable.label}: ${value}${variable.whole ? `, which gives ${reached}` : ''}${otherUnits ? `\n${otherUnits}` : ''}`}
+      </Banner>
+      <Hint>{restated?.label}</Hint>
+    </>
   );
 }

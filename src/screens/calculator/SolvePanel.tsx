@@ -55,7 +55,7 @@ function Goal({bench, result, results, chosenKey, onChoose}: Props) {
     [inputs, outcome, result, target, chosenKey],
   );
   const asked = useDeferredValue(question);
-  const {variables, variable, solution} = useMemo(() => {
+  const {variables, variable, answer} = useMemo(() => {
     const all = variablesOf(calculator, asked.outcome);
     const chosen = all.filter(({key}) => key === asked.chosenKey);
     const tries =
@@ -64,14 +64,9 @@ function Goal({bench, result, results, chosenKey, onChoose}: Props) {
         : likelyVariables(calculator, asked.inputs, asked.outcome, asked.result);
     const answer =
       typeof asked.target === 'number'
-        ? solveByAny(
-            calculator,
-            asked.inputs,
-            {result: asked.result.key, target: asked.target},
-            tries,
-          )
+        ? solveByAny(calculator, {...asked, target: asked.target}, tries)
         : undefined;
-    return {variables: all, variable: answer?.variable ?? tries[0], solution: answer?.solution};
+    return {variables: all, variable: answer?.variable ?? tries[0], answer};
   }, [calculator, asked]);
   if (!variable) return null;
 
@@ -98,7 +93,7 @@ function Goal({bench, result, results, chosenKey, onChoose}: Props) {
         />
       </Row>
       <Fields states={states} actions={{...edit, pickUnit: units.pickUnit}} />
-      {solution && <SolveAnswer {...{bench, result, variable, solution, isStale}} />}
+      {answer && <SolveAnswer {...{bench, result, answer, isStale}} />}
     </View>
   );
 }

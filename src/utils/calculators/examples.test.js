@@ -1,5 +1,6 @@
 // What a new form starts on, for every vehicle and in both unit systems.
 import {calculatorById, CALCULATORS} from '.';
+import {withRowAdded} from '../engine/rowEdits';
 import {farSide} from '../engine/usual';
 import {formOf, formsAround} from '../testing/forms';
 import {QUANTITIES} from '../units/units';
@@ -84,4 +85,35 @@ test('a motorcycle saved before forks existed does not become one at the next ta
   const setting = {system: 'metric', vehicleType: 'motorcycle'};
   const front = formOf(calculatorById('springFrequency'), setting, saved).choose({axle: 'front'});
   expect(front.values).toMatchObject({ratioFrom: 'measured', motionRatio: 0.5});
+});
+
+test('a Quick calc that has weighed a motorcycle keeps one wheel from its fork to its shock', () => {
+  const fork = formOf(calculatorById('springFrequency')).choose({ratioFrom: 'fork'});
+  const wheelsAfter = form => form.choose({ratioFrom: 'measured'}).values.wheelsOnAxle;
+  expect([fork.type({massKg: 200}), fork, fork.type({massKg: 1200})].map(wheelsAfter)).toEqual([
+    1, 2, 2,
+  ]);
+});
+
+test('a four-link starts on a solid axle, unless the drive was chosen', () => {
+  const squat = formOf(calculatorById('antiSquat'));
+  const driveOf = form => form.choose({geometry: 'links'}).values.axle;
+  expect([squat, squat.choose({axle: 'independent'})].map(driveOf)).toEqual([
+    'solid',
+    'independent',
+  ]);
+});
+
+test('a corner asks only for its own share of an added load', () => {
+  const {fields} = formOf(calculatorById('leafSpring')).type({loadKg: 380});
+  expect(fields.find(({key}) => key === 'addedLoadKg').label).toMatch(/on this corner/);
+});
+
+test('a leaf that is added to a measured pack is marked as added, and lifts the vehicle', () => {
+  const leaf = calculatorById('leafSpring');
+  const pack = formOf(leaf).choose({method: 'pack'}).type({loadKg: 380});
+  const added = ({entries}) => formOf(leaf, undefined, withRowAdded(leaf.rowSet, entries));
+  expect(added(pack).values['leaves.5.stage']).toBe('main');
+  const lifted = added(pack.type({archMm: 100}).choose({archAt: 'loaded'}));
+  expect(lifted.results.rideHeightMm).toBeGreaterThan(100.5);
 });

@@ -68,7 +68,7 @@ export function defineCalculator(specs: FieldSpecs, recipe: Recipe): Calculator 
     vary: (inputs, key) => vary(engine, inputs, key),
     end,
     follows,
-    examples: (inputs, vehicleType) =>
-      recipe.examples?.({...inputs, ...givenValues(fields, inputs)}, vehicleType) ?? {},
+    examples: (inputs, vehicleType, known) =>
+      recipe.examples?.({...inputs, ...givenValues(fields, inputs)}, vehicleType, known) ?? {},
   };
 }

@@ -26,9 +26,11 @@ const isStandard = (field: Field, value: InputValue | undefined) =>
   field.kind === 'choice' || value === '' || (field.standard === true && value === field.default);
 
 /** What each shown field would start on. */
-function proposals(calculator: Calculator, inputs: Inputs, {system, vehicleType}: Setting) {
+function proposals(calculator: Calculator, entries: Entries, setting: Setting) {
+  const {system, vehicleType, resolve = merged} = setting;
+  const inputs = resolve(entries);
   const {fields, values} = calculator.form(inputs);
-  const examples = calculator.examples(inputs, vehicleType);
+  const examples = calculator.examples(inputs, vehicleType, resolve({...entries, examples: {}}));
   const proposed = new Map<string, InputValue>();
   for (const field of fields) {
     const example = examples[field.key] ?? defaultOf(field, values);
@@ -49,10 +51,9 @@ function settled(
   setting: Setting,
   isDue: (key: string, proposed: InputValue) => boolean,
 ): Entries {
-  const {resolve = merged} = setting;
   let {examples} = entries;
   for (let round = 0; round < MOST_ROUNDS; round++) {
-    const proposed = proposals(calculator, resolve({...entries, examples}), setting);
+    const proposed = proposals(calculator, {...entries, examples}, setting);
     const due = [...proposed].filter(
       ([key, value]) => isDue(key, value) && examples[key] !== value,
     );
@@ -86,7 +87,7 @@ export function withExamples(
   // Work saved before a choice existed rests on its default, and must go on doing so.
   const older = fields.filter(({key, kind}) => kind === 'choice' && given[key] === undefined);
   const inputs = {...Object.fromEntries(older.map(({key}) => [key, values[key]])), ...after.inputs};
-  const was = proposals(calculator, given, setting);
+  const was = proposals(calculator, before, setting);
   return settled(
     calculator,
     {...after, inputs},

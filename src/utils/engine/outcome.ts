@@ -98,6 +98,7 @@ export function outcomeOf(engine: Engine, inputs: Inputs, vehicleType?: VehicleT
       status === 'invalid'
         ? []
         : recipe.graphs(values, model).map(spec => withinLimits(form, spec)),
+    restated: () => model && recipe.restate?.(values, model),
     draw: () => model && recipe.draw(values, model, vehicleType),
     drawGeometry: () => model && recipe.geometry?.draw(values, model),
   };

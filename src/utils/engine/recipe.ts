@@ -11,7 +11,7 @@ import type {
 } from '../../types/calculator';
 import type {Adaptation, GraphSpec, Refusal} from '../../types/definition';
 import type {Diagram} from '../../types/diagram';
-import type {End, Field, Inputs, Note} from '../../types/field';
+import type {End, Field, Fix, Inputs, Note} from '../../types/field';
 import type {VehicleType} from '../../types/records';
 import type {Rows, RowSet} from '../../types/rows';
 
@@ -32,13 +32,14 @@ export interface Recipe extends Identity {
   readonly shown?: ByKey<Rule<boolean>>;
   readonly defaults?: ByKey<Rule<number>>;
   readonly adapt?: ByKey<Adapt<Adaptation | undefined>>;
-  readonly examples?: Adapt<ByKey<Example>>;
   readonly varying?: readonly string[];
   readonly results: Readonly<Record<string, ResultSpec>>;
   readonly graphReadout?: readonly string[];
   readonly geometry?: GeometryView & {draw(values: Inputs, model: Solved): Diagram};
   readonly help: Readonly<Record<string, HelpEntry>>;
   end?(values: Inputs): End | undefined;
+  examples?(values: Inputs, vehicleType: VehicleType | undefined, known: Inputs): ByKey<Example>;
+  restate?(values: Inputs, model: Solved): Fix | undefined;
   prepare(values: Inputs): unknown;
   solve(values: Inputs, prepared: unknown): Solved | Refusal;
   notes?(values: Inputs, model: Solved | undefined): readonly (Note | false | undefined)[];

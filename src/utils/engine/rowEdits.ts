@@ -71,7 +71,7 @@ function withRows(set: Rows, entries: Entries, update: (rows: Row[]) => Row[]): 
 /** Numbers typed in its place, before the count was lowered, come back. A choice never does. */
 export const withRowAdded = (set: Rows, entries: Entries) =>
   withRows(set, entries, rows => {
-    const examples = set.next(rows.map(valuesOf));
+    const examples = set.next(rows.map(valuesOf), valuesOf(entries));
     const typed = rowAt(set, entries, rows.length).inputs;
     const choices = set.columns.filter((_, column) => set.rows[0]?.[column]?.kind === 'choice');
     const inputs = {...typed, ...Object.fromEntries(choices.map(column => [column, undefined]))};

@@ -1,8 +1,9 @@
 // Which input Solve changes, when the user has not said.
 import type {Calculator, Outcome, ResultField} from '../../types/calculator';
-import type {Inputs, NumberField} from '../../types/field';
+import type {Fix, Inputs, NumberField} from '../../types/field';
 import {boxedFields} from './entries';
 import {numberFields} from './form';
+import type {Solution} from './solve';
 import {solve} from './solve';
 
 /** Each try at a target is a whole search. */
@@ -52,21 +53,42 @@ export function likelyVariables(
   return likely.length > 0 ? likely : variables.slice(0, 1);
 }
 
+export interface Answer {
+  readonly variable: NumberField;
+  /** "measured": the result holds only at the present value of this input. */
+  readonly solution: Solution | {readonly status: 'measured'};
+  /** What must be set with the answer, for the part to stay the same. */
+  readonly restated?: Fix;
+}
+
+interface Question {
+  readonly inputs: Inputs;
+  readonly outcome: Outcome;
+  readonly result: ResultField;
+  readonly target: number;
+}
+
+function answerBy(calculator: Calculator, question: Question, variable: NumberField): Answer {
+  const {inputs, outcome, result, target} = question;
+  // Where nothing stands as it was measured, the search is for a position in which it would.
+  const isMeasured = outcome.status === 'ok' && result.measuredAt?.includes(variable.key);
+  const restated = isMeasured ? outcome.restated() : undefined;
+  if (isMeasured && !restated) return {variable, solution: {status: 'measured'}};
+  const goal = {result: result.key, target, variable: variable.key};
+  return {variable, restated, solution: solve(calculator, {...inputs, ...restated?.sets}, goal)};
+}
+
 /** By the first of `variables` that reaches the target or, if none does, by the first of all. */
 export function solveByAny(
   calculator: Calculator,
-  inputs: Inputs,
-  goal: {readonly result: string; readonly target: number},
+  question: Question,
   variables: readonly NumberField[],
 ) {
   let first;
   for (const variable of variables) {
-    const tried = {
-      variable,
-      solution: solve(calculator, inputs, {...goal, variable: variable.key}),
-    };
-    if (tried.solution.status === 'solved') return tried;
-    first ??= tried;
+    const answer = answerBy(calculator, question, variable);
+    if (answer.solution.status === 'solved') return answer;
+    first ??= answer;
   }
   return first;
 }

@@ -49,7 +49,7 @@ function plottable(results: Results | undefined, key: string): number {
 export function plotOf({calculator, inputs}: Subject, reading: GraphReading): Plot | undefined {
   const {graph, variable, result, partner, present} = reading;
   if (!graph) return undefined;
-  const measured = reading.results.filter(({measuredAt}) => measuredAt === variable.key);
+  const measured = reading.results.filter(({measuredAt}) => measuredAt?.includes(variable.key));
   const varied = calculator.vary(inputs, variable.key);
   function resultsAt(x: number): Results | undefined {
     const results = varied(x);

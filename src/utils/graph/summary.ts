@@ -11,7 +11,7 @@ const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 
 function heldFields({calculator, inputs}: Subject, {variables, variable, results}: GraphReading) {
   const {values} = calculator.form(inputs);
   // A measured angle is not held through the sweep: it belongs to its one point.
-  const hasMeasured = results.some(({measuredAt}) => measuredAt === variable.key);
+  const hasMeasured = results.some(({measuredAt}) => measuredAt?.includes(variable.key));
   const isControl = (key: string) =>
     !hasMeasured && calculator.geometry?.controls.some(it => it.key === key);
   return variables.flatMap(field => {

@@ -18,6 +18,8 @@ export interface Loan {
   readonly result: string;
   readonly value: number;
   readonly end?: End;
+  /** Its linkage is in travel or roll. */
+  readonly isMoved: boolean;
   /** How many examples are in the value. */
   readonly examples: number;
 }
@@ -49,10 +51,11 @@ export function loansOf(lenders: readonly Lender[], offer: Offer, wanted?: End):
       // Without a vehicle, a choice of end that is never shown says nothing.
       const saysEnd = vehicle || !outcome.fields.some(({vehicleOnly}) => vehicleOnly);
       const end = saysEnd ? calculator.end(resolved.inputs) : undefined;
+      const isMoved = !!calculator.geometry?.controls.some(({key}) => outcome.values[key] !== 0);
       return outcome.listed.flatMap(({key, label, offers}) => {
         const value = outcome.results[key];
         return offers === offer && typeof value === 'number'
-          ? {lender: name, result: label, value, end, examples}
+          ? {lender: name, result: label, value, end, isMoved, examples}
           : [];
       });
     })

@@ -1,7 +1,7 @@
 import {defineCalculator} from '../../engine/defineCalculator';
 import {shown, shownAtRear, shownForSquat} from './choices';
 import {drawDive, drawRear, drawSquat} from './drawing';
-import {DRIVES, examplesOf, FRONT_BRAKE_PCT} from './examples';
+import {driveOf, examplesOf, FRONT_BRAKE_PCT} from './examples';
 import {diveFields, liftFields, squatFields} from './fields';
 import {graphsOf, rearGraphsOf, squatGraphsOf} from './graphs';
 import {antiDiveHelp, antiLiftHelp, antiSquatHelp} from './help';
@@ -83,7 +83,7 @@ export const antiSquat = defineCalculator(squatFields, {
   end: () => 'rear',
   examples: (view, vehicleType) => ({
     ...examplesOf(view, 'rear', vehicleType),
-    axle: DRIVES[vehicleType ?? 'car'],
+    axle: driveOf(view, vehicleType ?? 'car'),
   }),
   notes: view => [...notesOf(view), torqueArmNote(view), ...chainNotes(view)],
   graphs: squatGraphsOf,

@@ -69,9 +69,13 @@ export function examplesOf(choices: Choices, end: End, given: VehicleType | unde
   } as const;
 }
 
-export const DRIVES = {
+const DRIVES = {
   car: 'independent',
   truck: 'solid',
   motorcycle: 'chain',
   boat: 'solid',
 } as const;
+
+/** A four-link nearly always holds a solid axle. */
+export const driveOf = ({geometry}: Choices, vehicleType: VehicleType) =>
+  vehicleType === 'car' && geometry === 'links' ? 'solid' : DRIVES[vehicleType];

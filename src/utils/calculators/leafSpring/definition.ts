@@ -15,6 +15,7 @@ import {prepareLeafSpring} from './model/formula';
 import {isMeasuredLoaded} from './model/packs';
 import type {LeafSpring} from './model/spring';
 import {leafNotes, whyNot} from './notes';
+import {restateOffTheVehicle} from './restate';
 import {resultAdaptations, results} from './results';
 
 const LENGTH_HINTS = {
@@ -73,6 +74,7 @@ export const leafSpring = defineCalculator(fields, {
   end: loadEnd,
   examples: leafExamples,
   notes: leafNotes,
+  restate: restateOffTheVehicle,
   cautions: ({method, archMm, archAt, mount, knownRateNPerMm}) => [
     'A rate is not a load rating.',
     archMm === ''
@@ -80,7 +82,7 @@ export const leafSpring = defineCalculator(fields, {
       : 'Friction between the leaves, and the bushings, add to the installed rate.',
     archAt === 'loaded' &&
       mount === 'shackle' &&
-      'An arch taken on the vehicle belongs to the hangers that it has now. To try others, enter the free arch, as taken off the vehicle.',
+      'An arch taken on the vehicle belongs to the hangers that it has now. To try others, use Solve, or enter the free arch, as taken off the vehicle.',
     method === 'quick' &&
       knownRateNPerMm === '' &&
       'The quick formula assumes an ideally stepped pack, and reads low for most real ones.',

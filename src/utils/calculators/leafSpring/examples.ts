@@ -31,9 +31,13 @@ function hangers(values: TypedLeaf, lengthMm: number, isStraight: boolean) {
   };
 }
 
-export function leafExamples(values: TypedLeaf, vehicleType: VehicleType | undefined) {
+export function leafExamples(
+  values: TypedLeaf,
+  vehicleType: VehicleType | undefined,
+  known: Partial<TypedLeaf>,
+) {
   const start = STARTS[vehicleType ?? 'car'];
-  const {examples: load, cornerKg} = loadExamples(values, vehicleType ?? 'car');
+  const {examples: load, cornerKg} = loadExamples(values, vehicleType ?? 'car', known);
   const isPack = values.method === 'pack';
   const isSemi = values.shape === 'semi';
   const isStraight = !isPack && isSemi && values.lengthBy === 'straight';
@@ -52,7 +56,8 @@ export function leafExamples(values: TypedLeaf, vehicleType: VehicleType | undef
     leaves: isPack ? numberOr(values.leaves, start.leaves) : start.leaves,
     tipThicknessMm: Number((0.6 * numberOr(values.thicknessMm, start.thicknessMm)).toPrecision(1)),
     archMm: isStraight ? Math.round(lengthMm / 8) : '',
-    massFrom: vehicleType ? 'vehicle' : 'corner',
+    // A trailer is known by its weight. Anything else starts on its mass only if that has been given.
+    massFrom: vehicleType === 'boat' || (vehicleType && known.massKg) ? 'vehicle' : 'corner',
     loadKg: needsLoad ? cornerKg : '',
     overloadBy: 'gap',
   } as const;

@@ -74,12 +74,14 @@ function start(values: Inputs): Cells[] {
   }));
 }
 
-function next(rows: readonly Cells[]): Cells {
+/** Once the pack has been measured as a whole, a new leaf is not part of what was measured. */
+function next(rows: readonly Cells[], {archMm, knownRateNPerMm}: Inputs): Cells {
+  const isMeasured = typeof archMm === 'number' || typeof knownRateNPerMm === 'number';
   const like = rows.filter(({stage}) => stage !== 'overload').at(-1);
   return {
     lengthMm: sizeOrEmpty(like?.lengthMm),
     thicknessMm: sizeOrEmpty(like?.thicknessMm),
-    stage: 'main',
+    stage: isMeasured ? 'added' : 'main',
     archMm: '',
   };
 }

@@ -89,7 +89,7 @@ export const results = {
     group: LOADED,
   },
 
-  installedRateNPerMm: rate('Installed rate', MOUNTED),
+  installedRateNPerMm: {...rate('Installed rate', MOUNTED), offers: 'springRate'},
   rideHeightMm: {
     ...length('Ride height, pin below the fixed eye', MOUNTED, [-200, 450]),
     solveBy: ['archMm'],
@@ -119,9 +119,18 @@ export const results = {
 
 export const PRESENT_LOAD = {corner: 'loadKg', axle: 'axleMassKg', vehicle: 'massKg'} as const;
 
-/** An arch or a gap taken on the vehicle holds only under the load that was on it. */
+const STANCE = [
+  ...Object.values(PRESENT_LOAD),
+  'frontWeightPct',
+  'unsprungMassKg',
+  'hangerSpanMm',
+  'hangerRiseMm',
+  'shackleLengthMm',
+] as const;
+
+/** An arch or a gap taken on the vehicle holds only under the load and on the hangers that it had. */
 const measured = (values: TypedLeaf) =>
-  isMeasuredLoaded(values) ? {measuredAt: PRESENT_LOAD[values.massFrom]} : undefined;
+  isMeasuredLoaded(values) ? {measuredAt: STANCE} : undefined;
 
 const toEye = (isFixed: boolean) => ({label: `Pin to the ${isFixed ? 'fixed' : 'free'} eye`});
 

@@ -9,16 +9,16 @@ const STARTS = {
   boat: {massKg: 900, frontWeightPct: 10, wheelbaseMm: 4000, unsprungKg: 30, place: -0.1},
 };
 
-const numberOr = (value: number | string, otherwise: number) =>
+const numberOr = (value: number | string | undefined, otherwise: number) =>
   typeof value === 'number' && value > 0 ? value : otherwise;
 
 const twoDigits = (value: number) => Number(value.toPrecision(2));
 
 /** Examples that fit the vehicle, and `cornerKg` for the calculator's own corner mass. */
-export function loadExamples(load: TypedLoad, vehicleType: VehicleType) {
+export function loadExamples(load: TypedLoad, vehicleType: VehicleType, known: Partial<TypedLoad>) {
   const {unsprungKg, place, ...start} = STARTS[vehicleType];
-  const massKg = numberOr(load.massKg, start.massKg);
-  const frontWeightPct = numberOr(load.frontWeightPct, start.frontWeightPct);
+  const massKg = numberOr(known.massKg, start.massKg);
+  const frontWeightPct = numberOr(known.frontWeightPct, start.frontWeightPct);
   const wheelsOnAxle = vehicleType === 'motorcycle' ? 1 : 2;
 
   const axleKg = (massKg * (load.axle === 'front' ? frontWeightPct : 100 - frontWeightPct)) / 100;
@@ -32,7 +32,7 @@ export function loadExamples(load: TypedLoad, vehicleType: VehicleType) {
       wheelsOnAxle,
       axleMassKg: twoDigits(axleKg),
       unsprungMassKg,
-      addedBehindAxleMm: twoDigits(place * numberOr(load.wheelbaseMm, start.wheelbaseMm)),
+      addedBehindAxleMm: twoDigits(place * numberOr(known.wheelbaseMm, start.wheelbaseMm)),
     } as const,
   };
 }

@@ -91,6 +91,16 @@ const byType =
   (_: unknown, vehicleType: VehicleType | undefined) =>
     vehicleType && wording[vehicleType];
 
+const wholeLoad = byType({
+  motorcycle: {label: 'Rider', hint: 'In riding gear, with any luggage'},
+  boat: {hint: 'Fuel or gear that is not in the mass above'},
+});
+
+const ON_ONE_WHEEL = {
+  label: 'Added load on this corner',
+  hint: 'Only this wheel’s share. For a whole tongue load or a rider, choose This axle above',
+};
+
 export const loadAdaptations = {
   massKg: byType({
     motorcycle: {hint: 'Without the rider, if you add one below'},
@@ -105,10 +115,7 @@ export const loadAdaptations = {
       ],
     },
   }),
-  addedLoadKg: byType({
-    motorcycle: {label: 'Rider', hint: 'In riding gear, with any luggage'},
-    boat: {hint: 'Fuel or gear that is not in the mass above'},
-  }),
+  addedLoadKg: (load, vehicleType) => (isByEnd(load) ? wholeLoad(load, vehicleType) : ON_ONE_WHEEL),
   addedBehindAxleMm: byType({
     motorcycle: {label: 'Rider behind the rear axle', hint: 'A rider is ahead of it, so negative'},
     boat: {label: 'Load behind the axle'},

@@ -36,7 +36,10 @@ const alsoInSight =
     ...inSightOnABike(corner, vehicleType),
   });
 
-const adapt: Adaptations<typeof fields, 'sagMm' | 'springNeededNPerMm' | 'preloadNeededMm'> = {
+const adapt: Adaptations<
+  typeof fields,
+  'sagMm' | 'springNeededNPerMm' | 'preloadNeededMm' | 'springRollNmPerDeg'
+> = {
   ...loadAdaptations,
   addedLoadKg: alsoInSight('addedLoadKg'),
   addedBehindAxleMm: alsoInSight('addedBehindAxleMm'),
@@ -46,7 +49,15 @@ const adapt: Adaptations<typeof fields, 'sagMm' | 'springNeededNPerMm' | 'preloa
   springsPerWheel: (corner, vehicleType) =>
     isFork(corner) ? {fold: undefined} : inSightOnABike(corner, vehicleType),
   springAngleDeg: ({ratioFrom}) =>
-    ratioFrom === 'measured' ? {fold: MORE, hint: 'Leave 0 if you measured the ratio'} : undefined,
+    ({
+      measured: {fold: MORE, hint: 'Leave 0 if you measured the ratio'},
+      solidAxle: {fold: MORE},
+      arm: undefined,
+      fork: undefined,
+    })[ratioFrom],
+  motionRatio: () => ({includes: ['springAngleDeg']}),
+  springRollNmPerDeg: (_, vehicleType) =>
+    vehicleType === 'motorcycle' ? {missing: 'A motorcycle has none'} : undefined,
   sagMm: corner => (isFork(corner) ? {label: 'Sag along the fork'} : undefined),
   springNeededNPerMm: ({secondSpringNPerMm}) =>
     secondSpringNPerMm === '' ? undefined : {label: 'Combined rate needed'},

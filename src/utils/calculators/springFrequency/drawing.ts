@@ -156,15 +156,16 @@ function fork(corner: SprungCorner) {
   ]);
 }
 
-function suspension(corner: SprungCorner) {
+function suspension(corner: SprungCorner, vehicleType: VehicleType | undefined) {
   if (corner.ratioFrom === 'fork') return {name: 'A fork', shown: fork(corner)};
   if (corner.ratioFrom === 'solidAxle') return {name: 'A solid axle', shown: solidAxle(corner)};
-  return corner.wheelsOnAxle === 1
+  // A typed corner mass does not say how many wheels there are.
+  return corner.wheelsOnAxle === 1 || (vehicleType === 'motorcycle' && corner.massFrom === 'corner')
     ? {name: 'A swingarm', shown: swingarm(corner)}
     : {name: 'An arm', shown: independent(corner)};
 }
 
 export function drawCorner(corner: SprungCorner, _: CornerModel, vehicleType?: VehicleType) {
-  const {name, shown} = suspension(corner);
+  const {name, shown} = suspension(corner, vehicleType);
   return diagram(`${name} with its spring and wheel`, [shown, loadView(corner, vehicleType)]);
 }

@@ -108,6 +108,8 @@ export const shown: Shown<typeof fields> = {
   trackMm: corner => (isArm(corner) || isMeasured(corner)) && corner.wheelsOnAxle !== 1,
 };
 
+const HEAVIEST_BIKE_KG = 600;
+
 // Model-written.
 const FORK = {springRateNPerMm: 9, springsPerWheel: 2, preloadMm: 15};
 const SHOCK = {springRateNPerMm: 90, motionRatio: 0.5, preloadMm: 10, wheelArmMm: 580};
@@ -118,10 +120,20 @@ const SPRINGS = {
   boat: {springRateNPerMm: 110, springSpacingMm: 1300},
 };
 
-/** A fork is a motorcycle's, in a Quick calc too. The track starts empty, so no sample is in the roll stiffness. */
-export function examples(corner: Typed, vehicleType: VehicleType | undefined) {
-  const type = vehicleType ?? (isFork(corner) ? 'motorcycle' : 'car');
-  const load = loadExamples(corner, type);
+/** A Quick calc is a motorcycle's while it has a fork, and stays so once its one wheel has been weighed. */
+function typeOf(corner: Typed, known: Partial<Typed>): VehicleType {
+  const isWeighed = Number(known.massKg ?? known.axleMassKg) <= HEAVIEST_BIKE_KG;
+  return isFork(corner) || (corner.wheelsOnAxle === 1 && isWeighed) ? 'motorcycle' : 'car';
+}
+
+/** The track starts empty, so no sample is in the roll stiffness. */
+export function examples(
+  corner: Typed,
+  vehicleType: VehicleType | undefined,
+  known: Partial<Typed>,
+) {
+  const type = vehicleType ?? typeOf(corner, known);
+  const load = loadExamples(corner, type, known);
   const isBikeFront = vehicleType === 'motorcycle' && corner.axle === 'front';
   return {
     ...load.examples,

@@ -30,7 +30,7 @@ function solve(car: Steering, innerWheel: InnerWheel) {
 
 /** A measured inner angle says nothing of any other outer angle. */
 const whereMeasured = ({linkage}: Unchecked<typeof fields>) =>
-  linkage === 'measured' ? ({measuredAt: 'outerAngleDeg'} as const) : undefined;
+  linkage === 'measured' ? ({measuredAt: ['outerAngleDeg']} as const) : undefined;
 
 const ackermann = {
   quantity: 'percent',
