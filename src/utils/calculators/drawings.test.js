@@ -49,14 +49,16 @@ function reachable(diagram, describe) {
 describe.each(CALCULATORS)('$id', calculator => {
   const samples = [{name: 'the defaults', inputs: {}}, ...samplesOf(calculator)];
 
-  test('every length and angle has a dimension, in every mode', () => {
+  test('every length and angle has a dimension with its datum, in every mode', () => {
     const seen = new Set();
     holds(
       fc.noBias(anyMode(calculator, samples)),
       inputs => {
         const outcome = calculator.outcome(inputs);
         if (outcome.status !== 'ok') return;
-        const drawn = dimensionsOf(outcome.draw()).map(({key}) => key);
+        const drawn = dimensionsOf(outcome.draw())
+          .filter(({datum}) => datum)
+          .map(({key}) => key);
         expect(measuredKeys(outcome).filter(key => !drawn.includes(key))).toEqual([]);
         for (const {key} of outcome.fields) seen.add(key).add(`${key}=${outcome.values[key]}`);
       },

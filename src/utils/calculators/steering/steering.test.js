@@ -196,7 +196,7 @@ test('exactly the results that rest on a measured inner angle hold only at its o
     resultsOf('steering', {...inputs, innerAngleDeg}),
   );
   for (const key of Object.keys(before)) {
-    const expected = before[key] === after[key] ? undefined : 'outerAngleDeg';
+    const expected = before[key] === after[key] ? undefined : ['outerAngleDeg'];
     expect([key, listed(inputs, key).measuredAt]).toEqual([key, expected]);
     expect(listed({}, key).measuredAt).toBeUndefined();
   }

@@ -67,7 +67,10 @@ export function leavesFromSide(
     dimensions: [
       values.overloadBy === 'gap' && measuredGap(outline, stack, values.overloadGapMm, gapMm),
       method === 'parabolic' && [
-        length('tipThicknessMm', outline.at(tip), outline.at(tip, tipThicknessMm), {name: 'Tip'}),
+        length('tipThicknessMm', outline.at(tip), outline.at(tip, tipThicknessMm), {
+          name: 'Tip',
+          datum: 'of one leaf, near its eye',
+        }),
         closeUp(['tipThicknessMm'], [outline.at(0.7 * tip, depthOf(stack)), outline.eyes[1]]),
       ],
       method === 'pack' &&

@@ -30,6 +30,7 @@ export function clampOf(values: LeafValues, outline: Outline, gripMm: number) {
         axis: 'x',
         side: 'below',
         name: 'Clamp',
+        datum: 'held straight',
       }),
       shape === 'semi' &&
         length('pinOffsetMm', at(-pinOffsetMm), at(0), {
@@ -108,7 +109,7 @@ export function hangersOf(values: LeafValues, model: LeafModel, now: Outline, ha
     dimensions: [
       typeof lean === 'number' &&
         angle('shackleAngleDeg', bolt, isUnder ? -90 : 90, isUnder ? lean : -lean, {
-          name: 'Shackle',
+          name: 'Lean',
           datum: 'from vertical',
         }),
       length('hangerSpanMm', fixed, bolt, {
@@ -123,7 +124,7 @@ export function hangersOf(values: LeafValues, model: LeafModel, now: Outline, ha
         name: 'Rise',
         datum: 'above the fixed eye',
       }),
-      length('shackleLengthMm', bolt, end, {name: 'Shackle'}),
+      length('shackleLengthMm', bolt, end, {name: 'Shackle', datum: 'between its bolts'}),
       closeUp(['shackleLengthMm'], [bolt, end, now.at(0.6 * now.ends[1])]),
     ],
   };

@@ -47,9 +47,14 @@ export function sectionOf({widthMm, method}: LeafValues, stack: readonly Placed[
       axis: 'y',
       side: 'right',
       name: 'Thickness',
+      datum: 'of one leaf',
     });
   const dimensions = [
-    length('widthMm', at(0, 0), at(widthMm, 0), {side: 'above', name: 'Width'}),
+    length('widthMm', at(0, 0), at(widthMm, 0), {
+      side: 'above',
+      name: 'Width',
+      datum: 'across one leaf',
+    }),
     ...(method === 'pack'
       ? stack.map(leaf => thickness(leafKey(leaf.row, 'thicknessMm'), leaf))
       : [
