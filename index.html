@@ -8,7 +8,7 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>Suspension Calculator</title>
-    <link rel="icon" href="./android/app/src/main/res/mipmap-xhdpi/ic_launcher.png" />
+    <link rel="icon" href="./android/app/src/main/res/mipmap-xhdpi/ic_launcher.png?inline" />
     <style>
       /* These are assets/fonts, put through woff2_compress. */
       @font-face {
