@@ -119,3 +119,19 @@ scenario(
     },
   },
 );
+
+scenario('a configuration opens as another tab has saved it', async app => {
+  await app.newVehicle({name: 'Track car'});
+  await app.tap('add-configuration', 'calculator-coilSpring');
+  await app.back();
+  const other = await app.context.newPage();
+  await other.goto(app.page.url());
+  const find = id => other.getByTestId(id).filter({visible: true});
+  for (const id of ['vehicle-row', 'configuration-row']) await find(id).click();
+  await find('input-wireDiameterMm').fill('14.25');
+  await find('save').click();
+  await find('headline').getByText('Saved', {exact: true}).waitFor();
+  await other.close();
+  await app.tap('configuration-row');
+  await app.holds('wireDiameterMm', '14.25');
+});

@@ -21,6 +21,14 @@ const restored = (state: State) => [
   configurations.restore(state.configurations.records),
 ];
 
+const caughtUp = (latest: State) => [...restored(latest), drafts.restore(latest.drafts.records)];
+
+/** Takes in what another window of the browser build has written, and gives the state that results. */
+export const catchUp = (): Thunk<State> => (dispatch, getState, services) => {
+  caughtUp(services.latest(getState())).forEach(action => dispatch(action));
+  return getState();
+};
+
 /** A delete may have made room for what could not be written before. */
 const retries = ({health}: State) =>
   [vehicles, drafts, sweeps, settings]
@@ -42,7 +50,7 @@ export const commit =
     const plan = planOn(latest);
     if (!plan) return 'gone';
 
-    await write([...restored(latest), drafts.restore(latest.drafts.records)]);
+    await write(caughtUp(latest));
     for (const step of plan.steps) {
       const before = getState();
       await write([step]);

@@ -22,6 +22,8 @@ interface Services {
   readonly flush: () => Promise<unknown>;
   /** The state with what other windows of the browser build have written. It changes nothing. */
   readonly latest: <Own extends Garage>(own: Own) => Own;
+  /** The same for the drafts alone, which is cheap enough for each keystroke. */
+  readonly latestDrafts: (own: Garage['drafts']) => Garage['drafts'];
 }
 
 function persisted<Item extends {readonly id: string}>(
@@ -83,6 +85,7 @@ function createStore(storage: KeyValueStorage, locale: Locale, flush: Services['
   );
   const services: Services = {
     flush,
+    latestDrafts: storedDrafts.latest,
     latest: own => ({
       ...own,
       vehicles: storedVehicles.latest(own.vehicles),

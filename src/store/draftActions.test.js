@@ -79,3 +79,14 @@ describe('a Quick calc', () => {
     expect((await launch(storage)).select(selectRestorable, ID)).toEqual(expected);
   });
 });
+
+test('typing on in a Quick calc keeps what another tab typed in it meanwhile', async () => {
+  const storage = stocked();
+  const first = await launch(storage);
+  first.dispatch(keepDraft(ID, rate(11)));
+  await first.flush();
+  await visit(storage, rate(22));
+  first.dispatch(keepDraft(ID, rate(33)));
+  await first.flush();
+  expect((await launch(storage)).select(selectRestorable, ID)).toEqual([33, 22, 11].map(rate));
+});

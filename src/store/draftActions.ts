@@ -49,9 +49,14 @@ const quickDraft = (draft: Draft) =>
 /** A configuration's draft exists only while it differs from what is saved. */
 export const keepDraft =
   (id: string, {inputs, examples}: Entries): Thunk =>
-  (dispatch, getState) => {
-    const draft = {...selectDraft(getState(), id), id, inputs, examples};
+  (dispatch, getState, services) => {
     const saved = selectConfiguration(getState(), id);
+    // What another window of the browser build has typed in the same Quick calc is shelved first.
+    const stored = services.latestDrafts(getState().drafts).records[id];
+    if (!saved && stored && !sameEntries(stored, selectDraft(getState(), id) ?? NO_ENTRIES))
+      dispatch(shelveDraft(id));
+
+    const draft = {...selectDraft(getState(), id), id, inputs, examples};
     if (!saved) dispatch(quickDraft(draft));
     else if (isSameWork(calculatorById(saved.calculator), draft, saved))
       dispatch(drafts.remove([id]));
@@ -62,7 +67,7 @@ export const keepDraft =
 export const shelveDraft =
   (id: string): Thunk =>
   (dispatch, getState, services) => {
-    const draft = selectDraft(services.latest(getState()), id);
+    const draft = services.latestDrafts(getState().drafts).records[id];
     if (!draft) return;
     dispatch(quickDraft({id, ...NO_ENTRIES, earlier: setsOf(draft).slice(0, MOST_EARLIER)}));
   };

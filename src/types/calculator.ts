@@ -126,7 +126,7 @@ export interface Outcome extends Form {
 /** A number is rounded to a handy amount of the user's units, unless it is `exact`. */
 export type Example<Value = InputValue> = Value | {readonly exact: number};
 
-export type CalculatorGroup =
+type CalculatorGroup =
   'Anti geometry' | 'Springs & bars' | 'Frequencies' | 'Steering' | 'Linkage geometry';
 
 export interface Identity {

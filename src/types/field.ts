@@ -132,6 +132,8 @@ export interface FieldState {
   /** What the error or the note offers to put right, with finished labels. */
   readonly fixes?: readonly Fix[];
   readonly origin?: Origin;
+  /** It is being typed in, so its note is brought into sight. */
+  readonly isFocused?: boolean;
   /** The vehicle's value for this field, where it has one. */
   readonly supplied?: InputValue;
   /** Another calculator has a value for it. */
@@ -147,11 +149,11 @@ export interface Measured {
 }
 
 export interface FieldActions {
-  /** A keystroke. Results follow once typing pauses. */
-  readonly type: (key: string, value: InputValue) => void;
+  /** Results follow once typing pauses. More may follow a single character; a paste is whole. */
+  readonly type: (key: string, value: InputValue, isOneCharacter?: boolean) => void;
   /** A tap. Results follow at once. Undefined hands the field back to its vehicle. */
   readonly choose: (key: string, value: InputValue | undefined) => void;
-  /** A tap on a correction. */
+  /** A tap that replaces what was typed, such as a correction. */
   readonly fix: (sets: Inputs) => void;
   readonly pickUnit: (item: Measured) => void;
   readonly help?: (topic: string) => void;

@@ -1,5 +1,5 @@
 import type {PropsWithChildren} from 'react';
-import {createContext, useCallback, useContext, useRef} from 'react';
+import {createContext, useContext, useMemo, useRef} from 'react';
 import type {View} from 'react-native';
 import {ScrollView} from 'react-native';
 import {SPACE} from '../theme/tokens';
@@ -10,10 +10,16 @@ type Part = Pick<View, 'measureLayout'>;
 /** The line under a box, where its echo or its error goes. */
 const ROOM_UNDER = 28;
 
-const RevealContext = createContext<(part: Part | null) => void>(() => undefined);
+interface Sight {
+  /** Scrolls on until a part and the line under it are in sight, but never past its top. */
+  readonly reveal: (part: Part | null) => void;
+  /** Names the part to reveal when the keyboard rises. */
+  readonly keepInSight: (part: Part | null) => void;
+}
 
-/** Scrolls the page on until a part and the line under it are in sight, now and as the keyboard rises. */
-export const useReveal = () => useContext(RevealContext);
+const SightContext = createContext<Sight>({reveal: () => undefined, keepInSight: () => undefined});
+
+export const useSight = () => useContext(SightContext);
 
 export function Page({children}: PropsWithChildren) {
   const scroller = useRef<ScrollView>(null);
@@ -24,16 +30,20 @@ export function Page({children}: PropsWithChildren) {
     part: null,
   });
 
-  const reveal = useCallback((part: Part | null) => {
-    sight.current.part = part;
-    if (!content.current) return;
-    part?.measureLayout(content.current, (_x, y, _width, height) => {
-      const {top, height: room} = sight.current;
-      const under = Math.max(0, Math.min(ROOM_UNDER, room - height));
-      const wanted = SPACE.edge + y + height + under - room;
-      if (room > 0 && wanted > top) scroller.current?.scrollTo({y: wanted, animated: false});
-    });
-  }, []);
+  const actions = useMemo(
+    (): Sight => ({
+      keepInSight: part => void (sight.current.part = part),
+      reveal(part) {
+        if (!content.current) return;
+        part?.measureLayout(content.current, (_x, y, _width, height) => {
+          const {top, height: room} = sight.current;
+          const wanted = SPACE.edge + y + Math.min(0, height + ROOM_UNDER - room);
+          if (room > 0 && wanted > top) scroller.current?.scrollTo({y: wanted, animated: false});
+        });
+      },
+    }),
+    [],
+  );
 
   return (
     <ScrollView
@@ -44,14 +54,14 @@ export function Page({children}: PropsWithChildren) {
       onLayout={({nativeEvent: {layout}}) => {
         const hasShrunk = layout.height < sight.current.height;
         sight.current.height = layout.height;
-        if (hasShrunk) reveal(sight.current.part);
+        if (hasShrunk) actions.reveal(sight.current.part);
       }}
     >
-      <RevealContext value={reveal}>
+      <SightContext value={actions}>
         <Stack ref={content} collapsable={false}>
           {children}
         </Stack>
-      </RevealContext>
+      </SightContext>
     </ScrollView>
   );
 }

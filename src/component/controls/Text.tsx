@@ -6,6 +6,8 @@ import {FONTS} from '../theme/tokens';
 /** The headline is already large, and must leave room for the form under it. */
 const MAX_HEADLINE_SCALE = 1.2;
 
+export const headlineSizeAt = (fontScale: number) => 36 * Math.min(fontScale, MAX_HEADLINE_SCALE);
+
 export const font = (fontSize: number, fontFamily = FONTS.regular): TextStyle => ({
   fontFamily,
   fontSize,
@@ -13,7 +15,7 @@ export const font = (fontSize: number, fontFamily = FONTS.regular): TextStyle =>
 });
 
 const useVariants = themed(({fontScale}) => ({
-  headline: font(36 * Math.min(fontScale, MAX_HEADLINE_SCALE), FONTS.bold),
+  headline: font(headlineSizeAt(fontScale), FONTS.bold),
   title: font(21 * fontScale, FONTS.bold),
   strong: font(17 * fontScale, FONTS.bold),
   body: font(16 * fontScale),

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useEffect} from 'react';
 import type {TextInputProps} from 'react-native';
 import {TextInput, View} from 'react-native';
-import {useReveal} from '../controls/Page';
+import {useSight} from '../controls/Page';
 import {font, Text} from '../controls/Text';
 import {themed, useTheme} from '../theme';
 import {FONTS, RADIUS, SPACE, TOUCH_SIZE} from '../theme/tokens';
@@ -27,14 +27,14 @@ export function Box(props: Props) {
   const {name, isFocused, isInvalid, isExample, selectsAll, end, onFocusChange, onNext, ...rest} =
     props;
   const styles = useStyles();
-  const reveal = useReveal();
+  const {reveal, keepInSight} = useSight();
   const {ref, focusNext, report} = useChainLink(name);
   const {value, onChangeText} = props;
   useEffect(() => onRetyped(ref.current, value, () => onChangeText?.(value)));
 
   function changeFocus(hasFocus: boolean) {
     if (hasFocus && selectsAll && ref.current) selectAll(ref.current, value);
-    reveal(hasFocus ? ref.current : null);
+    keepInSight(hasFocus ? ref.current : null);
     onFocusChange(hasFocus);
     report(hasFocus);
   }
@@ -65,6 +65,8 @@ export function Box(props: Props) {
         returnKeyType="next"
         submitBehavior="submit"
         {...rest}
+        // Not on focus, which would put something else under the second half of a double tap.
+        onChange={() => reveal(ref.current)}
         onFocus={() => changeFocus(true)}
         onBlur={() => changeFocus(false)}
         onSubmitEditing={() => {

@@ -1,5 +1,5 @@
 import type {PropsWithChildren} from 'react';
-import {memo} from 'react';
+import {memo, useEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import type {ChoiceField, FieldActions, FieldState, NumberField} from '../../types/field';
@@ -9,6 +9,7 @@ import {Button} from '../controls/Button';
 import {ErrorText} from '../controls/ErrorText';
 import {HelpButton} from '../controls/HelpButton';
 import {Heading, Hint, Row, Spread} from '../controls/layout';
+import {useSight} from '../controls/Page';
 import {Segments} from '../controls/Segments';
 import {Text} from '../controls/Text';
 import {themed, useNotation} from '../theme';
@@ -84,14 +85,19 @@ function NumberRow({field, state, actions}: Props & {field: NumberField}) {
           options={presets}
           value={state.value}
           testID={`preset-${key}`}
-          onChoose={value => actions.choose(key, value)}
+          // A preset in the place of a typed number can be undone.
+          onChoose={value =>
+            presets.some(preset => preset.value === state.value)
+              ? actions.choose(key, value)
+              : actions.fix({[key]: value})
+          }
         />
       )}
       {origin === 'typed' && typeof supplied === 'number' && (
         <Button
           label={`Use the vehicle’s ${formatMeasure(supplied, unit, notation)}`}
           testID={`inherit-${key}`}
-          onPress={() => actions.choose(key, undefined)}
+          onPress={() => actions.fix({[key]: undefined})}
         />
       )}
       {state.canBorrow && (
@@ -134,8 +140,18 @@ export const FieldRow = memo(
   function FieldRow({state, actions}: Props) {
     const styles = useStyles();
     const {field, note, fixes} = state;
+    const row = useRef<View>(null);
+    const {reveal} = useSight();
+    const isNoteDue = state.isFocused && note !== undefined;
+    useEffect(() => {
+      if (isNoteDue) reveal(row.current);
+    }, [isNoteDue, reveal]);
     return (
-      <View style={[styles.field, field.kind === 'choice' && styles.choice]}>
+      <View
+        ref={row}
+        collapsable={false}
+        style={[styles.field, field.kind === 'choice' && styles.choice]}
+      >
         {field.heading && <Heading>{field.heading}</Heading>}
         {field.kind === 'number' ? (
           <NumberRow field={field} state={state} actions={actions} />

@@ -25,6 +25,8 @@ interface Typed {
   readonly unit: Unit;
 }
 
+const isOneKeyApart = (a: string, b: string) => a === b.slice(0, -1) || b === a.slice(0, -1);
+
 function UnitTag({
   field,
   unit,
@@ -74,7 +76,7 @@ export function useNumberBox(field: NumberField, state: FieldState, actions: Fie
   function onChangeText(next: string) {
     const nextValue = inputValueOf(next, context);
     setTyped({text: next, value: nextValue, unit});
-    actions.type(field.key, nextValue);
+    actions.type(field.key, nextValue, next.length === 1 || isOneKeyApart(text, next));
   }
 
   const box = (

@@ -5,8 +5,12 @@ import type {ResultText} from '../../utils/units/resultText';
 import {hasOtherUnits} from '../../utils/units/units';
 import {Icon} from '../controls/Icon';
 import {Tap} from '../controls/Tap';
-import {Text} from '../controls/Text';
+import {headlineSizeAt, Text} from '../controls/Text';
+import {useTheme} from '../theme';
 import {SPACE} from '../theme/tokens';
+
+/** A longer headline is set smaller, so that the readout keeps its height. */
+const HEADLINE_DIGITS = 8;
 
 interface Props {
   readonly result: ResultField;
@@ -18,12 +22,17 @@ interface Props {
 /** A result's number and unit. Tapping it offers the other units. */
 export function Figure({result, text: {figure, suffix}, isHeadline, onPickUnit}: Props) {
   const tone = isHeadline ? 'accent' : 'ink';
+  const headlineSize = headlineSizeAt(useTheme().fontScale);
+  const fit = Math.min(1, (suffix ? HEADLINE_DIGITS : Infinity) / figure.length);
   const words = (
     <Text
       variant={isHeadline ? 'headline' : 'title'}
       tone={tone}
       testID={`result-${result.key}`}
-      style={styles.words}
+      style={[
+        styles.words,
+        isHeadline && {fontSize: headlineSize * fit, lineHeight: 1.2 * headlineSize},
+      ]}
     >
       {figure}
       {suffix === '°' ? (

@@ -1,13 +1,14 @@
 import {memo} from 'react';
 import {View} from 'react-native';
 import type {ResultField} from '../../types/calculator';
+import {farSide} from '../../utils/engine/usual';
 import {equivalents} from '../../utils/units/resultText';
 import {HelpButton} from '../controls/HelpButton';
 import {Spread} from '../controls/layout';
 import {Live} from '../controls/Live';
 import {Tap} from '../controls/Tap';
 import {Text} from '../controls/Text';
-import {themed, useNotation} from '../theme';
+import {themed, useNotation, useTheme} from '../theme';
 import {RADIUS, SPACE} from '../theme/tokens';
 import {Figure} from './Figure';
 import type {ResultView} from './resultView';
@@ -16,8 +17,14 @@ import {describe} from './resultView';
 /** Holds a line's height, so that the form does not jump under the user's thumb. */
 const BLANK = '\u00a0';
 
+/** At the usual text size it never wraps, since a half-typed number can give a very long result. */
 const Line = ({children, testID}: {children: string | undefined; testID?: string}) => (
-  <Text variant="small" tone="onPanel" testID={testID}>
+  <Text
+    variant="small"
+    tone="onPanel"
+    numberOfLines={useTheme().layoutScale > 1 ? undefined : 1}
+    testID={testID}
+  >
     {children ?? BLANK}
   </Text>
 );
@@ -80,8 +87,9 @@ export const Headline = memo(function Headline(props: Props) {
   const styles = useStyles();
   const notation = useNotation();
   const {unit, value, text, isBounded, range, difference} = describe(result, view, notation);
-  const caption =
-    trouble ?? text.why ?? (text.word ? `${result.label}: ${text.word}` : result.label);
+  const side = typeof value === 'number' && farSide(result.usual, value);
+  const remark = side ? `far ${side} the usual` : text.word;
+  const caption = trouble ?? text.why ?? (remark ? `${result.label}: ${remark}` : result.label);
 
   return (
     <View style={styles.panel} testID="headline">

@@ -79,7 +79,12 @@ function Calculation({navigation, route}: ScreenProps<'Calculator'>) {
               onPress={() => edits.acceptAll(exampleKeys)}
             />
           </Row>
-          <InputSection bench={bench} request={request} onFocus={setFocusedKey} />
+          <InputSection
+            bench={bench}
+            focusedKey={focusedKey}
+            request={request}
+            onFocus={setFocusedKey}
+          />
 
           <Heading>Results</Heading>
           <ResultList

@@ -1,7 +1,7 @@
 import {useDeferredValue, useMemo, useRef, useState} from 'react';
 import {View} from 'react-native';
 import {Row} from '../../component/controls/layout';
-import {useReveal} from '../../component/controls/Page';
+import {useSight} from '../../component/controls/Page';
 import {Select} from '../../component/controls/Select';
 import {Fields} from '../../component/form/Fields';
 import {themed, useNotation} from '../../component/theme';
@@ -41,7 +41,7 @@ function Goal({bench, result, results, chosenKey, onChoose}: Props) {
   const {calculator, session, outcome, units} = bench;
   const styles = useStyles();
   const panel = useRef<View>(null);
-  const reveal = useReveal();
+  const {reveal} = useSight();
   const {live, settled, edit} = useLiveInputs({});
   const field = [targetField(result)];
   const judged = judgeFields(resolveForm(field, settled));
@@ -73,7 +73,7 @@ function Goal({bench, result, results, chosenKey, onChoose}: Props) {
   const isStale =
     asked !== question || live !== settled || session.live.own !== session.settled.own;
   return (
-    <View ref={panel} onLayout={() => reveal(panel.current)} testID="solve" style={styles.panel}>
+    <View testID="solve" style={styles.panel}>
       <Row style={styles.selects}>
         <Select
           label="Solve for"
@@ -92,8 +92,10 @@ function Goal({bench, result, results, chosenKey, onChoose}: Props) {
           style={styles.select}
         />
       </Row>
-      <Fields states={states} actions={{...edit, pickUnit: units.pickUnit}} />
-      {answer && <SolveAnswer {...{bench, result, answer, isStale}} />}
+      <View ref={panel} onLayout={() => reveal(panel.current)} style={styles.target}>
+        <Fields states={states} actions={{...edit, pickUnit: units.pickUnit}} />
+        {answer && <SolveAnswer {...{bench, result, answer, isStale}} />}
+      </View>
     </View>
   );
 }
@@ -124,6 +126,7 @@ const useStyles = themed(({colors, layoutScale}) => ({
     borderBottomWidth: 3,
     borderColor: colors.accent,
   },
+  target: {gap: SPACE.small},
   selects: {alignItems: 'stretch'},
   select: {flexGrow: 1, flexShrink: 1, flexBasis: 150 * layoutScale},
 }));

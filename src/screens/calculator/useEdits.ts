@@ -35,11 +35,12 @@ export function useEdits(
         return after;
       }, false);
 
-    const acceptAll = (keys: readonly string[]) =>
-      edit(now => {
+    const accepting =
+      (keys: readonly string[]): Edit =>
+      now => {
         const {values} = calculator.form(setting.resolve(now));
         return withInputs(now, Object.fromEntries(keys.map(key => [key, values[key]])));
-      });
+      };
 
     function swap(update: Edit) {
       beforeReplacing();
@@ -51,9 +52,9 @@ export function useEdits(
         change(now => completed(now, withInputs(now, {[key]: value}), true), true),
       choose: (key: string, value: InputValue | undefined) =>
         edit(now => withInputs(now, {[key]: value})),
-      fix: (sets: Inputs) => setUndoably('Correction made', now => withInputs(now, sets)),
-      accept: (key: string) => acceptAll([key]),
-      acceptAll,
+      fix: (sets: Inputs) => setUndoably('Value changed', now => withInputs(now, sets)),
+      accept: (key: string) => edit(accepting([key])),
+      acceptAll: (keys: readonly string[]) => setUndoably('Examples accepted', accepting(keys)),
       edit,
       setUndoably,
       editUndoably: (message: string, update: (entries: Entries) => Undoable) =>
@@ -65,7 +66,7 @@ export function useEdits(
       /** Puts other entries in the form's place, as they are. Earlier changes do not apply to them. */
       replace: (message: string, {inputs, examples}: Entries) =>
         swap(before => {
-          setDone([{message, undo: () => swap(() => before)}]);
+          setDone([{message, undo: () => swap(undoOf(before, {inputs, examples}))}]);
           return {inputs, examples};
         }),
     };

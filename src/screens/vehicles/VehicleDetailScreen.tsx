@@ -5,8 +5,9 @@ import {Heading, Hint, Row, Stack, useScrolling} from '../../component/controls/
 import {Page} from '../../component/controls/Page';
 import {Text} from '../../component/controls/Text';
 import {SPACE} from '../../component/theme/tokens';
-import {useAppSelector} from '../../store/hooks';
-import {selectConfigurationsOf, selectVehicle} from '../../store/selectors';
+import {catchUp} from '../../store/commit';
+import {useAppDispatch, useAppSelector} from '../../store/hooks';
+import {selectConfiguration, selectConfigurationsOf, selectVehicle} from '../../store/selectors';
 import type {Configuration} from '../../types/records';
 import {CALCULATORS} from '../../utils/calculators';
 import {typeLabel} from '../../utils/vehicles/vehicle';
@@ -20,6 +21,7 @@ export function VehicleDetailScreen({navigation, route}: ScreenProps<'VehicleDet
   const vehicle = useAppSelector(state => selectVehicle(state, vehicleId));
   const configurations = useAppSelector(state => selectConfigurationsOf(state, vehicleId));
   const [menuFor, setMenuFor] = useState<Configuration>();
+  const dispatch = useAppDispatch();
   const scrolling = useScrolling();
 
   const sections = useMemo(
@@ -32,9 +34,11 @@ export function VehicleDetailScreen({navigation, route}: ScreenProps<'VehicleDet
     [configurations],
   );
   const open = useCallback(
-    ({id, calculator}: Configuration) =>
-      navigation.navigate('Calculator', {calculatorId: calculator, configurationId: id}),
-    [navigation],
+    ({id, calculator}: Configuration) => {
+      if (!selectConfiguration(dispatch(catchUp()), id)) return;
+      navigation.navigate('Calculator', {calculatorId: calculator, configurationId: id});
+    },
+    [navigation, dispatch],
   );
   if (!vehicle)
     return (

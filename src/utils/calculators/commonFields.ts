@@ -4,15 +4,17 @@ import {note, topic, withFix} from '../engine/definition';
 import type {ChoiceExtras, Extras} from '../engine/fields';
 import {choice, modulus, ratio, size} from '../engine/fields';
 
-/** Usual ranges of what several calculators and the vehicle editor ask for or give. */
+/** Usual ranges of what several calculators and the vehicle editor ask for or give. One that
+ * spans less than a thousand times can tell 4 from 4,000. */
 export const USUAL = {
   wheelbaseMm: [800, 9000],
   trackMm: [600, 2600],
   cgHeightMm: [150, 2600],
   massKg: [40, 40_000],
   frontWeightPct: [3, 85],
-  rateNPerMm: [1, 3000],
-  rollNmPerDeg: [5, 60_000],
+  rateNPerMm: [3, 2900],
+  springRollNmPerDeg: [45, 44_000],
+  barRollNmPerDeg: [20, 19_000],
   frequencyHz: [0.5, 10],
   stressMpa: [20, 2000],
 } as const satisfies Record<string, Usual>;
@@ -54,7 +56,7 @@ export const shearModulus = (extras?: Extras) =>
 
 /** From a glass-fiber leaf's to steel's. */
 export const elasticModulus = (extras?: Extras) =>
-  modulus('Elastic modulus', 206_000, [30_000, 220_000], {standard: true, ...extras});
+  modulus('Elastic modulus', 206_000, [46_000, 220_000], {standard: true, ...extras});
 
 /** `moving` is what travels, as in "Spring". */
 export const motionRatio = (moving: string, initial: number, extras?: Extras) =>

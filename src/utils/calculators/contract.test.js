@@ -55,6 +55,14 @@ describe.each(CALCULATORS)('$id', calculator => {
     });
   });
 
+  test('a usual rate or modulus spans under a thousand times, so it tells 4.000 from 4,000', () => {
+    const wide = [...calculator.fields, ...calculator.results].filter(
+      ({quantity, usual}) =>
+        ['rate', 'torsionalRate', 'modulus'].includes(quantity) && usual[1] >= 1000 * usual[0],
+    );
+    expect(wide.map(({key}) => key)).toEqual([]);
+  });
+
   test('the formula gives every result that is defined, and no other', () => {
     const given = [{}, ...samples.map(({inputs}) => inputs)].flatMap(inputs =>
       Object.keys(resultsOf(id, inputs)),

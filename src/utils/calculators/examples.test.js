@@ -1,5 +1,6 @@
 // What a new form starts on, for every vehicle and in both unit systems.
 import {calculatorById, CALCULATORS} from '.';
+import {undoOf, withExample} from '../engine/entries';
 import {withRowAdded} from '../engine/rowEdits';
 import {farSide} from '../engine/usual';
 import {formOf, formsAround} from '../testing/forms';
@@ -116,4 +117,27 @@ test('a leaf that is added to a measured pack is marked as added, and lifts the 
   expect(added(pack).values['leaves.5.stage']).toBe('main');
   const lifted = added(pack.type({archMm: 100}).choose({archAt: 'loaded'}));
   expect(lifted.results.rideHeightMm).toBeGreaterThan(100.5);
+});
+
+test('a number taken from another form outlasts the choices that renew examples', () => {
+  const rates = calculatorById('springFrequency');
+  const taken = formOf(
+    rates,
+    undefined,
+    withExample(formOf(rates).entries, 'springRateNPerMm', 35),
+  );
+  const back = taken.choose({ratioFrom: 'fork'}).choose({ratioFrom: 'measured'});
+  expect(back.values.springRateNPerMm).toBe(35);
+  expect(back.exampleKeys).toContain('springRateNPerMm');
+});
+
+test('undoing a change keeps what was typed after it', () => {
+  const slip = coil().type({wireDiameterMm: 0.5, activeCoils: 3});
+  const mended = slip.choose({wireDiameterMm: 12.7, activeCoils: 4});
+  const later = mended.type({wireDiameterMm: 13, coilDiameterMm: 90});
+  expect(undoOf(slip.entries, mended.entries)(later.entries).inputs).toEqual({
+    wireDiameterMm: 13,
+    coilDiameterMm: 90,
+    activeCoils: 3,
+  });
 });

@@ -22,6 +22,9 @@ const MOST_ROUNDS = 4;
 
 export const merged = ({inputs, examples}: Entries): Inputs => ({...examples, ...inputs});
 
+/** Holds an example that was taken from another form, which no choice may then renew. */
+const takenKey = (key: string) => `taken.${key}`;
+
 const isStandard = (field: Field, value: InputValue | undefined) =>
   field.kind === 'choice' || value === '' || (field.standard === true && value === field.default);
 
@@ -55,7 +58,8 @@ function settled(
   for (let round = 0; round < MOST_ROUNDS; round++) {
     const proposed = proposals(calculator, {...entries, examples}, setting);
     const due = [...proposed].filter(
-      ([key, value]) => isDue(key, value) && examples[key] !== value,
+      ([key, value]) =>
+        isDue(key, value) && examples[key] !== value && !(takenKey(key) in examples),
     );
     if (due.length === 0) break;
     examples = {...examples, ...Object.fromEntries(due)};
@@ -109,17 +113,19 @@ export const withInputs = (entries: Entries, inputs: Inputs): Entries => ({
   inputs: Object.entries(inputs).reduce((own, entry) => withValue(own, ...entry), entries.inputs),
 });
 
-/** Makes a value an example, in the place of anything that was typed there. */
+/** Makes a value from another form an example, in the place of anything that was typed there. */
 export const withExample = (entries: Entries, key: string, value: InputValue): Entries => ({
   inputs: withValue(entries.inputs, key, undefined),
-  examples: withValue(entries.examples, key, value),
+  examples: {...entries.examples, [key]: value, [takenKey(key)]: value},
 });
 
-/** Puts back every value that a change touched, and keeps whatever else was done since. */
+/** Puts back each value that a change set, unless it has been changed again since. */
 export function undoOf(before: Entries, after: Entries): Edit {
   const restored = (now: Entries, layer: keyof Entries) =>
     Object.keys({...before[layer], ...after[layer]})
-      .filter(key => before[layer][key] !== after[layer][key])
+      .filter(
+        key => before[layer][key] !== after[layer][key] && now[layer][key] === after[layer][key],
+      )
       .reduce((map, key) => withValue(map, key, before[layer][key]), now[layer]);
   return now => ({inputs: restored(now, 'inputs'), examples: restored(now, 'examples')});
 }

@@ -15,6 +15,7 @@ test.each([
   ['coilSpring', 'shearModulusMpa', 79_300 * 0.00689476, 'english', 'Use 79,300 MPa', 79_300],
   ['coilSpring', 'wireDiameterMm', 0.5, 'metric', 'Use 0.5 in', 12.7],
   ['coilSpring', 'coilDiameterMm', 2540, 'english', 'Use 100 mm', 100],
+  ['leafSpring', 'elasticModulusMpa', 29_000, 'metric', 'Use 29,000 ksi', 199_948.1],
   ['wishbone', 'trackMm', 59, 'metric', 'Use 59 in', 1498.6],
   ['steering', 'wheelbaseMm', 2.6, 'metric', 'Use 2600 mm', 2600],
   ['springFrequency', 'massKg', 1.3, 'metric', 'Use 1300 kg', 1300],
@@ -44,6 +45,11 @@ test('2:1 in a motion ratio offers both of its readings', () => {
   const {error, fixes} = stateOf('springFrequency', 'motionRatio', '2:1');
   expect(error).toMatch(/two ways/);
   expect(fixes.map(({sets}) => sets.motionRatio).sort()).toEqual([0.5, 2]);
+});
+
+test('1.2k in a lb/in box offers kg/mm and thousands', () => {
+  const {fixes} = stateOf('springFrequency', 'springRateNPerMm', '1.2k', 'english');
+  expect(fixes.map(({label}) => label)).toEqual(['Use 67.2 lb/in', 'Use 1200 lb/in']);
 });
 
 test('an inverted ratio is offered the other way up', () => {

@@ -6,7 +6,7 @@ import {between} from './support';
 const FOLDER = join(__dirname, '../calculators');
 
 /** The model-written parts that each calculator's folder lists, from a kart's to a 20-ton truck's. */
-export const SAMPLES = readdirSync(FOLDER)
+const SAMPLES = readdirSync(FOLDER)
   .map(name => join(FOLDER, name, 'samples.js'))
   .filter(existsSync)
   .flatMap(path => require(path).default);

@@ -51,7 +51,12 @@ function readSingle(text: string, rules: Rules): Value[] {
   const asMixed = rules.reciprocal ? NaN : readPointedMixed(digits);
   const asTwo = rules.quantity === 'rate' ? likePair(digits) : [];
   const units = suffix ? unitsSpelled(suffix, rules.quantity) : [rules.unit];
-  return units.flatMap(unit => valuesIn(unit, size, asMixed, ...asTwo));
+  // Springs of 1,000 to 2,500 lb/in are sold too, and "1.2k" may be one.
+  const isThousands = suffix === 'k' && rules.unit === UNITS.lbPerIn && size >= 1 && size <= 2.5;
+  return [
+    ...units.flatMap(unit => valuesIn(unit, size, asMixed, ...asTwo)),
+    ...(isThousands ? valuesIn(rules.unit, 1000 * size) : []),
+  ];
 }
 
 /** Feet and inches, or degrees and minutes. */

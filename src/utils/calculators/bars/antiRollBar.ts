@@ -20,6 +20,7 @@ import {
   barRate,
   barShown,
   barTorque,
+  torsionalRateResult,
   boreExamples,
   BY_BAR,
   byDiameter,
@@ -31,7 +32,7 @@ import {linkOffsetMm, solveAntiRollBar} from './formula';
 import {antiRollBarHelp} from './help';
 
 const springRoll = (label: string, initial: number, end: End) =>
-  torsionalRate(label, initial, USUAL.rollNmPerDeg, {
+  torsionalRate(label, initial, USUAL.springRollNmPerDeg, {
     accepts: 'springRoll',
     end,
     hint: 'Their roll stiffness, from Rates and frequency',
@@ -58,7 +59,7 @@ const fields = {
   trackMm: track,
   frontSpringRollNmPerDeg: springRoll('Front springs', 620, 'front'),
   rearSpringRollNmPerDeg: springRoll('Rear springs', 480, 'rear'),
-  otherBarNmPerDeg: torsionalRate('Other bar', 150, USUAL.rollNmPerDeg, {
+  otherBarNmPerDeg: torsionalRate('Other bar', 150, USUAL.barRollNmPerDeg, {
     aboveMin: false,
     accepts: 'barRoll',
     hint: 'Its roll stiffness, or 0 if there is none',
@@ -163,11 +164,18 @@ export const antiRollBar = defineCalculator(fields, {
       missing: 'The springs and bars are too soft to hold the body upright',
       ...inBalance,
     },
-    totalRollNmPerDeg: {...barTorque('Total roll stiffness'), group: 'Balance'},
-    rollStiffnessNmPerDeg: {...barTorque('Roll stiffness'), group: 'This bar', offers: 'barRoll'},
+    totalRollNmPerDeg: {
+      ...barTorque('Total roll stiffness', USUAL.springRollNmPerDeg),
+      group: 'Balance',
+    },
+    rollStiffnessNmPerDeg: {
+      ...barTorque('Roll stiffness', USUAL.barRollNmPerDeg),
+      group: 'This bar',
+      offers: 'barRoll',
+    },
     rollWheelRateNPerMm: {...barRate('Wheel rate in roll'), group: 'This bar'},
     wheelRateNPerMm: {...barRate('Wheel rate, one wheel moving'), group: 'This bar'},
-    torsionalRateNmPerDeg: {...barTorque('Torsional rate'), group: 'This bar'},
+    torsionalRateNmPerDeg: {...torsionalRateResult, group: 'This bar'},
   },
   shown: {
     ...barShown,

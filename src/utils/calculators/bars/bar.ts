@@ -1,5 +1,6 @@
 // What the definitions of the two bars share.
 import type {Shown, Unchecked} from '../../../types/definition';
+import type {Usual} from '../../../types/field';
 import {broken, note, withFix} from '../../engine/definition';
 import {choice, size, sizeOrZero} from '../../engine/fields';
 import {SAME_POINT_MM} from '../../geometry/plane';
@@ -49,8 +50,10 @@ export const BY_BAR = ['outerDiameterMm', 'armLengthMm'] as const;
 export const barRate = (label: string) =>
   ({label, quantity: 'rate', usual: USUAL.rateNPerMm, solveBy: BY_BAR}) as const;
 
-export const barTorque = (label: string) =>
-  ({label, quantity: 'torsionalRate', usual: USUAL.rollNmPerDeg, solveBy: BY_BAR}) as const;
+export const barTorque = (label: string, usual: Usual) =>
+  ({label, quantity: 'torsionalRate', usual, solveBy: BY_BAR}) as const;
+
+export const torsionalRateResult = barTorque('Torsional rate', [3, 2900]);
 
 export function checkBore(bar: Bar) {
   const outer = bar.outerDiameterMm;

@@ -7,7 +7,7 @@ import {
   barNotes,
   barRate,
   barShown,
-  barTorque,
+  torsionalRateResult,
   boreExamples,
   BY_BAR,
   byDiameter,
@@ -49,7 +49,7 @@ export const torsionBar = defineCalculator(fields, {
   results: {
     rateNPerMm: {...barRate('Rate at the arm end'), offers: 'springRate'},
     wheelRateNPerMm: barRate('Wheel rate'),
-    torsionalRateNmPerDeg: barTorque('Torsional rate'),
+    torsionalRateNmPerDeg: torsionalRateResult,
     twistDeg: {label: 'Twist', quantity: 'angle', usual: [2, 70], ...underLoad},
     stressMpa: {label: 'Shear stress', quantity: 'modulus', usual: USUAL.stressMpa, ...underLoad},
     frequencyHz: {

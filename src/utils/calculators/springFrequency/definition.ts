@@ -105,7 +105,7 @@ export const springFrequency = defineCalculator(fields, {
     springRollNmPerDeg: {
       label: 'Springs’ roll stiffness',
       quantity: 'torsionalRate',
-      usual: USUAL.rollNmPerDeg,
+      usual: USUAL.springRollNmPerDeg,
       group: 'Rates',
       missing: 'Give the track, under More',
       offers: 'springRoll',
