@@ -22,6 +22,8 @@ interface Props extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'onSubmitEdi
   readonly onNext?: () => void;
 }
 
+const MARK_WIDTH = 26;
+
 /** The frame and text of any box that is typed in. */
 export function Box(props: Props) {
   const {name, isFocused, isInvalid, isExample, selectsAll, end, onFocusChange, onNext, ...rest} =
@@ -73,14 +75,14 @@ export function Box(props: Props) {
           onNext?.();
           focusNext();
         }}
-        style={[styles.text, isExample && styles.exampleText, props.style]}
+        style={[styles.text, props.style, isExample && styles.exampleText]}
       />
       {end}
     </View>
   );
 }
 
-const useStyles = themed(({colors, fontScale}) => {
+const useStyles = themed(({colors, fontScale, layoutScale}) => {
   const ring = (color: string) =>
     ({borderStyle: 'solid', borderColor: color, boxShadow: `inset 0 0 0 1px ${color}`}) as const;
   return {
@@ -94,7 +96,8 @@ const useStyles = themed(({colors, fontScale}) => {
     exampleFrame: {borderStyle: 'dashed', backgroundColor: colors.ground},
     focused: ring(colors.accentLine),
     invalid: ring(colors.danger),
-    mark: {alignSelf: 'center', paddingLeft: SPACE.small},
+    // It lies over the box's own padding, so that the box is the same with it and without.
+    mark: {position: 'absolute', alignSelf: 'center', left: SPACE.small, pointerEvents: 'none'},
     text: {
       ...font(20 * fontScale, FONTS.bold),
       flex: 1,
@@ -106,6 +109,10 @@ const useStyles = themed(({colors, fontScale}) => {
       outlineStyle: 'solid',
       outlineWidth: 0,
     },
-    exampleText: {fontFamily: FONTS.regular, color: colors.muted},
+    exampleText: {
+      paddingLeft: SPACE.small + MARK_WIDTH * layoutScale,
+      fontFamily: FONTS.regular,
+      color: colors.muted,
+    },
   };
 });

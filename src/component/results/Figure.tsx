@@ -1,4 +1,5 @@
-import {StyleSheet} from 'react-native';
+import type {TextStyle} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import type {ResultField} from '../../types/calculator';
 import type {Measured} from '../../types/field';
 import type {ResultText} from '../../utils/units/resultText';
@@ -9,36 +10,32 @@ import {headlineSizeAt, Text} from '../controls/Text';
 import {useTheme} from '../theme';
 import {SPACE} from '../theme/tokens';
 
-/** A longer headline is set smaller, so that the readout keeps its height. */
-const HEADLINE_DIGITS = 8;
-
 interface Props {
   readonly result: ResultField;
   readonly text: ResultText;
-  readonly isHeadline?: boolean;
   readonly onPickUnit: (item: Measured) => void;
 }
 
 /** A result's number and unit. Tapping it offers the other units. */
-export function Figure({result, text: {figure, suffix}, isHeadline, onPickUnit}: Props) {
-  const tone = isHeadline ? 'accent' : 'ink';
-  const headlineSize = headlineSizeAt(useTheme().fontScale);
-  const fit = Math.min(1, (suffix ? HEADLINE_DIGITS : Infinity) / figure.length);
+export function Figure(props: Props & {readonly headline?: TextStyle}) {
+  const {
+    result,
+    text: {figure, suffix},
+    headline,
+    onPickUnit,
+  } = props;
   const words = (
     <Text
-      variant={isHeadline ? 'headline' : 'title'}
-      tone={tone}
+      variant={headline ? 'headline' : 'title'}
+      tone={headline ? 'accent' : 'ink'}
       testID={`result-${result.key}`}
-      style={[
-        styles.words,
-        isHeadline && {fontSize: headlineSize * fit, lineHeight: 1.2 * headlineSize},
-      ]}
+      style={[styles.words, headline]}
     >
       {figure}
       {suffix === '°' ? (
         suffix
       ) : (
-        <Text variant={isHeadline ? 'title' : 'body'} tone={isHeadline ? 'onPanel' : 'muted'}>
+        <Text variant={headline ? 'title' : 'body'} tone={headline ? 'onPanel' : 'muted'}>
           {suffix}
         </Text>
       )}
@@ -53,9 +50,25 @@ export function Figure({result, text: {figure, suffix}, isHeadline, onPickUnit}:
       style={styles.tap}
     >
       {words}
-      <Icon name="down" size={14} tone={isHeadline ? 'onPanel' : 'muted'} />
+      <Icon name="down" size={14} tone={headline ? 'onPanel' : 'muted'} />
     </Tap>
   );
+}
+
+/** What the margins, the unit and the readout's two buttons take of the width. */
+const OTHER_WIDTH = 235;
+const DIGIT_EMS = 0.53;
+const LEAST_SCALE = 0.3;
+
+/** At the usual text size a long number is set smaller rather than wrapped, so nothing under it moves. */
+export function HeadlineFigure(props: Props) {
+  const {figure, suffix} = props.text;
+  const {fontScale, layoutScale} = useTheme();
+  const room = useWindowDimensions().width - OTHER_WIDTH;
+  const size = headlineSizeAt(fontScale);
+  const needed = suffix && layoutScale === 1 ? figure.length * DIGIT_EMS * size : 0;
+  const scale = needed > room ? Math.max(LEAST_SCALE, room / needed) : 1;
+  return <Figure {...props} headline={{fontSize: scale * size}} />;
 }
 
 const styles = StyleSheet.create({

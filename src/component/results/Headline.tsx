@@ -9,8 +9,8 @@ import {Live} from '../controls/Live';
 import {Tap} from '../controls/Tap';
 import {Text} from '../controls/Text';
 import {themed, useNotation, useTheme} from '../theme';
-import {RADIUS, SPACE} from '../theme/tokens';
-import {Figure} from './Figure';
+import {RADIUS, SPACE, TOUCH_SIZE} from '../theme/tokens';
+import {HeadlineFigure} from './Figure';
 import type {ResultView} from './resultView';
 import {describe} from './resultView';
 
@@ -97,7 +97,7 @@ export const Headline = memo(function Headline(props: Props) {
         <Line testID="headline-caption">{caption}</Line>
         <Spread end={<HelpButton about={result} onHelp={view.onHelp} tone="onPanel" />}>
           <View style={styles.figure}>
-            <Figure result={result} text={text} isHeadline onPickUnit={view.onPickUnit} />
+            <HeadlineFigure result={result} text={text} onPickUnit={view.onPickUnit} />
             {examplesLeft > 0 && (
               <ExamplesLeft count={examplesLeft} onPress={props.onFindExample} />
             )}
@@ -131,6 +131,7 @@ const useStyles = themed(({colors}) => ({
     backgroundColor: colors.panel,
   },
   figure: {
+    minHeight: TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
