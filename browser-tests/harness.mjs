@@ -22,16 +22,18 @@ export async function startBrowser(outDir = 'dist') {
 
 /** A fresh install on a 360 pt phone. `problems` collects errors, and requests that leave the app. */
 async function openApp(browser, url, {stored, textScale, slowdown, beforeLoad, ...device} = {}) {
-  const origin = new URL(url).origin;
-  const localStorage = Object.entries(stored ?? {}).map(([name, value]) => ({name, value}));
   const context = await browser.newContext({
     viewport: {width: 360, height: 740},
     locale: 'en-AU',
-    storageState: {cookies: [], origins: [{origin, localStorage}]},
     ...device,
   });
   const page = await context.newPage();
   page.setDefaultTimeout(15_000);
+  if (stored) {
+    // From the server's "not found" page, in the app's own tab. `storageState` can drop a large value.
+    await page.goto(new URL('/elsewhere', url).href);
+    await page.evaluate(items => void Object.assign(localStorage, items), stored);
+  }
 
   const problems = [];
   page.on('pageerror', error => problems.push(error.message));
