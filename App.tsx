@@ -1,5 +1,4 @@
 import {useEffect, useState} from 'react';
-import type {Metrics} from 'react-native-safe-area-context';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {deviceLocale} from './src/api/locale';
@@ -10,13 +9,10 @@ import {openStore} from './src/store/createStore';
 
 export const openDeviceStore = () => openStore(deviceStorage, deviceLocale());
 
-/** Given the window's metrics, it draws Home without waiting for them to be measured. */
-export const OpenedApp = ({store, metrics}: {store: Store; metrics: Metrics | null}) => (
-  <SafeAreaProvider initialMetrics={metrics}>
-    <Provider store={store}>
-      <Shell />
-    </Provider>
-  </SafeAreaProvider>
+export const OpenedApp = ({store}: {store: Store}) => (
+  <Provider store={store}>
+    <Shell />
+  </Provider>
 );
 
 export default function App() {
@@ -24,5 +20,12 @@ export default function App() {
   useEffect(() => {
     void openDeviceStore().then(setStore);
   }, []);
-  return store && <OpenedApp store={store} metrics={initialWindowMetrics} />;
+  return (
+    store && (
+      // Given the window's metrics, it draws Home without waiting for them to be measured.
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <OpenedApp store={store} />
+      </SafeAreaProvider>
+    )
+  );
 }

@@ -10,7 +10,7 @@
     <title>Suspension Calculator</title>
     <link rel="icon" href="./android/app/src/main/res/mipmap-xhdpi/ic_launcher.png?inline" />
     <style>
-      /* These are assets/fonts, put through woff2_compress. */
+      /* These are assets/fonts, put through pyftsubset with every character, tnum and no hinting. */
       @font-face {
         font-family: Barlow-Medium;
         src: url('./web/fonts/Barlow-Medium.woff2');
@@ -33,6 +33,6 @@
   </head>
   <body>
     <div id="root"></div>
-    <script type="module" src="./web/main.ts"></script>
+    <script type="module" src="./web/main.tsx"></script>
   </body>
 </html>

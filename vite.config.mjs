@@ -27,7 +27,7 @@ const SCRIPTS = [
 
 /**
  * Fetches the later scripts without running them. Each link removes itself when it is done, since
- * an export copies the page and would fetch it again. web/main.ts waits for those that are left.
+ * an export copies the page and would fetch it again. web/main.tsx waits for those that are left.
  */
 const preloadLaterScripts = {
   name: 'preload-later-scripts',

@@ -1,4 +1,4 @@
-// Vite runs a module late only if it is imported dynamically. web/main.ts has already fetched these.
+// Vite runs a module late only if it is imported dynamically. web/main.tsx has already fetched these.
 import type {ComponentType} from 'react';
 import {createElement, use, useEffect} from 'react';
 

@@ -1,12 +1,18 @@
+import type {ComponentProps} from 'react';
 import {flushSync} from 'react-dom';
 import {AppRegistry} from 'react-native';
+import {SafeAreaInsetsContext} from 'react-native-safe-area-context';
 import {openDeviceStore, OpenedApp} from '../App';
 import {name} from '../app.json';
 
-const metrics = {
-  frame: {x: 0, y: 0, width: innerWidth, height: innerHeight},
-  insets: {top: 0, right: 0, bottom: 0, left: 0},
-};
+// A browser keeps the page clear of its bars, so there is nothing to measure.
+const NO_INSETS = {top: 0, right: 0, bottom: 0, left: 0};
+
+const BrowserApp = (props: ComponentProps<typeof OpenedApp>) => (
+  <SafeAreaInsetsContext value={NO_INSETS}>
+    <OpenedApp {...props} />
+  </SafeAreaInsetsContext>
+);
 
 // Once Home shows, the app must work offline. So it waits for the scripts still on their way.
 const arrivals = Array.from(
@@ -14,13 +20,13 @@ const arrivals = Array.from(
   link => new Promise(done => ['load', 'error'].forEach(end => link.addEventListener(end, done))),
 );
 
-AppRegistry.registerComponent(name, () => OpenedApp);
+AppRegistry.registerComponent(name, () => BrowserApp);
 void Promise.all([openDeviceStore(), ...arrivals]).then(([store]) =>
   // At once, or the browser would first paint an empty page.
   flushSync(() =>
     AppRegistry.runApplication(name, {
       rootTag: document.getElementById('root'),
-      initialProps: {store, metrics},
+      initialProps: {store},
     }),
   ),
 );
