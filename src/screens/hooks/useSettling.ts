@@ -2,8 +2,8 @@ import {useCallback, useEffect, useRef, useState} from 'react';
 
 /** A result is on screen this long after the last keystroke, give or take a frame. */
 const DEBOUNCE_MS = 150;
-/** However slow the phone, fluent typing must not be judged between two keys. */
-const SHORTEST_PAUSE_MS = 70;
+/** However slow the phone, the box shows its keystroke before the results are worked out. */
+const SHORTEST_PAUSE_MS = 50;
 const FIRST_GUESS_MS = 25;
 
 /**
@@ -25,7 +25,9 @@ export function useSettling<State>(
     const {costMs, dueAt} = pace.current;
     if (dueAt === undefined) return;
     const frame = requestAnimationFrame(() => {
-      pace.current = {costMs: (costMs + Date.now() - dueAt) / 2};
+      // A slow settling counts in full and a quick one by half, since early is better than late.
+      const tookMs = Date.now() - dueAt;
+      pace.current = {costMs: Math.max(tookMs, (costMs + tookMs) / 2)};
     });
     return () => cancelAnimationFrame(frame);
   }, [settled]);
