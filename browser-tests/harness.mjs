@@ -30,8 +30,10 @@ async function openApp(browser, url, {stored, textScale, slowdown, beforeLoad, .
   const page = await context.newPage();
   page.setDefaultTimeout(15_000);
   if (stored) {
-    // From the server's "not found" page, in the app's own tab. `storageState` can drop a large value.
-    await page.goto(new URL('/elsewhere', url).href);
+    // From an empty page in the app's own tab, since `storageState` can drop a large value.
+    const empty = {contentType: 'text/html', body: '<link rel="icon" href="data:,">'};
+    await page.route(`${url}empty`, route => route.fulfill(empty), {times: 1});
+    await page.goto(`${url}empty`);
     await page.evaluate(items => void Object.assign(localStorage, items), stored);
   }
 
