@@ -4,7 +4,6 @@ import {useCallback, useEffect, useRef, useState} from 'react';
 const DEBOUNCE_MS = 150;
 /** However slow the phone, the box shows its keystroke before the results are worked out. */
 const SHORTEST_PAUSE_MS = 50;
-const FIRST_GUESS_MS = 25;
 
 /**
  * `live` follows every change and feeds the boxes. `settled` follows once typing pauses, and all else
@@ -18,7 +17,9 @@ export function useSettling<State>(
   const [settled, setSettled] = useState(live);
   const latest = useRef(live);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const pace = useRef<{costMs: number; dueAt?: number}>({costMs: FIRST_GUESS_MS});
+  // Until something is typed, the time that the form took to open is the best guess.
+  const [openedAt] = useState(Date.now);
+  const pace = useRef<{costMs: number; dueAt?: number}>({costMs: 0, dueAt: openedAt});
 
   useEffect(() => () => clearTimeout(timer.current), []);
   useEffect(() => {
