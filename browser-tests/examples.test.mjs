@@ -1,19 +1,10 @@
 import assert from 'node:assert/strict';
+import {readFileSync} from 'node:fs';
 import {ENGLISH, eventually, scenario} from './scenario.mjs';
 
-const CALCULATORS = [
-  'antiDive',
-  'antiLift',
-  'antiSquat',
-  'coilSpring',
-  'leafSpring',
-  'torsionBar',
-  'antiRollBar',
-  'springFrequency',
-  'steering',
-  'strut',
-  'wishbone',
-];
+const CALCULATORS = Object.keys(
+  JSON.parse(readFileSync('src/utils/calculators/reference/stored-keys.json', 'utf8')),
+);
 const focused = app => app.page.evaluate(() => document.activeElement.dataset.testid);
 
 scenario(

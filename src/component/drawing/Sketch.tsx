@@ -14,20 +14,19 @@ const WAITING = 'The drawing waits for valid inputs';
 
 interface Props {
   readonly diagram: Diagram | undefined;
-  readonly isStale?: boolean;
   readonly focusedKey?: string;
-  readonly describe?: Describe;
-  readonly onPick?: (key: string) => void;
-  readonly height?: number;
+  readonly describe: Describe;
+  readonly onPick: (key: string) => void;
+  readonly height: number;
 }
 
 /** The live drawing of what is being measured. The last good one stays, dimmed, while there is none. */
 export const Sketch = memo(function Sketch(props: Props) {
-  const {diagram, isStale, focusedKey, describe, onPick, height = 160} = props;
+  const {diagram, focusedKey, describe, onPick, height} = props;
   const styles = useStyles();
   const {width, onLayout} = useWidth();
   const [last, setLast] = useState(diagram);
-  const shown = isStale ? (last ?? diagram) : (diagram ?? last);
+  const shown = diagram ?? last;
   if (shown !== last) setLast(shown);
   const layout = useMemo(
     () => (shown && width > 0 ? layOut(shown, {width, height, describe, focusedKey}) : undefined),
@@ -41,7 +40,7 @@ export const Sketch = memo(function Sketch(props: Props) {
     return false;
   }
   function press() {
-    if (touched.current) onPick?.(touched.current);
+    if (touched.current) onPick(touched.current);
     touched.current = undefined;
   }
 
@@ -59,14 +58,7 @@ export const Sketch = memo(function Sketch(props: Props) {
         onPress={press}
         style={[styles.picture, {height}]}
       >
-        {layout && (
-          <DiagramView
-            layout={layout}
-            isStale={isStale || !diagram}
-            width={width}
-            height={height}
-          />
-        )}
+        {layout && <DiagramView layout={layout} isStale={!diagram} width={width} height={height} />}
         {!shown && <Hint>{WAITING}</Hint>}
       </Tap>
     </View>

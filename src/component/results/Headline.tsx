@@ -2,6 +2,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import type {ResultField} from '../../types/calculator';
 import {farSide} from '../../utils/engine/usual';
+import {counted} from '../../utils/units/counted';
 import {equivalents} from '../../utils/units/resultText';
 import {HelpButton} from '../controls/HelpButton';
 import {Spread} from '../controls/layout';
@@ -61,7 +62,7 @@ function ExamplesLeft({count, onPress}: {count: number; onPress: () => void}) {
       style={styles.examples}
     >
       <Text variant="small" tone="onPanel" style={styles.centered}>
-        {`${count} ${count === 1 ? 'example' : 'examples'}\nleft`}
+        {`${counted(count, 'example')}\nleft`}
       </Text>
     </Tap>
   );

@@ -4,6 +4,7 @@ import {Hint} from '../../component/controls/layout';
 import {useNotation} from '../../component/theme';
 import type {NumberField} from '../../types/field';
 import {withExample, withInputs} from '../../utils/engine/entries';
+import {counted} from '../../utils/units/counted';
 import {formatMeasure} from '../../utils/units/format';
 import type {Lender, Loan} from '../../utils/vehicles/borrowing';
 import {loansOf} from '../../utils/vehicles/borrowing';
@@ -37,8 +38,7 @@ export function BorrowDialog({
     detail: [
       loan.result,
       loan.isMoved && 'away from ride height',
-      loan.examples > 0 &&
-        `rests on ${loan.examples} ${loan.examples === 1 ? 'example' : 'examples'}`,
+      loan.examples > 0 && `rests on ${counted(loan.examples, 'example')}`,
     ]
       .filter(Boolean)
       .join(' · '),

@@ -53,9 +53,7 @@ export function Drawing({bench: {session, outcome, units}, room, focusedKey, onP
   const hasRoom = height >= LEAST_HEIGHT;
   return (
     <View style={hasRoom && styles.edge}>
-      {hasRoom && (
-        <Sketch {...{diagram, focusedKey, describe, onPick, height}} isStale={!diagram} />
-      )}
+      {hasRoom && <Sketch {...{diagram, focusedKey, describe, onPick, height}} />}
       {outcome.why && (
         <View style={hasRoom && styles.over}>
           <Banner testID="why">{formatMessage(outcome.why, UNITS.none, {unitOf, notation})}</Banner>

@@ -27,13 +27,10 @@ export function useWorkbench(subject: Subject) {
   ) {
     setSolved(outcome.listed);
   }
-  const listed = useMemo(
-    () =>
-      calculator.results.flatMap(
-        ({key}) => [...outcome.listed, ...solved].find(result => result.key === key) ?? [],
-      ),
-    [calculator, outcome, solved],
-  );
+  const listed = useMemo(() => {
+    const known = [...outcome.listed, ...solved];
+    return calculator.results.flatMap(({key}) => known.find(result => result.key === key) ?? []);
+  }, [calculator, outcome, solved]);
 
   return {
     subject,

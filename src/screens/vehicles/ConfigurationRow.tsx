@@ -7,6 +7,7 @@ import {useAppSelector} from '../../store/hooks';
 import type {Configuration, Vehicle} from '../../types/records';
 import {calculatorById} from '../../utils/calculators';
 import {exampleFields} from '../../utils/engine/entries';
+import {counted} from '../../utils/units/counted';
 import {resultLine} from '../../utils/units/resultText';
 import {resolveSetup} from '../../utils/vehicles/inheritance';
 import {useOutcome} from '../hooks/useOutcome';
@@ -15,7 +16,7 @@ import {useUnits} from '../hooks/useUnits';
 const ENDS = {front: 'Front', rear: 'Rear'};
 
 const examplesLine = (count: number) =>
-  count === 0 ? '' : `\nRests on ${count} example ${count === 1 ? 'value' : 'values'}`;
+  count === 0 ? '' : `\nRests on ${counted(count, 'example value')}`;
 
 interface Props {
   readonly vehicle: Vehicle;

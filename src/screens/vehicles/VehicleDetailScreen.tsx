@@ -10,6 +10,7 @@ import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectConfiguration, selectConfigurationsOf, selectVehicle} from '../../store/selectors';
 import type {Configuration} from '../../types/records';
 import {CALCULATORS} from '../../utils/calculators';
+import {counted} from '../../utils/units/counted';
 import {typeLabel} from '../../utils/vehicles/vehicle';
 import type {ScreenProps} from '../routing';
 import {ConfigurationMenu} from './ConfigurationMenu';
@@ -60,7 +61,7 @@ export function VehicleDetailScreen({navigation, route}: ScreenProps<'VehicleDet
               {vehicle.name}
             </Text>
             <Hint testID="configuration-count">
-              {typeLabel(vehicle.type)} · {count} {count === 1 ? 'configuration' : 'configurations'}
+              {typeLabel(vehicle.type)} · {counted(count, 'configuration')}
             </Hint>
             <MeasurementList vehicle={vehicle} />
             <Row>

@@ -2,6 +2,7 @@ import type {Calculator} from '../../types/calculator';
 import type {Inputs, Limits, NumberField} from '../../types/field';
 import type {Sample} from './solveLeads';
 import {crosses, isAnswer, leadAt, NOISE} from './solveLeads';
+import {isUsual} from './usual';
 
 export interface Goal {
   readonly result: string;
@@ -80,7 +81,7 @@ function search(field: NumberField, start: number, missAt: MissAt, isZero: boole
 
   for (let by: number | undefined = 0; by !== undefined; by = next()) {
     const x = valueAt(by);
-    const isUnusual = x < field.usual[0] || x > field.usual[1];
+    const isUnusual = !isUsual(field.usual, x);
     const place = by;
     const after = samples.findIndex(other => other.by > place);
     samples.splice(after < 0 ? samples.length : after, 0, {by, x, miss: missAt(x), isUnusual});

@@ -6,7 +6,7 @@ import {QUANTITIES} from '../units/units';
 /** How many times beyond its usual range a value may lie without a note. */
 const LEEWAY = 1.5;
 
-const isUsual = ([low, high]: Usual, value: number) => value >= low && value <= high;
+export const isUsual = ([low, high]: Usual, value: number) => value >= low && value <= high;
 
 /** Which way a value is far from usual, if it is. Zero, where it is allowed, means "none". */
 export function farSide([low, high]: Usual, value: number): 'below' | 'above' | undefined {

@@ -1,11 +1,10 @@
 // What a graph says of itself. It is part of the exported picture.
 import type {NumberField} from '../../types/field';
 import type {Reader} from '../engine/messages';
+import {counted} from '../units/counted';
 import {formatMeasure} from '../units/format';
 import type {Plot} from './plot';
 import type {GraphReading, Subject} from './reading';
-
-const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 /** The position of the linkage, and whatever else differs from what a reader would assume. */
 function heldFields({calculator, inputs}: Subject, {variables, variable, results}: GraphReading) {

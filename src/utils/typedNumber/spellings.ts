@@ -1,4 +1,5 @@
 import type {Quantity, Unit} from '../../types/units';
+import {DEGREES_PER_RADIAN} from '../geometry/plane';
 import {GRAVITY, UNITS} from '../units/units';
 
 type Spelled = readonly [spellings: readonly string[], unit: Unit];
@@ -35,7 +36,6 @@ const POUND_INCH = times(POUND_FORCE, words('in inch'));
 /** Torsional rates are often quoted as a torque alone. */
 const perDegree = (torques: readonly string[]) => [...torques, ...per(torques, DEGREE)];
 
-const DEGREES_PER_RADIAN = 180 / Math.PI;
 const ARC_MINUTE = typedOnly(1 / 60);
 const ARC_SECOND = typedOnly(1 / 3600);
 const STONE = typedOnly(14 * UNITS.lb.factor);

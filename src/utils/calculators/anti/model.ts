@@ -1,7 +1,7 @@
 // From a form's values to its model: the rules between fields, and what cannot be assembled.
 import type {Refusal} from '../../../types/definition';
 import {broken, cannotAssemble} from '../../engine/definition';
-import {areOneLine, magnitude, minus, SAME_POINT_MM} from '../../geometry/plane';
+import {areOneLine, distance, magnitude, SAME_POINT_MM} from '../../geometry/plane';
 import type {Choices} from './choices';
 import {isAtHub} from './choices';
 import type {Rear, Shared, Squat} from './fields';
@@ -47,10 +47,10 @@ export function drivenSuspensionOf(view: Fixed<Squat>) {
   if (view.axle !== 'chain') return rearSuspensionOf(view);
   const sprockets = sprocketsOf(view);
   const {hub, pivot, front, frontRadius, rearRadius} = sprockets;
-  if (magnitude(minus(pivot, hub)) < SAME_POINT_MM) {
+  if (distance(pivot, hub) < SAME_POINT_MM) {
     return broken('swingarmPivotZMm', 'The swingarm pivot is at the axle itself');
   }
-  const room = magnitude(minus(front, hub)) / (frontRadius + rearRadius);
+  const room = distance(front, hub) / (frontRadius + rearRadius);
   const overlap = 'The sprockets overlap. Check where the front one is, or use a pitch under {0}';
   return room < 1 ? broken('chainPitchMm', overlap, room * view.chainPitchMm) : chain(sprockets);
 }

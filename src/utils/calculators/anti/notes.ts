@@ -1,6 +1,6 @@
 // Likely slips, and parts that cannot be real.
 import {note, withFix} from '../../engine/definition';
-import {areParallel, magnitude, minus} from '../../geometry/plane';
+import {areParallel, distance} from '../../geometry/plane';
 import type {Choices} from './choices';
 import {layoutOf} from './choices';
 import type {Rear, Shared, Squat} from './fields';
@@ -79,7 +79,7 @@ export function chainNotes(bike: Squat) {
   const {hub, pivot} = sprocketsOf(bike);
   return [
     ...buried(bike, ['swingarmPivotZMm', 'frontSprocketZMm']),
-    magnitude(minus(pivot, hub)) < bike.tireRadiusMm &&
+    distance(pivot, hub) < bike.tireRadiusMm &&
       note('swingarmPivotXMm', 'This puts the pivot inside the tire'),
     bike.frontSprocketTeeth > bike.rearSprocketTeeth &&
       note('rearSprocketTeeth', 'The rear sprocket is the smaller one. Are the two swapped?'),

@@ -3,6 +3,7 @@
 import type {Point} from '../../../types/diagram';
 import type {Line} from '../../geometry/plane';
 import {
+  distance,
   lineThrough,
   magnitude,
   minus,
@@ -152,7 +153,7 @@ export function chain(sprockets: Sprockets): Suspension {
     const reach = Math.sign(arm.x) * Math.sqrt(magnitude(arm) ** 2 - (arm.y - travelMm) ** 2);
     const drop = pointAt(arm.x - reach, travelMm);
     const moved = {...sprockets, front: minus(front, drop)};
-    const isClear = magnitude(minus(moved.front, hub)) >= frontRadius + rearRadius;
+    const isClear = distance(moved.front, hub) >= frontRadius + rearRadius;
     if (!(Math.abs(reach) > 0 && isClear)) return undefined;
     return {
       lower: lineThrough(hub, minus(pivot, drop)),

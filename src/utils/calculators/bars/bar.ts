@@ -5,6 +5,7 @@ import {broken, note, withFix} from '../../engine/definition';
 import {choice, size, sizeOrZero} from '../../engine/fields';
 import {SAME_POINT_MM} from '../../geometry/plane';
 import {motionRatioNote, USUAL} from '../commonFields';
+import {positiveOr} from '../positiveOr';
 import type {Bar} from './formula';
 import {boreOf} from './formula';
 
@@ -38,7 +39,7 @@ export const barShown = {
 
 /** A tube's examples follow the outside diameter, so that choosing Tubular breaks no rule. */
 export function boreExamples({outerDiameterMm}: Unchecked<BarFields>) {
-  const outer = typeof outerDiameterMm === 'number' && outerDiameterMm > 0 ? outerDiameterMm : 25;
+  const outer = positiveOr(outerDiameterMm, 25);
   return {
     innerDiameterMm: Math.round(0.72 * outer),
     wallThicknessMm: Math.round(0.28 * outer) / 2,

@@ -1,6 +1,7 @@
 import type {VehicleType} from '../../../types/records';
 import {heldCells} from '../../engine/rows';
 import {loadExamples} from '../load/examples';
+import {positiveOr} from '../positiveOr';
 import type {TypedLeaf} from './fields';
 import {hasOverload, leafRows, leavesOf} from './leafRows';
 
@@ -11,9 +12,6 @@ const STARTS = {
   motorcycle: {leaves: 5, lengthMm: 700, widthMm: 38, thicknessMm: 4.5, eyeHeightMm: 10},
   boat: {leaves: 4, lengthMm: 660, widthMm: 45, thicknessMm: 8, eyeHeightMm: 12},
 };
-
-const numberOr = (value: number | string | undefined, otherwise: number) =>
-  typeof value === 'number' && value > 0 ? value : otherwise;
 
 /** A shackle that hangs a little either side of upright, between the arched and the flat spring. */
 function hangers(values: TypedLeaf, lengthMm: number, isStraight: boolean) {
@@ -41,7 +39,7 @@ export function leafExamples(
   const isPack = values.method === 'pack';
   const isSemi = values.shape === 'semi';
   const isStraight = !isPack && isSemi && values.lengthBy === 'straight';
-  const lengthMm = numberOr(
+  const lengthMm = positiveOr(
     isPack ? leavesOf(values)[0]?.lengthMm : values.lengthMm,
     start.lengthMm,
   );
@@ -53,8 +51,10 @@ export function leafExamples(
     ...load,
     ...hangers(values, lengthMm, isStraight),
     ...heldCells(leafRows, values),
-    leaves: isPack ? numberOr(values.leaves, start.leaves) : start.leaves,
-    tipThicknessMm: Number((0.6 * numberOr(values.thicknessMm, start.thicknessMm)).toPrecision(1)),
+    leaves: isPack ? positiveOr(values.leaves, start.leaves) : start.leaves,
+    tipThicknessMm: Number(
+      (0.6 * positiveOr(values.thicknessMm, start.thicknessMm)).toPrecision(1),
+    ),
     archMm: isStraight ? Math.round(lengthMm / 8) : '',
     // A trailer is known by its weight. Anything else starts on its mass only if that has been given.
     massFrom: vehicleType === 'boat' || (vehicleType && known.massKg) ? 'vehicle' : 'corner',

@@ -2,6 +2,7 @@ import type {Inputs} from '../../../types/field';
 import type {Cells} from '../../../types/rows';
 import {choice, coordinate, optional, size} from '../../engine/fields';
 import {defineRows, rowKey, shownRows} from '../../engine/rows';
+import {positiveOr} from '../positiveOr';
 import type {Leaf, LeafSpring} from './model/spring';
 import {curveLengthOf} from './model/spring';
 
@@ -50,7 +51,7 @@ export const assumedLeaves = (
     archMm: '',
   }));
 
-const sizeOrEmpty = (value: unknown) => (typeof value === 'number' && value > 0 ? value : '');
+const sizeOrEmpty = (value: unknown) => positiveOr(value, '' as const);
 
 /** The spring that the other methods held. A box that had no number leaves its cells empty. */
 function start(values: Inputs): Cells[] {

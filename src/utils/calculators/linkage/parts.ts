@@ -5,7 +5,7 @@ import {band, coil, tireEdgeOn} from '../../drawing/parts';
 import {
   bearingDeg,
   between,
-  magnitude,
+  distance,
   minus,
   plus,
   polar,
@@ -50,7 +50,7 @@ export type Side = ReturnType<typeof placeSide>;
 export function sideParts(corner: Corner, side: Side) {
   const {patch, hub, lowerInner, lowerOuter, upperInner, upperOuter, spring} = side;
   const {radius, width} = tireOf(corner);
-  const coilMm = 0.2 * magnitude(minus(lowerOuter, lowerInner));
+  const coilMm = 0.2 * distance(lowerOuter, lowerInner);
   const strutSeat = between(upperOuter, upperInner, 0.4);
   return [
     tireEdgeOn(hub, width, 2 * radius, bearingDeg(patch, hub) - 90),

@@ -11,14 +11,6 @@ export function strutShortening(top: Point, pose: Pose) {
   return up * pose.upperX - outward * pose.upperY;
 }
 
-export interface SpringPose {
-  /** Its mount on the arm, from the arm's pivot. */
-  readonly x: number;
-  readonly y: number;
-  readonly lengthMm: number;
-  readonly shortening: number;
-}
-
 /**
  * The mount swings with the arm, at the ball joint's speed across the arm ÷ the arm's length. By
  * virtual work, the spring shortens at that rate × its leverage about the pivot.
@@ -33,13 +25,14 @@ export function springOn({lowerInner, lowerOuter}: Corner, {onArm, top}: SpringM
   const topX = top.x - pivotX;
   const topY = top.y - pivotY;
 
-  return ({lowerX, lowerY, rise, slide, slideRate, turnRate}: Pose): SpringPose => {
+  return ({lowerX, lowerY, rise, slide, slideRate, turnRate}: Pose) => {
     const up = 1 + turnRate * (pivotX + lowerX - slide);
     const outward = slideRate - turnRate * (pivotY + lowerY - rise);
     const swingRate = (lowerX * up - lowerY * outward) / armSquared;
+    // The mount on the arm, from the arm's pivot.
     const x = along * lowerX - across * lowerY;
     const y = along * lowerY + across * lowerX;
     const lengthMm = Math.hypot(topX - x, topY - y);
-    return {x, y, lengthMm, shortening: (swingRate * (x * topY - y * topX)) / lengthMm};
+    return {lengthMm, shortening: (swingRate * (x * topY - y * topX)) / lengthMm};
   };
 }

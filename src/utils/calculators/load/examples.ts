@@ -1,4 +1,5 @@
 import type {VehicleType} from '../../../types/records';
+import {positiveOr} from '../positiveOr';
 import type {TypedLoad} from './fields';
 
 /** Model-written. `place` is the added load's, as a share of the wheelbase. */
@@ -9,16 +10,13 @@ const STARTS = {
   boat: {massKg: 900, frontWeightPct: 10, wheelbaseMm: 4000, unsprungKg: 30, place: -0.1},
 };
 
-const numberOr = (value: number | string | undefined, otherwise: number) =>
-  typeof value === 'number' && value > 0 ? value : otherwise;
-
 const twoDigits = (value: number) => Number(value.toPrecision(2));
 
 /** Examples that fit the vehicle, and `cornerKg` for the calculator's own corner mass. */
 export function loadExamples(load: TypedLoad, vehicleType: VehicleType, known: Partial<TypedLoad>) {
   const {unsprungKg, place, ...start} = STARTS[vehicleType];
-  const massKg = numberOr(known.massKg, start.massKg);
-  const frontWeightPct = numberOr(known.frontWeightPct, start.frontWeightPct);
+  const massKg = positiveOr(known.massKg, start.massKg);
+  const frontWeightPct = positiveOr(known.frontWeightPct, start.frontWeightPct);
   const wheelsOnAxle = vehicleType === 'motorcycle' ? 1 : 2;
 
   const axleKg = (massKg * (load.axle === 'front' ? frontWeightPct : 100 - frontWeightPct)) / 100;
@@ -32,7 +30,7 @@ export function loadExamples(load: TypedLoad, vehicleType: VehicleType, known: P
       wheelsOnAxle,
       axleMassKg: twoDigits(axleKg),
       unsprungMassKg,
-      addedBehindAxleMm: twoDigits(place * numberOr(known.wheelbaseMm, start.wheelbaseMm)),
+      addedBehindAxleMm: twoDigits(place * positiveOr(known.wheelbaseMm, start.wheelbaseMm)),
     } as const,
   };
 }
