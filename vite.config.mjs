@@ -1,4 +1,3 @@
-import {fileURLToPath} from 'node:url';
 import {defineConfig} from 'vite';
 
 const extensions = [
@@ -47,27 +46,9 @@ const preloadLaterScripts = {
       })),
 };
 
-const WEB_INDEX = fileURLToPath(
-  new URL('node_modules/react-native-web/dist/index.js', import.meta.url),
-);
-
-/**
- * Gives each importer its own copy of the index, of which `lazyBarrel` loads only what is used.
- * With one index for all, every component that any screen uses would be set up at launch.
- */
-const indexForEachImporter = {
-  name: 'index-for-each-importer',
-  apply: 'build',
-  enforce: 'pre',
-  resolveId: (id, importer) =>
-    id === 'react-native-web'
-      ? {id: `${WEB_INDEX}?${Buffer.from(importer).toString('hex')}`, moduleSideEffects: false}
-      : undefined,
-};
-
 export default defineConfig(({mode}) => ({
   base: './',
-  plugins: [indexForEachImporter, preloadLaterScripts],
+  plugins: [preloadLaterScripts],
   define: {__DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis'},
   resolve: {alias: [{find: /^react-native$/, replacement: 'react-native-web'}], extensions},
   oxc: {jsx: {runtime: 'automatic'}},
@@ -78,7 +59,6 @@ export default defineConfig(({mode}) => ({
     modulePreload: false,
     rolldownOptions: {
       moduleTypes,
-      experimental: {lazyBarrel: true},
       output: {codeSplitting: {groups: SCRIPTS}},
       checks: {moduleLevelDirective: false},
     },

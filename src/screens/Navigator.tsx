@@ -1,5 +1,6 @@
 import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {PropsWithChildren} from 'react';
 import {Platform} from 'react-native';
 import {useTheme} from '../component/theme';
@@ -7,8 +8,9 @@ import {FONTS} from '../component/theme/tokens';
 import type {Routes} from '../types/routes';
 import {Boundary} from './Boundary';
 import * as later from './laterScreens';
-import {Stack} from './Stack';
 import {HomeScreen} from './vehicles/HomeScreen';
+
+const Stack = createNativeStackNavigator<Routes>();
 
 // iOS picks the face from the family by weight. Elsewhere the file is the bold face already.
 const TITLE_WEIGHT = Platform.OS === 'ios' ? 'bold' : 'normal';

@@ -3,7 +3,7 @@ import type {Calculator, Outcome} from '../../types/calculator';
 import type {Inputs} from '../../types/field';
 import type {VehicleType} from '../../types/records';
 import {fieldIssues, numberFields} from '../../utils/engine/form';
-import {farSide} from '../../utils/engine/usual';
+import {farSide} from '../../utils/units/usual';
 import {CANNOT_ASSEMBLE} from '../../utils/units/resultText';
 
 /** Why there is no result, in a line. */
