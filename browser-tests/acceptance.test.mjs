@@ -48,7 +48,7 @@ scenario('5: a vehicle made from a name alone is on Home, and survives a restart
 scenario('6: thirty configurations are all listed', async app => {
   await app.newVehicle({name: 'Track car'});
   for (let count = 0; count < 30; count++) {
-    await app.tap('add-configuration', 'calculator-antiDive');
+    await app.add('antiDive');
     await app.find('headline').waitFor();
     await app.back();
   }
@@ -105,7 +105,7 @@ scenario('9: help for the spring rate opens with the network off', async app => 
 
 scenario('10: deleting a vehicle asks first, and takes its configurations', async app => {
   await app.newVehicle({name: 'Track car'});
-  await app.tap('add-configuration', 'calculator-coilSpring');
+  await app.add('coilSpring', 'front');
   await app.type({activeCoils: '5'});
   await app.back();
   await app.tap('edit-vehicle', 'delete', 'cancel', 'delete', 'confirm');

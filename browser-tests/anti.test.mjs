@@ -8,14 +8,23 @@ scenario('a kit car’s anti-dive, from its wishbone pivots', async app => {
     frontBrakePct: '62/38',
     wheelbaseMm: '2340',
     cgHeightMm: '430',
+    trackMm: '1400',
     lowerAxleXMm: '-8',
+    lowerAxleYMm: '700',
     lowerAxleZMm: '165',
+    lowerFrontXMm: '-150',
+    lowerFrontYMm: '280',
     lowerFrontZMm: '182',
+    lowerRearYMm: '280',
     lowerRearZMm: '190',
     lowerPivotSpanMm: '330',
     upperAxleXMm: '12',
+    upperAxleYMm: '700',
     upperAxleZMm: '400',
+    upperFrontXMm: '-100',
+    upperFrontYMm: '380',
     upperFrontZMm: '381',
+    upperRearYMm: '380',
     upperRearZMm: '372',
     upperPivotSpanMm: '220',
   });
@@ -68,7 +77,7 @@ scenario(
 
 scenario('a motorcycle’s anti-dive starts on a fork', async app => {
   await app.newVehicle({name: 'Bike'}, 'motorcycle');
-  await app.tap('add-configuration', 'calculator-antiDive');
+  await app.add('antiDive');
   await app.holds('armAngleDeg', '-25');
   await app.holds('cgHeightMm', '650');
 });

@@ -33,7 +33,7 @@ scenario('a fraction is echoed, and is red only once it is left unfinished', asy
       document.activeElement.selectionStart,
       document.activeElement.selectionEnd,
     ];
-    assert.deepEqual(await app.page.evaluate(focus), ['input-coilDiameterMm', 0, 3]);
+    assert.deepEqual(await app.page.evaluate(focus), ['input-coilDiameterMm-outside', 0, 0]);
   });
 });
 
@@ -74,9 +74,9 @@ scenario(
   'the headline stays in sight at the last box, in the room that a keyboard leaves',
   async app => {
     await app.quickCalc('wishbone');
-    await app.tap('input-travelMm');
+    await app.tap('section-move', 'input-travelMm');
     await app.type({travelMm: '-900'});
-    await app.shows('headline-caption', 'Geometry cannot be assembled at this position');
+    await app.shows('headline-trouble', 'Geometry cannot be assembled at this position');
     for (const id of ['result-rollCenterHeightMm', 'input-travelMm']) {
       const {y, height} = await app.find(id).boundingBox();
       assert.ok(y >= 0 && y + height <= 340, id);
@@ -108,8 +108,7 @@ scenario(
   'job: 12 mm wire on a 2 1/2 in bore with 6 coils is 454.5 lb/in and 8.12 kg/mm',
   async app => {
     await app.quickCalc('coilSpring');
-    await app.tap('option-diameterAt-inside');
-    await app.type({wireDiameterMm: '12mm', coilDiameterMm: '2 1/2"', activeCoils: '6'});
+    await app.type({wireDiameterMm: '12mm', 'coilDiameterMm-inside': '2 1/2"', activeCoils: '6'});
     await app.shows('result-rateNPerMm', /^454\.5\d lb\/in$/);
     await app.shows('equivalents', /8\.12 kg\/mm/);
   },
@@ -118,8 +117,8 @@ scenario(
 
 scenario('job: a .188 in wall takes 19.6 % off a solid 1-1/8 in bar', async app => {
   await app.quickCalc('antiRollBar');
-  await app.type({outerDiameterMm: '1-1/8"'});
-  await app.tap('set-baseline', 'option-section-tubular', 'option-boreBy-wall');
+  await app.type({outerDiameterMm: '1-1/8"', bushSpacingMm: ''});
+  await app.tap('option-construction-separate', 'set-baseline', 'option-section-tubular');
   await app.type({wallThicknessMm: '.188"'});
   await app.shows('difference-rateNPerMm', /\(−19\.6 %\)/);
   await app.shows('difference-rollStiffnessNmPerDeg', /\(−19\.6 %\)/);

@@ -5,6 +5,11 @@ import {preview} from 'vite';
 
 const CHROMIUM = 'command -v chromium || command -v chromium-browser || command -v google-chrome';
 
+/** A browser takes the focus from a box when anything else is tapped, and a phone does not. */
+function keepFocusOnTaps() {
+  addEventListener('mousedown', event => event.target.matches('input') || event.preventDefault());
+}
+
 export async function startBrowser(outDir = 'dist') {
   const server = await preview({
     base: '/any/folder/',
@@ -36,6 +41,8 @@ async function openApp(browser, url, {stored, textScale, slowdown, beforeLoad, .
     await page.goto(`${url}empty`);
     await page.evaluate(items => void Object.assign(localStorage, items), stored);
   }
+
+  await page.addInitScript(keepFocusOnTaps);
 
   const problems = [];
   page.on('pageerror', error => problems.push(error.message));
@@ -71,6 +78,13 @@ async function openApp(browser, url, {stored, textScale, slowdown, beforeLoad, .
       await find('quick-calc').waitFor();
     },
     quickCalc: id => app.tap('quick-calc', `calculator-${id}`),
+    /** Adds a configuration to the vehicle on screen. A part that can be at either end needs one. */
+    add: (id, end) =>
+      app.tap('add-configuration', `calculator-${id}`, ...(end ? [`option-axle-${end}`] : [])),
+    /** Presses Next in each of these boxes, which accepts its example. */
+    async accept(...keys) {
+      for (const key of keys) await find(`input-${key}`).press('Enter');
+    },
     async newVehicle(texts, type = 'car') {
       await app.tap('new-vehicle', `option-type-${type}`);
       await app.type(texts);

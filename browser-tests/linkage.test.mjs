@@ -8,7 +8,7 @@ scenario('job: a kit car’s coilover rate, from the spring’s mounts', async a
     frontWeightPct: '50',
     trackFrontMm: '1340',
   });
-  await app.tap('add-configuration', 'calculator-wishbone');
+  await app.add('wishbone', 'front');
   await app.type({
     staticCamberDeg: '-0.5',
     lowerInnerYMm: '215',
@@ -28,24 +28,25 @@ scenario('job: a kit car’s coilover rate, from the spring’s mounts', async a
 
   // The instant center is 1394.7 mm left, so the ball joint rises 0.9734 of the wheel. The spring's
   // line passes 262.1 mm from the pivot of a 400 mm arm.
-  await app.tap('option-springMount-lower');
+  await app.tap('section-spring');
   await app.type({
     springArmYMm: '540',
     springArmZMm: '185',
     springTopYMm: '335',
     springTopZMm: '430',
   });
-  await app.shows('pinned-motionRatio', /0\.64/);
+  await app.shows('result-motionRatio', /0\.64/);
   await app.shows('result-springLengthMm', '319.45 mm');
   await app.counts('examples-left', 0);
   await app.tap('save');
   await app.back();
 
   // 155 kg × (2π × 1.8 Hz)² ÷ 0.63777². The ratio as it is shown would give 48.4.
-  await app.tap('add-configuration', 'calculator-springFrequency', 'borrow-motionRatio');
+  await app.add('springFrequency', 'front');
+  await app.tap('borrow-motionRatio');
   await app
     .find(/^choose-/)
-    .filter({hasText: 'Wishbone'})
+    .filter({hasText: 'Front wishbone'})
     .click();
   await app.type({unsprungMassKg: '25'});
   await app.tap('open-solve');
@@ -60,7 +61,7 @@ scenario(
   'past its lock, steering keeps the ideal angle and the circle, and gives the lock',
   async app => {
     await app.quickCalc('steering');
-    await app.shows('pinned-ackermannToeOutPct', /partial/);
+    await app.shows('headline', /partial/);
 
     // The inner arm lines up with its rod once the rack has moved 93.6 mm.
     await app.type({outerAngleDeg: '45'});
@@ -70,15 +71,15 @@ scenario(
 
     await app.type({outerAngleDeg: '30', armAngleDeg: '-10'});
     await app.counts('why', 0);
-    await app.shows('pinned-ackermannToeOutPct', /reverse/);
+    await app.shows('headline', /reverse/);
   },
 );
 
 scenario('the tie rod’s length waits for the spacing at the arms', async app => {
   await app.quickCalc('steering');
   await app.type({armAngleDeg: '0', rackOffsetMm: '140'});
+  await app.tap('section-tieRod');
   await app.shows('result-tieRodLengthMm', '—');
-  await app.tap('more');
   await app.type({armPivotSpacingMm: '1366'});
   await app.shows('result-tieRodLengthMm', '333.00 mm');
 });

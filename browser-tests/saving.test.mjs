@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import {scenario} from './scenario.mjs';
 
+const COIL = {wireDiameterMm: '12', coilDiameterMm: '100', activeCoils: '8'};
 const STAMP = {version: 1, createdAt: '2027-01-01', updatedAt: '2027-01-01'};
 const CARS = Array.from({length: 20}, (_, index) => `Car ${index}`);
 const MANY_CARS = {
@@ -11,14 +12,16 @@ const MANY_CARS = {
 
 scenario('a draft survives a restart; Revert drops it and Save commits it', async app => {
   await app.newVehicle({name: 'Track car'});
-  await app.tap('add-configuration', 'calculator-coilSpring', 'accept-examples', 'save');
-  await app.shows('difference-rateNPerMm', 'Saved');
+  await app.add('coilSpring', 'front');
+  await app.type(COIL);
+  await app.tap('save');
+  await app.shows('saved-state', 'Saved');
   await app.type({activeCoils: '4'});
   await app.restart();
   await app.tap('vehicle-row');
-  await app.shows('configuration-row', /25\.69 N\/mm · has unsaved changes$/);
+  await app.shows('configuration-row', /25\.69 N\/mm\nIt has unsaved changes$/);
   await app.tap('configuration-row');
-  await app.shows('difference-rateNPerMm', 'Unsaved changes: +25.69 N/mm (+100.0 %)');
+  await app.shows('difference-rateNPerMm', 'From saved: +25.69 N/mm (+100.0 %)');
   await app.tap('revert');
   await app.holds('activeCoils', '8');
 
@@ -27,7 +30,7 @@ scenario('a draft survives a restart; Revert drops it and Save commits it', asyn
   await app.shows('error-save', /^Not saved/);
   await app.type({activeCoils: '16'});
   await app.tap('save');
-  await app.shows('difference-rateNPerMm', 'Saved');
+  await app.shows('saved-state', 'Saved');
   await app.restart();
   await app.tap('vehicle-row');
   await app.shows('configuration-row', /12\.85 N\/mm$/);
@@ -35,7 +38,9 @@ scenario('a draft survives a restart; Revert drops it and Save commits it', asyn
 
 scenario('Save as leaves the original; Duplicate, Rename and Delete do as they say', async app => {
   await app.newVehicle({name: 'Track car'});
-  await app.tap('add-configuration', 'calculator-coilSpring');
+  await app.add('coilSpring', 'front');
+  await app.type(COIL);
+  await app.tap('save');
   await app.type({activeCoils: '4'});
   await app.tap('save-as');
   await app.type({name: '<b>剛い</b>'});
@@ -52,11 +57,11 @@ scenario('Save as leaves the original; Duplicate, Rename and Delete do as they s
   await app.shows('configuration-row', /^Stock/);
   const rows = await app.find('configuration-row').allInnerTexts();
   assert.deepEqual(
-    rows.map(row => row.replace(/\nRests on .*/, '')),
+    rows.map(row => row.replace(/\nFront · .*/, '')),
     [
       'Stock\nSpring rate 25.69 N/mm',
       '<b>剛い</b>\nSpring rate 51.39 N/mm',
-      'Coil spring 2\nSpring rate 25.69 N/mm',
+      'Front coil springs 2\nSpring rate 25.69 N/mm',
     ],
   );
   await app.tap('configuration-menu', 'choose-delete', 'confirm');
@@ -67,7 +72,7 @@ scenario(
   'an inherited field is marked, overridden, handed back, and follows the vehicle',
   async app => {
     await app.newVehicle({name: 'Kit car', wheelbaseMm: '2400'});
-    await app.tap('add-configuration', 'calculator-steering');
+    await app.add('steering');
     await app.shows('inherited-wheelbaseMm', 'From the vehicle');
     await app.type({wheelbaseMm: '3000'});
     await app.shows('result-turningCircleMm', '12.00 m');
@@ -103,7 +108,7 @@ scenario(
       assert.ok(y > 0 && y + height <= 480);
     };
     await app.quickCalc('springFrequency');
-    await app.tap('save-as');
+    await app.tap('save-as', 'option-axle-front');
     await app.page.getByText('Car 9').filter({visible: true}).click();
     await app.shows('save', 'Save to Car 9');
     await saveIsInSight();
@@ -128,7 +133,7 @@ scenario('a Quick calc loses last time’s numbers neither to a choice nor to Re
   await app.type({activeCoils: '4'});
   await reopen();
   await app.holds('activeCoils', '8');
-  await app.tap('option-diameterAt-inside');
+  await app.tap('section-bind');
   await reopen();
   await app.type({activeCoils: '6'});
   await app.tap('restore');
@@ -136,7 +141,10 @@ scenario('a Quick calc loses last time’s numbers neither to a choice nor to Re
   await reopen();
   await app.tap('restore');
   await app.holds('activeCoils', '4');
-  await app.tap('restore-earlier', 'choose-0');
+  await app.type({wireDiameterMm: '11'});
+  await app.tap('restore-earlier');
+  await app.shows('choose-1', /Active coils 6/);
+  await app.tap('choose-1');
   await app.holds('activeCoils', '6');
 });
 
@@ -148,4 +156,48 @@ scenario('settings apply at once and are kept', async app => {
   await app.shows('result-rateNPerMm', '147 lb/in');
   const ink = await app.find('input-wireDiameterMm').evaluate(box => getComputedStyle(box).color);
   assert.equal(ink, 'rgb(238, 241, 243)');
+});
+
+scenario(
+  'a Quick calc’s end is asked as it is saved, and gives its name and its track',
+  async app => {
+    await app.newVehicle({name: 'Kit car', trackFrontMm: '1400', trackRearMm: '1460'});
+    await app.back();
+    await app.quickCalc('wishbone');
+    await app.tap('save-as', 'save');
+    await app.shows('error-save', /end|front/i);
+    await app.tap('option-axle-rear', 'save');
+    await app.shows('configuration-name', /^Rear wishbones/);
+    await app.holds('trackMm', '1460');
+  },
+);
+
+scenario('saving the rear shock as a front one keeps the rear', async app => {
+  await app.newVehicle({name: 'Bike'}, 'motorcycle');
+  await app.add('springFrequency', 'rear');
+  await app.type({springRateNPerMm: '95'});
+  await app.tap('save', 'option-axle-front');
+  await app.type({springRateNPerMm: '9'});
+  await app.tap('save');
+  await app.shows('configuration-name', /^Front springs/);
+  await app.back();
+  await app.shows('configuration-row', /^Rear springs\nRear · 95 N\/mm\n(?![^]*unsaved)/);
+  await app.counts('configuration-row', 2);
+});
+
+scenario('each end’s last Quick calc is offered, and the wrong end says so', async app => {
+  await app.tap('quick-calc');
+  for (const [end, springRateNPerMm] of [
+    ['front', '80'],
+    ['rear', '60'],
+  ]) {
+    await app.tap('calculator-springFrequency', `option-axle-${end}`);
+    await app.type({springRateNPerMm});
+    await app.tap('more');
+    await app.type({trackMm: '1500'});
+    await app.back();
+  }
+  await app.tap('calculator-antiRollBar', 'section-balance', 'borrow-frontSpringRollNmPerDeg');
+  await app.shows('choose-0', /\(front\)[^]*80 N\/mm/);
+  await app.shows('choose-1', /From the rear, and this box is for the front/);
 });

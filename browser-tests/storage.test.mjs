@@ -32,7 +32,7 @@ function fillStorage() {
 
 scenario('a failed write is reported, and never shown as saved', async app => {
   await app.newVehicle({name: 'Track car'});
-  await app.tap('add-configuration', 'calculator-coilSpring');
+  await app.add('coilSpring', 'front');
   await app.page.evaluate(() => {
     Storage.prototype.setItem = () => {
       throw new DOMException('Full', 'QuotaExceededError');
@@ -42,7 +42,7 @@ scenario('a failed write is reported, and never shown as saved', async app => {
   await app.shows('storage-notice', /could not be stored/);
   await app.tap('save');
   await app.shows('error-save', /^Not saved/);
-  await app.shows('difference-rateNPerMm', /^Unsaved changes/);
+  await app.shows('saved-state', 'Unsaved changes');
 });
 
 scenario(
@@ -71,7 +71,7 @@ scenario(
 
 scenario('a save keeps what another tab did to the vehicle and to the name', async app => {
   await app.newVehicle({name: 'Kit car', wheelbaseMm: '2400'});
-  await app.tap('add-configuration', 'calculator-steering');
+  await app.add('steering');
   await app.type({outerAngleDeg: '30'});
   await inAnotherTab(app, 'edit-vehicle', ['wheelbaseMm', '2500'], 'save');
   await inAnotherTab(app, 'configuration-menu', 'choose-rename', ['name', 'Lock'], 'confirm');
@@ -87,7 +87,7 @@ scenario(
   'a save brings back nothing that another tab deleted, and Save as keeps the work',
   async app => {
     await app.newVehicle({name: 'Kit car', wheelbaseMm: '2400'});
-    await app.tap('add-configuration', 'calculator-steering');
+    await app.add('steering');
     await app.type({outerAngleDeg: '25'});
     await inAnotherTab(app, 'edit-vehicle', 'delete', 'confirm');
     await app.tap('save');
@@ -122,7 +122,7 @@ scenario(
 
 scenario('a configuration opens as another tab has saved it', async app => {
   await app.newVehicle({name: 'Track car'});
-  await app.tap('add-configuration', 'calculator-coilSpring');
+  await app.add('coilSpring', 'front');
   await app.back();
   const other = await app.context.newPage();
   await other.goto(app.page.url());
@@ -130,7 +130,7 @@ scenario('a configuration opens as another tab has saved it', async app => {
   for (const id of ['vehicle-row', 'configuration-row']) await find(id).click();
   await find('input-wireDiameterMm').fill('14.25');
   await find('save').click();
-  await find('headline').getByText('Saved', {exact: true}).waitFor();
+  await find('saved-state').getByText('Saved', {exact: true}).waitFor();
   await other.close();
   await app.tap('configuration-row');
   await app.holds('wireDiameterMm', '14.25');

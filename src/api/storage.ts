@@ -10,6 +10,7 @@ export const deviceStorage: KeyValueStorage = {
     if (text === undefined) throw new Error(`Could not read "${key}"`);
     return text ?? undefined;
   },
+  // These answer true even if the write fails, so the store reads each write back instead.
   set: (key, text) => void mmkv.setString(key, text),
   delete: key => void mmkv.removeItem(key),
   keys: async () => (await mmkv.indexer.getKeys()) ?? [],

@@ -1,7 +1,9 @@
 import {useEffect, useMemo, useState} from 'react';
 import {
   AppState,
+  Keyboard,
   KeyboardAvoidingView,
+  Platform,
   StatusBar,
   useColorScheme,
   useWindowDimensions,
@@ -43,6 +45,13 @@ export function Shell() {
     const listener = AppState.addEventListener('change', () => void dispatch(flush()));
     return () => listener.remove();
   }, [dispatch]);
+
+  // Android's Back hides the keyboard and leaves the box focused, so that a tap would select nothing.
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const listener = Keyboard.addListener('keyboardDidHide', () => Keyboard.dismiss());
+    return () => listener.remove();
+  }, []);
 
   return (
     <ThemeContext value={theme}>

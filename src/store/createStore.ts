@@ -11,7 +11,7 @@ import {configurations, drafts, settings, sweeps, vehicles} from './tables';
 import {tableStorage} from './tableStorage';
 
 /** The tables that a save or a delete can change. */
-interface Garage {
+interface Tables {
   readonly vehicles: TableState<Vehicle>;
   readonly configurations: TableState<Configuration>;
   readonly drafts: TableState<Draft>;
@@ -21,9 +21,9 @@ interface Services {
   /** Writes all that is pending. It resolves even if a write fails: see `health.unwritten`. */
   readonly flush: () => Promise<unknown>;
   /** The state with what other windows of the browser build have written. It changes nothing. */
-  readonly latest: <Own extends Garage>(own: Own) => Own;
+  readonly latest: <Own extends Tables>(own: Own) => Own;
   /** The same for the drafts alone, which is cheap enough for each keystroke. */
-  readonly latestDrafts: (own: Garage['drafts']) => Garage['drafts'];
+  readonly latestDrafts: (own: Tables['drafts']) => Tables['drafts'];
 }
 
 function persisted<Item extends {readonly id: string}>(

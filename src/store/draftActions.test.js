@@ -1,4 +1,5 @@
-import {keepDraft, selectDraft, selectRestorable, shelveDraft} from './draftActions';
+import {newId} from '../api/ids';
+import {keepDraft, keepQuickCalc, selectDraft, selectRestorable} from './draftActions';
 import {newConfiguration, saveAs} from './garageActions';
 import {launch, stocked, typed} from './testing/launch';
 
@@ -8,8 +9,7 @@ const rate = springRateNPerMm => typed({springRateNPerMm});
 /** Starts the app, enters these in the Quick calc, and closes the app. */
 async function visit(storage, entries) {
   const app = await launch(storage);
-  app.dispatch(shelveDraft(ID));
-  app.dispatch(keepDraft(ID, entries));
+  app.dispatch(keepQuickCalc(ID, newId(), entries));
   await app.flush();
 }
 
@@ -31,7 +31,7 @@ test('a restart in mid-edit keeps the draft and the saved values; a keystroke wr
   const again = await launch(storage);
   expect(again.select(selectDraft, id).inputs.widthMm).toBe('2 1/');
   expect(again.named('Rear pack').inputs.widthMm).toBe(60);
-  again.dispatch(keepDraft(id, typed(inputs)));
+  again.dispatch(keepDraft(id, undefined));
   expect(again.select(selectDraft, id)).toBeUndefined();
 });
 
@@ -45,6 +45,22 @@ describe('a Quick calc', () => {
     expect(await onOfferAfter(rate(1), rate(2), rate(1), rate(1))).toEqual([rate(1), rate(2)]);
   });
 
+  test('keeps one set for each visit, however much is typed in it', async () => {
+    const app = await launch(stocked());
+    for (const typing of [1, 12, 125]) app.dispatch(keepQuickCalc(ID, 'now', rate(typing)));
+    expect(app.select(selectRestorable, ID)).toEqual([rate(125)]);
+  });
+
+  test('loses no set to Restore and Undo when its history is full', async () => {
+    const storage = stocked();
+    for (const value of [1, 2, 3, 4, 5, 6]) await visit(storage, rate(value));
+    const app = await launch(storage);
+    for (const entries of [rate(3), typed({}), rate(1), typed({})]) {
+      app.dispatch(keepQuickCalc(ID, 'now', entries));
+    }
+    expect(app.select(selectRestorable, ID)).toEqual([1, 3, 6, 5, 4, 2].map(rate));
+  });
+
   test('never loses typed numbers to taps on choices', async () => {
     const taps = [1, 2].flatMap(wheelsOnAxle =>
       [{}, {axle: 'front'}, {axle: 'rear'}, {massFrom: 'vehicle'}].map(more =>
@@ -52,15 +68,14 @@ describe('a Quick calc', () => {
       ),
     );
     const offered = await onOfferAfter(rate(1), ...taps);
-    expect(offered.slice(0, 2)).toEqual([rate(1), taps.at(-1)]);
+    expect(offered).toEqual([rate(1)]);
   });
 
   test('keeps what another tab typed', async () => {
     const storage = stocked();
     const tab = await launch(storage);
     await visit(storage, rate(1));
-    tab.dispatch(shelveDraft(ID));
-    tab.dispatch(keepDraft(ID, rate(2)));
+    tab.dispatch(keepQuickCalc(ID, 'tab', rate(2)));
     await tab.flush();
     expect((await launch(storage)).select(selectRestorable, ID)).toEqual([rate(2), rate(1)]);
   });
@@ -73,8 +88,9 @@ describe('a Quick calc', () => {
     await visit(storage, rate(1));
     await visit(storage, rate(2));
     const app = await launch(storage);
-    const source = {calculator: 'springFrequency', name: 'Ride', ...entries, fallbacks: {}};
-    const copy = newConfiguration(app.named('Track car').id, source);
+    const vehicleId = app.named('Track car').id;
+    const own = {vehicleId, calculator: 'springFrequency', name: 'Ride', fallbacks: {}};
+    const copy = newConfiguration(own, entries);
     await app.dispatch(saveAs(copy, {calculatorId: 'springFrequency', entries}));
     expect((await launch(storage)).select(selectRestorable, ID)).toEqual(expected);
   });
@@ -83,10 +99,10 @@ describe('a Quick calc', () => {
 test('typing on in a Quick calc keeps what another tab typed in it meanwhile', async () => {
   const storage = stocked();
   const first = await launch(storage);
-  first.dispatch(keepDraft(ID, rate(11)));
+  first.dispatch(keepQuickCalc(ID, 'first', rate(11)));
   await first.flush();
   await visit(storage, rate(22));
-  first.dispatch(keepDraft(ID, rate(33)));
+  first.dispatch(keepQuickCalc(ID, 'first', rate(33)));
   await first.flush();
   expect((await launch(storage)).select(selectRestorable, ID)).toEqual([33, 22, 11].map(rate));
 });

@@ -1,82 +1,74 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {shallowEqual} from 'react-redux';
 import type {Draft, Entries} from '../types/records';
-import type {Subject} from '../types/routes';
-import {calculatorById, CALCULATORS} from '../utils/calculators';
-import {isSameWork} from '../utils/vehicles/sameWork';
+import type {FormAddress, Snapshot} from '../types/routes';
+import {calculatorById} from '../utils/calculators';
+import {allFields} from '../utils/engine/sweep';
+import {entriesOf} from '../utils/form/entries';
+import {hasSameInputs} from '../utils/form/sameWork';
 import type {State, Thunk} from './createStore';
-import {selectConfiguration} from './selectors';
 import {drafts} from './tables';
 
-const MOST_EARLIER = 5;
-const NO_ENTRIES: Entries = {inputs: {}, examples: {}};
+/** How many sets of numbers a Quick calc keeps, with its present one. */
+const MOST_SETS = 6;
+const QUICK = 'quick:';
 
-export const draftIdOf = ({calculatorId, configurationId}: Subject) =>
-  configurationId ?? `quick:${calculatorId}`;
+export const draftIdOf = ({calculatorId, configurationId}: FormAddress) =>
+  configurationId ?? QUICK + calculatorId;
 
 export const selectDraft = (state: State, id: string) => state.drafts.records[id];
 
-export const sameEntries = (a: Entries, b: Entries) =>
-  shallowEqual(a.inputs, b.inputs) && shallowEqual(a.examples, b.examples);
-
-const isBlank = ({inputs}: Entries) => Object.keys(inputs).length === 0;
-
-/** A choice can be a number too, as the wheels on an axle are. */
-function hasTypedNumber(draftId: string, {inputs}: Entries) {
-  const calculator = CALCULATORS.find(({id}) => draftIdOf({calculatorId: id}) === draftId);
-  const isChoice = (key: string) =>
-    calculator?.fields.some(field => field.key === key && field.kind === 'choice');
-  return Object.entries(inputs).some(([key, value]) => typeof value === 'number' && !isChoice(key));
-}
-
-/** Each set once, newest first. One with no typed number comes after all that have some. */
-function setsOf({id, inputs, examples, earlier = []}: Draft): Entries[] {
-  const sets = [{inputs, examples}, ...earlier].filter(
-    (set, index, all) => !isBlank(set) && all.findIndex(other => sameEntries(set, other)) === index,
+/** Choices alone are not worth keeping, and nor is a count of rows that nobody typed in. */
+function hasTypedNumber(id: string, {inputs, examples}: Entries) {
+  const calculator = calculatorById(id.slice(QUICK.length));
+  const {rowSet} = calculator;
+  const counter = rowSet?.shown({...examples, ...inputs}) && rowSet.countKey;
+  return allFields(calculator).some(
+    ({key, kind}) => kind === 'number' && key !== counter && (inputs[key] ?? '') !== '',
   );
-  const typed = sets.filter(set => hasTypedNumber(id, set));
-  return [...typed, ...sets.filter(set => !typed.includes(set))];
 }
+
+/** Each set of typed numbers once, newest first. */
+const distinct = (id: string, sets: readonly Entries[]) =>
+  sets.filter(
+    (set, index) =>
+      hasTypedNumber(id, set) && sets.findIndex(other => hasSameInputs(set, other)) === index,
+  );
+
+const setsOf = (draft: Draft | undefined) =>
+  draft ? distinct(draft.id, [entriesOf(draft), ...(draft.earlier ?? [])]) : [];
 
 /** What a Quick calc can restore. It includes the present entries, which may be those on screen. */
-export const selectRestorable = createSelector([selectDraft], draft =>
-  draft ? setsOf(draft) : [],
-);
+export const selectRestorable = createSelector([selectDraft], setsOf);
 
-const quickDraft = (draft: Draft) =>
-  isBlank(draft) && !draft.earlier?.length ? drafts.remove([draft.id]) : drafts.put(draft);
+function quickDraft(id: string, sets: readonly Entries[], visit?: string) {
+  const [present, ...earlier] = sets.slice(0, MOST_SETS);
+  return present ? drafts.put({...present, id, visit, earlier}) : drafts.remove([id]);
+}
+
+/** A visit writes over what it typed itself, and never over another's numbers or restored ones. */
+export const keepQuickCalc =
+  (id: string, visit: string, entries: Entries): Thunk =>
+  (dispatch, getState, services) => {
+    const stored = services.latestDrafts(getState().drafts).records[id];
+    const sets = setsOf(stored);
+    const others = stored?.visit === visit ? sets.slice(1) : sets;
+    const isRestored = others.some(set => hasSameInputs(set, entries));
+    const isOwn = !isRestored && hasTypedNumber(id, entries);
+    const kept = distinct(id, [entries, ...(isRestored ? sets : others)]);
+    dispatch(quickDraft(id, kept, isOwn ? visit : undefined));
+  };
 
 /** A configuration's draft exists only while it differs from what is saved. */
-export const keepDraft =
-  (id: string, {inputs, examples}: Entries): Thunk =>
-  (dispatch, getState, services) => {
-    const saved = selectConfiguration(getState(), id);
-    // What another window of the browser build has typed in the same Quick calc is shelved first.
-    const stored = services.latestDrafts(getState().drafts).records[id];
-    if (!saved && stored && !sameEntries(stored, selectDraft(getState(), id) ?? NO_ENTRIES))
-      dispatch(shelveDraft(id));
+export const keepDraft = (id: string, entries: Entries | undefined) =>
+  entries ? drafts.put({...entriesOf(entries), id}) : drafts.remove([id]);
 
-    const draft = {...selectDraft(getState(), id), id, inputs, examples};
-    if (!saved) dispatch(quickDraft(draft));
-    else if (isSameWork(calculatorById(saved.calculator), draft, saved))
-      dispatch(drafts.remove([id]));
-    else dispatch(drafts.put(draft));
-  };
-
-/** Moves a Quick calc's present entries to the front of its earlier ones, before they are replaced. */
-export const shelveDraft =
-  (id: string): Thunk =>
-  (dispatch, getState, services) => {
-    const draft = services.latestDrafts(getState().drafts).records[id];
-    if (!draft) return;
-    dispatch(quickDraft({id, ...NO_ENTRIES, earlier: setsOf(draft).slice(0, MOST_EARLIER)}));
-  };
-
-/** What becomes of a form's draft once `entries` are saved as a new configuration. */
-export function draftSpent(state: State, subject: Subject, entries: Entries) {
-  const id = draftIdOf(subject);
-  if (subject.configurationId) return [drafts.remove([id])];
-  // A Quick calc that was saved untouched still holds the numbers from last time.
-  const draft = selectDraft(state, id);
-  return draft && sameEntries(draft, entries) ? [quickDraft({...draft, ...NO_ENTRIES})] : [];
+/** What becomes of a form's draft once its entries are saved as a new configuration. */
+export function draftSpent(state: State, form: Snapshot) {
+  const id = draftIdOf(form);
+  if (form.configurationId) return drafts.remove([id]);
+  const sets = setsOf(selectDraft(state, id));
+  return quickDraft(
+    id,
+    sets.filter(set => !hasSameInputs(set, form.entries)),
+  );
 }

@@ -1,5 +1,5 @@
 import {near} from '../utils/testing/support';
-import {keepDraft} from './draftActions';
+import {keepDraft, selectDraft} from './draftActions';
 import VERSION_1 from './fixtures/version-1.json';
 import {
   addVehicle,
@@ -23,12 +23,10 @@ const FOUR_COILS = typed({activeCoils: 4});
 
 const copyTo = (vehicleId, created) =>
   saveAs(
-    newConfiguration(vehicleId, {
-      calculator: 'coilSpring',
-      name: 'Copy',
-      ...FOUR_COILS,
-      fallbacks: {},
-    }),
+    newConfiguration(
+      {vehicleId, calculator: 'coilSpring', name: 'Copy', fallbacks: {}},
+      FOUR_COILS,
+    ),
     {calculatorId: 'coilSpring', entries: FOUR_COILS},
     created,
   );
@@ -105,6 +103,26 @@ test('saving a configuration puts its vehicle first, without writing that', asyn
   expect(storage.get(VEHICLES)).toBe(VERSION_1[VEHICLES]);
 });
 
+test('a duplicate has the unsaved changes of its original', async () => {
+  const app = await launch(stocked());
+  app.dispatch(keepDraft(COILS, FOUR_COILS));
+  await app.dispatch(duplicateConfiguration(COILS));
+  const copy = app.named('Front coils 2');
+  expect(copy.inputs).toEqual(app.named('Front coils').inputs);
+  expect(app.select(selectDraft, copy.id).inputs).toEqual(FOUR_COILS.inputs);
+});
+
+test('another type of vehicle fits the examples again, and leaves what was typed', async () => {
+  const app = await launch(stocked());
+  await app.add(CAR, 'Ride', 'springFrequency', {springRateNPerMm: 61});
+  await app.dispatch(changeVehicle(CAR, {type: 'truck', massKg: 2300}));
+  expect(app.form(app.named('Ride').id).values).toMatchObject({
+    springRateNPerMm: 61,
+    // The fixture's settings are English.
+    unsprungMassKg: near(150 * 0.45359237, 1e-5),
+  });
+});
+
 describe('deleting', () => {
   test('a vehicle takes its configurations, drafts and sweeps, with storage full too', async () => {
     const storage = fill(stocked());
@@ -155,6 +173,8 @@ test('Save as to a new vehicle leaves no empty vehicle behind when it fails', as
 });
 
 describe('a measurement that a vehicle loses stays as it was last followed', () => {
+  const kept = ({values, origins}, key) => origins[key] === 'typed' && values[key];
+
   async function after(changes, prepare) {
     const storage = stocked();
     const app = await launch(storage);
@@ -167,7 +187,7 @@ describe('a measurement that a vehicle loses stays as it was last followed', () 
     const app = await after([{massKg: 1400}, {massKg: undefined}], ({add}) =>
       add(CAR, 'Ride', 'springFrequency'),
     );
-    expect(app.resolve(app.named('Ride').id).kept).toEqual({massKg: 1400});
+    expect(kept(app.form(app.named('Ride').id), 'massKg')).toBe(1400);
   });
 
   test('when the fallback from version 1 is older than the vehicle’s value', async () => {
@@ -177,7 +197,7 @@ describe('a measurement that a vehicle loses stays as it was last followed', () 
 
   test('when a change of type hides it', async () => {
     const app = await after([{trackFrontMm: 1390}, {type: 'motorcycle', trackFrontMm: 1200}]);
-    expect(app.resolve(LOCK).kept).toEqual({trackMm: 1390});
+    expect(kept(app.form(LOCK), 'trackMm')).toBe(1390);
   });
 
   test('when only a draft follows it', async () => {
@@ -186,13 +206,13 @@ describe('a measurement that a vehicle loses stays as it was last followed', () 
       await add(CAR, 'Bar', 'antiRollBar');
       dispatch(keepDraft(named('Bar').id, rear));
     });
-    expect(app.resolve(app.named('Bar').id, rear).kept).toEqual({trackMm: 1470});
+    expect(kept(app.form(app.named('Bar').id, rear), 'trackMm')).toBe(1470);
   });
 
   test('when another tab then saves the configuration', async () => {
     const empty = changeVehicle(CAR, {wheelbaseMm: undefined});
     const {next} = await inTwoTabs(empty, saveConfiguration(LOCK, typed({outerAngleDeg: 20})));
-    expect(next.resolve(LOCK).kept).toEqual({wheelbaseMm: 2400});
+    expect(kept(next.form(LOCK), 'wheelbaseMm')).toBe(2400);
   });
 
   test('or else the vehicle does not lose it', async () => {

@@ -1,14 +1,14 @@
 // Saving and deleting vehicles and configurations. Each changes only what it names.
-import {shallowEqual} from 'react-redux';
 import {newId} from '../api/ids';
-import type {Configuration, Entries, Setup, Vehicle} from '../types/records';
-import type {Subject} from '../types/routes';
-import {calculatorById} from '../utils/calculators';
-import {fallbacksFor, setupToSave} from '../utils/vehicles/inheritance';
+import type {Configuration, Entries, Vehicle} from '../types/records';
+import type {Snapshot} from '../types/routes';
+import {changed, entriesOf} from '../utils/form/entries';
+import {fallbacksFor} from '../utils/vehicles/inheritance';
 import {freeName} from '../utils/vehicles/names';
 import {commit} from './commit';
 import type {State} from './createStore';
-import {draftSpent, selectDraft} from './draftActions';
+import {draftSpent, keepDraft, selectDraft} from './draftActions';
+import {everyWork, following, refitting, seeing, sourcesSeen, surroundingsOf} from './followers';
 import {selectConfiguration, selectConfigurationsOf, selectVehicle} from './selectors';
 import {configurations, drafts, sweeps, vehicles} from './tables';
 
@@ -21,28 +21,20 @@ const forgotten = (ids: readonly string[]) => [drafts.remove(ids), sweeps.remove
 
 export const addVehicle = (vehicle: Vehicle) => commit(() => ({steps: [vehicles.put(vehicle)]}));
 
-/** It follows each vehicle in turn, and so does its draft. Nothing, if no fallback changes. */
-function following(state: State, configuration: Configuration, inTurn: readonly Vehicle[]) {
-  const calculator = calculatorById(configuration.calculator);
-  let {fallbacks} = configuration;
-  for (const vehicle of inTurn) {
-    for (const entries of [configuration, selectDraft(state, configuration.id)]) {
-      if (entries) fallbacks = fallbacksFor(calculator, vehicle, {...entries, fallbacks});
-    }
-  }
-  return shallowEqual(fallbacks, configuration.fallbacks) ? [] : {...configuration, fallbacks};
-}
-
 /** Its configurations first write down what they follow, and so keep any value that it loses. */
 export const changeVehicle = (id: string, changes: Partial<Vehicle>) =>
   commit(state => {
     const vehicle = selectVehicle(state, id);
     if (!vehicle) return undefined;
-    const changed = {...vehicle, ...changes, updatedAt: now()};
-    const followers = selectConfigurationsOf(state, id).flatMap(configuration =>
-      following(state, configuration, [vehicle, changed]),
-    );
-    return {steps: [configurations.put(...followers), vehicles.put(changed)]};
+    const edited = {...vehicle, ...changes, updatedAt: now()};
+    const {saved, drafted} = everyWork(state, vehicle, work => {
+      const followed = following(state, [vehicle, edited], seeing(state, vehicle, work));
+      return edited.type === vehicle.type ? followed : refitting(state, edited, followed);
+    });
+    return {
+      steps: [configurations.put(...saved), vehicles.put(edited)],
+      afterward: [drafts.put(...drafted)],
+    };
   });
 
 /** The vehicle goes first: configurations without one are recovered at the next launch. */
@@ -55,23 +47,33 @@ export const deleteVehicle = (vehicleId: string) =>
     };
   });
 
+/** It is one write, which needs no room beyond what it frees. */
 export const deleteConfiguration = (id: string) =>
-  commit(() => ({steps: [configurations.remove([id])], afterward: forgotten([id])}));
+  commit(state => {
+    const {saved, drafted} = sourcesSeen(state, id);
+    const changes = {...Object.fromEntries(saved.map(it => [it.id, it])), [id]: undefined};
+    return {
+      steps: [configurations.restore(changed(state.configurations.records, changes))],
+      afterward: [drafts.put(...drafted), ...forgotten([id])],
+    };
+  });
 
-function saved(vehicle: Vehicle, configuration: Configuration) {
-  const setup = setupToSave(calculatorById(configuration.calculator), vehicle, configuration);
-  return configurations.put({...configuration, ...setup, updatedAt: now()});
+function stamped(state: State, vehicle: Vehicle, configuration: Configuration): Configuration {
+  const fallbacks = fallbacksFor(surroundingsOf(state, vehicle, configuration), configuration);
+  return {...configuration, fallbacks, updatedAt: now()};
 }
 
 /** Saves these entries in place of its own and of its draft. */
-export const saveConfiguration = (id: string, {inputs, examples}: Entries) =>
+export const saveConfiguration = (id: string, entries: Entries) =>
   commit(state => {
     const configuration = selectConfiguration(state, id);
     const vehicle = selectVehicle(state, configuration?.vehicleId);
     if (!configuration || !vehicle) return undefined;
+    const {saved, drafted} = sourcesSeen(state, id);
+    const edited = stamped(state, vehicle, {...configuration, ...entriesOf(entries)});
     return {
-      steps: [saved(vehicle, {...configuration, inputs, examples})],
-      afterward: [drafts.remove([id])],
+      steps: [configurations.put(...saved, edited)],
+      afterward: [drafts.put(...drafted), drafts.remove([id])],
     };
   });
 
@@ -88,44 +90,47 @@ export const selectFreeName = (state: State, vehicleId: string, name: string) =>
   freeName(name, new Set(selectConfigurationsOf(state, vehicleId).map(other => other.name)));
 
 export const newConfiguration = (
-  vehicleId: string,
   {
+    vehicleId,
     calculator,
     name,
-    inputs,
-    examples,
     fallbacks,
-  }: Setup & Pick<Configuration, 'calculator' | 'name'>,
-): Configuration => ({...newStamp(), vehicleId, calculator, name, inputs, examples, fallbacks});
+  }: Omit<Configuration, keyof Entries | 'id' | `${string}At`>,
+  entries: Entries,
+): Configuration => ({
+  ...newStamp(),
+  vehicleId,
+  calculator,
+  name,
+  fallbacks,
+  ...entriesOf(entries),
+});
 
-function added(state: State, configuration: Configuration | undefined) {
-  const vehicle = selectVehicle(state, configuration?.vehicleId);
-  if (!configuration || !vehicle) return undefined;
+/** Under a free name. Its vehicle may be new too. */
+function added(state: State, configuration: Configuration, created?: Vehicle) {
+  const vehicle = created ?? selectVehicle(state, configuration.vehicleId);
+  if (!vehicle) return undefined;
   const name = selectFreeName(state, vehicle.id, configuration.name);
-  return {steps: [saved(vehicle, {...configuration, name})]};
+  const record = configurations.put(stamped(state, vehicle, {...configuration, name}));
+  return {steps: created ? [vehicles.put(created), record] : [record]};
 }
 
-/** Saves a new configuration under a free name. */
 export const addConfiguration = (configuration: Configuration) =>
   commit(state => added(state, configuration));
 
+/** The copy has the same unsaved changes, too. */
 export const duplicateConfiguration = (id: string) =>
   commit(state => {
-    const original = selectConfiguration(state, id);
-    return added(state, original && newConfiguration(original.vehicleId, original));
+    const [original, draft] = [selectConfiguration(state, id), selectDraft(state, id)];
+    if (!original) return undefined;
+    const copy = newConfiguration(original, original);
+    const plan = added(state, copy);
+    return plan && {...plan, afterward: [keepDraft(copy.id, draft)]};
   });
 
-/** Moves a form's entries to a new configuration, whose vehicle may be new too. */
-export const saveAs = (
-  copy: Configuration,
-  form: Subject & {entries: Entries},
-  created?: Vehicle,
-) =>
+/** Moves a form's entries to a new configuration. */
+export const saveAs = (copy: Configuration, form: Snapshot, created?: Vehicle) =>
   commit(state => {
-    const vehicle = created ?? selectVehicle(state, copy.vehicleId);
-    if (!vehicle) return undefined;
-    return {
-      steps: [...(created ? [vehicles.put(created)] : []), saved(vehicle, copy)],
-      afterward: draftSpent(state, form, form.entries),
-    };
+    const plan = added(state, copy, created);
+    return plan && {...plan, afterward: [draftSpent(state, form)]};
   });

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-type Stored = Readonly<Record<string, unknown>>;
+export type Stored = Readonly<Record<string, unknown>>;
 
 /** Takes a record to the next version's shape. What it is given has not been checked. */
 export type Upgrade = (record: Stored) => Stored;

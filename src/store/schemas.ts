@@ -30,10 +30,34 @@ const inputs = v.custom<Configuration['inputs']>(
     Object.values(map).every(value => Number.isFinite(value) || typeof value === 'string'),
 );
 
+const vehicleType = v.picklist(VEHICLE_TYPES.map(({value}) => value));
+const byKey = <Item>(item: v.GenericSchema<Item>) => v.optional(v.record(v.string(), item));
+
+const entries = {
+  inputs,
+  examples: inputs,
+  marks: byKey(v.picklist(['example', 'carried'])),
+  meanings: byKey(v.string()),
+  shares: byKey(v.object({of: v.string(), share: finite})),
+  sources: byKey(
+    v.object({
+      id: v.string(),
+      result: v.string(),
+      name: v.string(),
+      value: finite,
+      isExample: v.boolean(),
+    }),
+  ),
+  otherCount: v.optional(v.union([finite, v.string()])),
+  question: v.optional(v.string()),
+  vehicleType: v.optional(vehicleType),
+};
+
 export const vehicleRules = recordRules<Vehicle>(
   v.object({
     ...stamped,
-    type: v.picklist(VEHICLE_TYPES.map(({value}) => value)),
+    type: vehicleType,
+    axles: v.optional(v.picklist([1, 2, 3])),
     wheelbaseMm: measurement,
     trackFrontMm: measurement,
     trackRearMm: measurement,
@@ -49,8 +73,7 @@ export const configurationRules = recordRules<Configuration>(
     ...stamped,
     vehicleId: v.string(),
     calculator: v.pipe(v.string(), v.check(isCalculatorId)),
-    inputs,
-    examples: inputs,
+    ...entries,
     fallbacks: inputs,
   }),
   configurationUpgrades,
@@ -62,11 +85,14 @@ export const configurationRules = recordRules<Configuration>(
   }),
 );
 
-const entries = {inputs, examples: inputs};
-
 export const draftRules = (configurationOf: ConfigurationLookup) =>
   recordRules<Draft>(
-    v.object({id: v.string(), ...entries, earlier: v.optional(v.array(v.object(entries)))}),
+    v.object({
+      id: v.string(),
+      ...entries,
+      visit: v.optional(v.string()),
+      earlier: v.optional(v.array(v.object(entries))),
+    }),
     draftUpgrades(configurationOf),
   );
 
@@ -78,6 +104,7 @@ export const sweepRules = recordRules<SweepSetting>(
     min: finite,
     max: finite,
     steps: finite,
+    question: v.optional(v.string()),
   }),
   sweepUpgrades,
 );
@@ -88,8 +115,9 @@ export const settingsRules = recordRules<StoredSettings>(
     unitSystem: v.optional(v.picklist(['metric', 'english'])),
     decimals: v.optional(v.picklist([0, 1, 2, 3, 4])),
     theme: v.optional(v.picklist(['system', 'light', 'dark'])),
-    units: v.optional(v.record(v.string(), v.string())),
-    pins: v.optional(v.record(v.string(), v.boolean())),
+    vehicleType: v.optional(vehicleType),
+    units: byKey(v.string()),
+    pins: byKey(v.boolean()),
   }),
   settingsUpgrades,
 );

@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
-import type {Settings} from '../types/records';
+import type {Garage} from '../types/form';
+import type {Settings, Vehicle} from '../types/records';
 import type {State} from './createStore';
 import type {Finding} from './tableStorage';
 
@@ -12,6 +13,7 @@ export const selectSettings = createSelector(
     unitSystem: stored?.unitSystem ?? locale.unitSystem,
     decimals: stored?.decimals ?? 2,
     theme: stored?.theme ?? 'system',
+    vehicleType: stored?.vehicleType ?? 'car',
     units: stored?.units ?? NONE,
     pins: stored?.pins ?? NONE,
   }),
@@ -48,6 +50,15 @@ export const selectConfigurationsOf = createSelector(
 
 export const selectVehicle = (state: State, id = '') => state.vehicles.records[id];
 export const selectConfiguration = (state: State, id = '') => state.configurations.records[id];
+
+export const selectGarage = createSelector(
+  [
+    (state: State) => state.configurations.records,
+    (state: State) => selectSettings(state).unitSystem,
+    (_: State, vehicle: Vehicle) => vehicle,
+  ],
+  (configurations, system, vehicle): Garage => ({vehicle, configurations, system}),
+);
 
 /** The gravest first. */
 const NOTICES: readonly (readonly [Finding, string])[] = [

@@ -48,8 +48,8 @@ test('what is saved is there after a restart, with ids made without crypto', asy
   expect(again.names('vehicles')).toEqual([vehicle.name]);
   expect(again.names('configurations')).toEqual(['Coil', 'Coil 2', 'Coil 3']);
   expect(again.named('Coil')).toMatchObject({
-    version: 2,
-    examples: {wireDiameterMm: 12, freeLengthMm: ''},
+    version: 3,
+    examples: {shearModulusMpa: 79_300, freeLengthMm: ''},
   });
 });
 
@@ -150,7 +150,7 @@ describe('damage', () => {
 });
 
 describe('records from a later release', () => {
-  test.each([{version: 3, name: {parts: []}}, {calculator: 'damper'}])(
+  test.each([{version: 4, name: {parts: []}}, {calculator: 'damper'}])(
     '%j survives saves and deletes',
     async change => {
       const [[id, record]] = Object.entries(JSON.parse(VERSION_1[CONFIGURATIONS]));
@@ -165,7 +165,7 @@ describe('records from a later release', () => {
   );
 
   test('a later vehicle is not taken for lost, and outlives a change to another', async () => {
-    const later = withFirst(VEHICLES, {version: 3, type: 'tractor'});
+    const later = withFirst(VEHICLES, {version: 4, type: 'tractor'});
     const storage = stocked(later);
     const app = await launch(storage);
     expect(app.names('vehicles')).toEqual(['カブ "№1"']);
@@ -179,12 +179,12 @@ describe('records from a later release', () => {
   });
 
   test('later settings are not replaced, and the change is reported as unwritten', async () => {
-    const storage = stocked(edited('suspension.settings', () => ({app: {id: 'app', version: 3}})));
+    const storage = stocked(edited('suspension.settings', () => ({app: {id: 'app', version: 4}})));
     const app = await launch(storage);
     app.dispatch(changeSettings({decimals: 0}));
     await app.flush();
     expect(app.select(selectHasUnwritten)).toBe(true);
-    expect(JSON.parse(storage.get('suspension.settings'))).toEqual({app: {id: 'app', version: 3}});
+    expect(JSON.parse(storage.get('suspension.settings'))).toEqual({app: {id: 'app', version: 4}});
   });
 });
 

@@ -1,9 +1,8 @@
-import {calculatorById} from '../utils/calculators';
-import {exampleFields} from '../utils/engine/entries';
 import {near} from '../utils/testing/support';
 import {keepDraft, selectDraft, selectRestorable} from './draftActions';
 import IN_USE from './fixtures/version-1-in-use.json';
 import VERSION_1 from './fixtures/version-1.json';
+import IN_USE_2 from './fixtures/version-2-in-use.json';
 import VERSION_2 from './fixtures/version-2.json';
 import {changeVehicle, renameConfiguration, saveConfiguration} from './garageActions';
 import {selectFinding, selectHasUnwritten, selectSettings} from './selectors';
@@ -33,6 +32,7 @@ test.each([
     decimals: 3,
     theme: 'dark',
     units: {'coilSpring.rateNPerMm': 'kg/mm'},
+    vehicleType: 'car',
     pins,
   });
   expect(app.select(selectFinding)).toBeUndefined();
@@ -43,14 +43,14 @@ test('version 2 keeps examples, fallbacks and a Quick calc’s earlier entries a
   const app = await launch(holding(VERSION_2));
   expect(app.named('Front coils').examples.activeCoils).toBe(8);
   expect(app.named('Front coils').inputs.activeCoils).toBeUndefined();
-  expect(app.resolve(app.named('Twin shocks').id).kept).toEqual({massKg: 280});
+  expect(app.named('Twin shocks').fallbacks).toMatchObject({massKg: 280});
   expect(app.select(selectRestorable, 'quick:strut')).toEqual([
     {inputs: {rollDeg: 2}, examples: {trackMm: 1498.6}},
     typed({travelMm: 25}),
   ]);
 });
 
-test('every table’s version 1 record is written as version 2 once it changes', async () => {
+test('every table’s version 1 record is written as version 3 once it changes', async () => {
   const storage = stocked();
   const app = await launch(storage);
   await app.dispatch(changeVehicle(app.named('Track car').id, {name: 'Race car'}));
@@ -62,7 +62,7 @@ test('every table’s version 1 record is written as version 2 once it changes',
   const versions = [...storage.map.values()].map(
     text => Object.values(JSON.parse(text))[0].version,
   );
-  expect(versions).toEqual([2, 2, 2, 2, 2]);
+  expect(versions).toEqual([3, 3, 3, 3, 3]);
 
   const again = await launch(storage);
   expect(again.select(selectFinding)).toBeUndefined();
@@ -74,12 +74,9 @@ test('every table’s version 1 record is written as version 2 once it changes',
 
 test('version 1 values count as typed, and Rates and frequency gains no track', async () => {
   const app = await launch(holding(IN_USE.stored));
-  for (const {id, calculator: calculatorId, inputs: own} of app.all('configurations')) {
-    const calculator = calculatorById(calculatorId);
-    const {inputs, supplied, kept} = app.resolve(id);
-    expect(exampleFields(calculator, calculator.outcome(inputs), {own, supplied, kept})).toEqual(
-      [],
-    );
+  for (const {id} of app.all('configurations')) {
+    // It had no preload, which no motorcycle is without.
+    expect(app.form(id).exampleKeys.filter(key => key !== 'preloadMm')).toEqual([]);
   }
   const ids = app
     .all('configurations')
@@ -95,45 +92,59 @@ test('version 1 values count as typed, and Rates and frequency gains no track', 
 test('a version 1 track stays measured at its own end, and is an example at the other', async () => {
   const app = await launch(holding(IN_USE.stored));
   const {id} = app.all('configurations').findLast(({calculator}) => calculator === 'antiRollBar');
-  expect(app.resolve(id).kept).toEqual({trackMm: 1560});
-  const front = app.resolve(id, app.select(selectDraft, id));
-  expect([front.inputs.axle, front.inputs.trackMm, front.kept]).toEqual(['front', 1560, {}]);
+  expect(app.form(id)).toMatchObject({values: {trackMm: 1560}, origins: {trackMm: 'typed'}});
+  expect(app.form(id, app.select(selectDraft, id))).toMatchObject({
+    values: {axle: 'front', trackMm: 1560},
+    origins: {trackMm: 'example'},
+  });
 });
 
-// That release's own store wrote this data, from model-written edits, and its formulas the results.
-describe('version 1 data from ordinary use gives the same results', () => {
-  const sameAs = expected =>
-    typeof expected === 'string'
-      ? {status: expected}
-      : {
-          results: Object.fromEntries(
-            Object.entries(expected).map(([key, value]) => [
-              key,
-              typeof value === 'number'
-                ? expect.closeTo(value, 6 - Math.log10(Math.abs(value) + 1))
-                : value,
-            ]),
-          ),
-        };
+const resultsAlone = seen =>
+  Object.fromEntries(Object.entries(seen).map(([id, results]) => [id, {results}]));
 
-  function expectSameResults(app) {
-    for (const [id, expected] of Object.entries(IN_USE.saved)) {
-      expect(app.resolve(id)).toMatchObject(sameAs(expected));
+// Each release's own store wrote this data, from model-written edits, and its formulas the results.
+describe.each([
+  [1, {...IN_USE, saved: resultsAlone(IN_USE.saved), drafts: resultsAlone(IN_USE.drafts)}],
+  [2, IN_USE_2],
+])('version %i data from ordinary use gives the same results', (_version, fixture) => {
+  const sameAs = value =>
+    typeof value === 'number' ? expect.closeTo(value, 6 - Math.log10(Math.abs(value) + 1)) : value;
+
+  function expectSame(form, {results, examples = ''}) {
+    const evaluation = form.sheet.calculator.evaluate(form.inputs);
+    if (typeof results === 'string') {
+      expect(evaluation.status).toBe(results);
+      return;
     }
-    for (const [id, expected] of Object.entries(IN_USE.drafts)) {
-      expect(app.resolve(id, app.select(selectDraft, id))).toMatchObject(sameAs(expected));
+    // A bar with rigid arms no longer has a figure for bent ones.
+    const kept = Object.entries(results).filter(([key]) => key !== 'rateBentNPerMm');
+    expect(evaluation.results).toMatchObject(
+      Object.fromEntries(kept.map(([key, value]) => [key, sameAs(value)])),
+    );
+    const stillShown = examples.split(' ').filter(key => key in form.origins);
+    expect(form.exampleKeys).toEqual(expect.arrayContaining(stillShown));
+  }
+
+  function expectSameResults(app, edit = form => form) {
+    for (const [id, seen] of Object.entries(fixture.saved)) expectSame(edit(app.form(id)), seen);
+    for (const [id, seen] of Object.entries(fixture.drafts)) {
+      expectSame(edit(app.form(id, app.select(selectDraft, id))), seen);
     }
   }
 
-  test('as it opens', async () => expectSameResults(await launch(holding(IN_USE.stored))));
+  test('as it opens', async () => expectSameResults(await launch(holding(fixture.stored))));
 
-  test('with its configurations rewritten and its drafts still in version 1', async () => {
-    const storage = holding(IN_USE.stored);
+  test('after its first edit, which gives every box an example', async () => {
+    expectSameResults(await launch(holding(fixture.stored)), form => form.type({unused: ''}));
+  });
+
+  test('with its configurations rewritten and its drafts as they were', async () => {
+    const storage = holding(fixture.stored);
     const app = await launch(storage);
     for (const configuration of app.all('configurations')) {
       await app.dispatch(saveConfiguration(configuration.id, configuration));
     }
-    storage.set('suspension.drafts', IN_USE.stored['suspension.drafts']);
+    storage.set('suspension.drafts', fixture.stored['suspension.drafts']);
     expectSameResults(await launch(storage));
   });
 });

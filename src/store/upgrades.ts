@@ -1,10 +1,11 @@
 // Each table's steps from version 1 to the present one. They run in memory as a record is read.
 import * as v from 'valibot';
 import type {Configuration} from '../types/records';
+import {entriesTo3} from './entriesTo3';
 import type {Upgrade} from './recordRules';
 
 /** One step for each version before the present one. */
-type Steps = readonly [toVersion2: Upgrade];
+type Steps = readonly [toVersion2: Upgrade, toVersion3: Upgrade];
 
 export type ConfigurationLookup = (id: string) => Configuration | undefined;
 
@@ -29,7 +30,10 @@ const configurationTo2: Upgrade = record => {
   return {...record, examples: {trackMm}, fallbacks: {...others, [end]: trackMm}};
 };
 
-export const configurationUpgrades: Steps = [configurationTo2];
+export const configurationUpgrades: Steps = [
+  configurationTo2,
+  record => entriesTo3(record, record.calculator, true),
+];
 
 /** A draft does not name its calculator, and starts from its configuration's examples. */
 export const draftUpgrades = (configurationOf: ConfigurationLookup): Steps => [
@@ -40,8 +44,19 @@ export const draftUpgrades = (configurationOf: ConfigurationLookup): Steps => [
         ? NO_TRACK
         : (configurationOf(String(record.id))?.examples ?? {}),
   }),
+  record => {
+    const id = String(record.id);
+    const saved = configurationOf(id);
+    const calculator = saved?.calculator ?? id.replace('quick:', '');
+    const upgraded = entriesTo3(record, calculator, saved !== undefined);
+    if (!Array.isArray(record.earlier)) return upgraded;
+    return {...upgraded, earlier: record.earlier.map(set => entriesTo3(set, calculator, false))};
+  },
 ];
 
-export const vehicleUpgrades: Steps = [unchanged];
-export const sweepUpgrades: Steps = [unchanged];
-export const settingsUpgrades: Steps = [unchanged];
+export const vehicleUpgrades: Steps = [unchanged, unchanged];
+export const sweepUpgrades: Steps = [
+  unchanged,
+  record => (record.variable === 'sprungMassKg' ? {...record, variable: 'massKg'} : record),
+];
+export const settingsUpgrades: Steps = [unchanged, unchanged];

@@ -1,27 +1,28 @@
 // What a calculator's author writes. The fields come first, and every key here is checked against them.
 import type {
+  Either,
   Example,
   GeometryView,
-  HelpEntry,
   Identity,
+  Need,
   RawResult,
   RawResults,
   ResultSpec,
+  Say,
 } from './calculator';
 import type {Diagram} from './diagram';
 import type {
   ChoiceSpec,
-  End,
   FieldSpec,
-  Fix,
+  HelpEntry,
   Inputs,
   Issue,
   Message,
   Note,
   NumberSpec,
+  VehicleType,
 } from './field';
-import type {VehicleType} from './records';
-import type {Rows} from './rows';
+import type {RowSet} from './rows';
 
 export type FieldSpecs = Readonly<Record<string, FieldSpec>>;
 
@@ -59,41 +60,59 @@ export interface Refusal<Key extends string = string, ResultKey extends string =
 /** When each field is shown. One that is not listed always is. */
 export type Shown<Specs> = {readonly [Key in keyof Specs]?: (values: Unchecked<Specs>) => boolean};
 
-/** How a field or a result is presented for the present values. None of it changes a number. */
-export interface Adaptation<Key extends string = string>
-  extends
-    Partial<
-      Pick<
-        NumberSpec,
-        | 'label'
-        | 'hint'
-        | 'heading'
-        | 'fold'
-        | 'vehicleOnly'
-        | 'usual'
-        | 'standard'
-        | 'accepts'
-        | 'end'
-      >
-    >,
-    Pick<ResultSpec<Key>, 'missing' | 'pinned' | 'withheld' | 'measuredAt' | 'solveBy' | 'offers'> {
-  /** A choice's options, where only some make sense. */
-  readonly options?: ChoiceSpec['options'];
-  /** Inputs that a number from another calculator already allows for, and so are set to 0 with it. */
-  readonly includes?: readonly Key[];
+type Choices<Specs> = {
+  readonly [Key in keyof Specs as Specs[Key] extends ChoiceSpec ? Key : never]?: Values<Specs>[Key];
+};
+
+type Rule<Specs, Made> = (values: Unchecked<Specs>, vehicleType: VehicleType) => Made;
+
+/** How a field or a result is presented. None of it changes a number. A new label needs its help. */
+export type Adaptation<Key extends string = string> = Partial<
+  Pick<
+    NumberSpec,
+    'hint' | 'usual' | 'standard' | 'optional' | 'negated' | 'across' | 'point' | 'meaning'
+  >
+> &
+  Pick<ResultSpec<Key>, 'missing' | 'isQuiet' | 'isHidden' | 'withheld' | 'measuredAt' | 'offers'> &
+  (
+    | {readonly label: string; readonly help: Partial<HelpEntry>}
+    | {readonly label?: undefined; readonly help?: Partial<HelpEntry>}
+  );
+
+/** Each whose `when` holds is laid over the field or the result, in this order. */
+export type Adaptations<Specs, ResultKey extends string = never> = {
+  readonly [Key in KeyOf<Specs> | ResultKey]?: readonly (Adaptation<KeyOf<Specs>> & {
+    readonly when: Rule<Specs, boolean>;
+  })[];
+};
+
+interface SectionSpec<Specs, ResultKey extends string = string> {
+  readonly title: string;
+  /** In the order shown. A key belongs to the first section that lists it, and else to More. */
+  readonly keys: readonly KeyOf<Specs>[] | Rule<Specs, readonly (KeyOf<Specs> | false)[]>;
+  /** The results that answer it. Without any it is no question, and leaves the readout alone. */
+  readonly readout?: Rule<Specs, readonly [ResultKey, (ResultKey | false)?]>;
+  readonly needs?: Rule<Specs, Need<KeyOf<Specs>> | false>;
+  /** Work that names no question opens on the last that it answers: by default, needs nothing. */
+  readonly isAnswered?: Rule<Specs, boolean>;
+  readonly opens?: Choices<Specs>;
 }
 
-export type Adaptations<Specs, ResultKey extends string = never> = {
-  readonly [Key in KeyOf<Specs> | ResultKey]?: (
-    values: Unchecked<Specs>,
-    vehicleType: VehicleType | undefined,
-  ) => Adaptation<KeyOf<Specs>> | undefined;
-};
+export type Sections<Specs, ResultKey extends string> = {
+  readonly part: SectionSpec<Specs, ResultKey>;
+} & Readonly<Record<string, SectionSpec<Specs, ResultKey>>>;
+
+/** A tap that also makes other choices, unless the user has made them. */
+interface Implication<Specs> {
+  readonly tap: Choices<Specs>;
+  readonly when?: Rule<Specs, boolean>;
+  readonly sets: Choices<Specs>;
+}
 
 export type Examples<Specs, RowKey extends string = never> = {
   readonly [Key in keyof Specs]?: Specs[Key] extends ChoiceSpec
     ? Values<Specs>[Key]
-    : Example<Values<Specs>[Key]>;
+    : Example<Values<Specs>[Key], KeyOf<Specs>>;
 } & {readonly [Key in RowKey]?: Example};
 
 export interface GraphSpec<Key extends string = string, ResultKey extends string = string> {
@@ -114,8 +133,17 @@ interface Presentation<Specs, RowKey extends string, ResultKey extends string, S
   /** Defaults that depend on other fields. */
   readonly defaults?: {readonly [Key in keyof Specs]?: (values: Unchecked<Specs>) => number};
   readonly adapt?: Adaptations<Specs, ResultKey>;
-  /** The end of the vehicle that is meant, where it is known. It picks the track to follow. */
-  readonly end?: (values: Unchecked<Specs>) => End | undefined;
+  readonly sections: Sections<Specs, ResultKey>;
+  readonly either?: readonly (Either<KeyOf<Specs>> & {
+    /** What each way would read. One that cannot be worked out is left out. */
+    readonly read: (
+      values: Values<Specs>,
+      model: Solved,
+    ) => Readonly<Record<string, number | undefined>>;
+  })[];
+  readonly implies?: readonly Implication<Specs>[];
+  readonly held?: (values: Unchecked<Specs>) => readonly (KeyOf<Specs> | RowKey)[];
+  readonly describe: (values: Unchecked<Specs>, say: Say<KeyOf<Specs> | RowKey>) => string;
   /** Has no model where a rule is broken or the parts cannot be assembled. */
   readonly notes?: (
     values: Values<Specs>,
@@ -123,23 +151,19 @@ interface Presentation<Specs, RowKey extends string, ResultKey extends string, S
   ) => readonly (
     Note<KeyOf<Specs> | RowKey | ResultKey, Partial<Values<Specs>> & Inputs> | false | undefined
   )[];
-  /** Lets Solve change an input that a result was `measuredAt`. Its label says what is restated. */
-  readonly restate?: (
-    values: Values<Specs>,
-    model: Solved,
-  ) => Fix<string, Partial<Values<Specs>>> | undefined;
   /** What the results do not mean. */
   readonly cautions?: (values: Unchecked<Specs>) => readonly (string | false)[];
   /** Has no model where the parts cannot be assembled. */
   readonly graphs: (
     values: Values<Specs>,
+    question: string,
     model: Solved | undefined,
-  ) => readonly GraphSpec<KeyOf<Specs>, ResultKey>[];
+  ) => readonly GraphSpec<KeyOf<Specs> | RowKey, ResultKey>[];
   readonly graphReadout?: readonly ResultKey[];
   readonly draw: (
     values: Values<Specs>,
     model: Solved,
-    vehicleType: VehicleType | undefined,
+    vehicleType: VehicleType,
   ) => Diagram<KeyOf<Specs> | RowKey | ResultKey>;
   readonly geometry?: GeometryView<KeyOf<Specs>, ResultKey> & {
     readonly draw: (values: Values<Specs>, model: Solved) => Diagram<KeyOf<Specs> | ResultKey>;
@@ -160,15 +184,12 @@ export type Definition<
   Solved extends Model<ResultKey>,
   Given,
 > = Identity & {
-  readonly rows?: {
-    readonly set: Rows<RowKey>;
-    readonly after: KeyOf<Specs>;
-    readonly shown: (values: Unchecked<Specs>) => boolean;
-  };
+  /** They are resolved after the field `after`. */
+  readonly rows?: {readonly set: RowSet<RowKey>; readonly after: KeyOf<Specs>};
   /** A sweep of one of these fields prepares only once. */
   readonly varying?: readonly Varying[];
   /** Checks the rules between fields, and works out whatever the `varying` ones do not change. */
-  readonly prepare: (
+  readonly prepare?: (
     values: Omit<Values<Specs>, NoInfer<Varying>>,
   ) => Prepared | Refusal<NoInfer<KeyOf<Specs> | RowKey>, NoInfer<ResultKey>>;
   /** The one solve that serves results, notes and drawings. A result applies if it is given. */
@@ -176,20 +197,19 @@ export type Definition<
     values: Values<Specs>,
     prepared: NoInfer<Prepared>,
   ) => Solved | Refusal<NoInfer<KeyOf<Specs> | RowKey>, NoInfer<ResultKey>>;
-  /** The first is the headline. One that the model cannot give is of type `never`. */
+  /** One that the model cannot give is of type `never`. */
   readonly results: {
     readonly [Key in ResultKey]: Key extends AnyKeyOf<NoInfer<Solved>['results']>
       ? ResultSpec<NoInfer<KeyOf<Specs> | RowKey>, NoInfer<ResultKey>>
       : never;
   };
   /**
-   * What a new form starts on where that is not the default: choices too. It sees hidden fields as
-   * they were typed, and the vehicle's values. `known` has only what the user or the vehicle gave. It
-   * is asked again whenever a choice is made.
+   * What a box appears with where that is not its default: choices too. It sees hidden fields as
+   * they were typed, and the vehicle's values. `known` has only what the user or the vehicle gave.
    */
   readonly examples?: (
     values: Unchecked<Specs>,
-    vehicleType: VehicleType | undefined,
+    vehicleType: VehicleType,
     known: Partial<Unchecked<Specs>>,
   ) => Given & NoInfer<{readonly [Key in Exclude<AnyKeyOf<Given>, KeyOf<Specs> | RowKey>]: never}>;
 } & Presentation<Specs, NoInfer<RowKey>, NoInfer<ResultKey>, NoInfer<Solved>>;

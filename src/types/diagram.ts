@@ -144,7 +144,7 @@ export interface Diagram<Key extends string = string> {
 }
 
 /** A key's label, and its value with its unit. `text` is empty for an empty box. */
-export interface Reading {
+export interface KeyText {
   readonly label: string;
   readonly text: string;
   /** The user has neither typed nor accepted it. */
@@ -152,4 +152,4 @@ export interface Reading {
 }
 
 /** Undefined for a key that is not on screen. */
-export type Describe = (key: string) => Reading | undefined;
+export type Describe = (key: string) => KeyText | undefined;

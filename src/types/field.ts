@@ -1,4 +1,4 @@
-import type {Quantity, Unit} from './units';
+import type {Quantity} from './units';
 
 /** A number in base units, a choice, "" for an empty box, or text that is not a number. */
 export type InputValue = number | string;
@@ -8,9 +8,15 @@ export type Inputs = Readonly<Record<string, InputValue | undefined>>;
 export type Usual = readonly [low: number, high: number];
 
 /** A kind of number that one calculator works out and another can take. */
-export type Offer = 'springRate' | 'motionRatio' | 'scrubRadius' | 'springRoll' | 'barRoll';
+export type Offer =
+  'springRate' | 'motionRatio' | 'scrubRadius' | 'rollCenter' | 'springRoll' | 'barRoll';
+
+/** A way across a round part. */
+export type Across = 'outside' | 'mean' | 'inside' | 'wall';
 
 export type End = 'front' | 'rear';
+
+export type VehicleType = 'car' | 'truck' | 'motorcycle' | 'boat';
 
 /** What a vehicle knows that a field can follow. */
 export type VehicleValue =
@@ -22,24 +28,28 @@ export type VehicleValue =
   | 'trackRearMm'
   | 'wheelsOnAxle';
 
+export interface HelpEntry {
+  readonly meaning: string;
+  readonly formula: string;
+  readonly range: string;
+}
+
 interface CommonSpec {
   /** The trade's name for it. */
   readonly label: string;
   /** One line under the field: what it means, or how to measure it. */
   readonly hint?: string;
-  /** A heading above the field. */
-  readonly heading?: string;
-  /** The field waits behind a row of this title, such as "More". */
-  readonly fold?: string;
-  /** The field means something only in a vehicle's configuration. */
-  readonly vehicleOnly?: boolean;
-  /** What it takes from a vehicle. "track" is the track at the calculator's `end`. */
+  /** What its help says in place of the calculator's topic. */
+  readonly help?: Partial<HelpEntry>;
+  /** What it takes from a vehicle. "track" is the track at its `end`, or else at the form's. */
   readonly follows?: Exclude<VehicleValue, `track${string}`> | 'track';
 }
 
 export interface Option<Value extends InputValue = InputValue> {
   readonly value: Value;
   readonly label: string;
+  /** The only vehicles that can have it. */
+  readonly fits?: readonly VehicleType[];
 }
 
 export interface Limits {
@@ -60,12 +70,22 @@ export interface NumberSpec extends CommonSpec, Limits {
   readonly standard?: boolean;
   readonly optional?: boolean;
   readonly presets?: readonly Option<number>[];
-  /** It is a ratio that is also quoted upside down. This names 1 ÷ the value, shown under the box. */
-  readonly reciprocal?: string;
+  /** It is also quoted upside down, and has a box for each way. These name the two. */
+  readonly reciprocal?: readonly [plain: string, inverse: string];
+  /** Its box shows it with the other sign. This names the stored number, for graphs and Solve. */
+  readonly negated?: string;
+  readonly across?: Across;
+  /** Its place in a table of points. */
+  readonly point?: {readonly row: string; readonly column: string};
+  /** What a value above 0, and one below, mean. */
+  readonly words?: readonly [above: string, below: string];
+  /** Differs wherever the same number would stand for something else. */
+  readonly meaning?: string;
   readonly accepts?: Offer;
+  /** Inputs that a taken number already allows for, and so are set to 0 with it. */
   readonly includes?: readonly string[];
-  /** The end of the vehicle that it is about, where that is not the calculator's. */
-  readonly end?: End;
+  /** The end of the vehicle that it is about, where that is not simply the form's. */
+  readonly end?: End | 'other';
 }
 
 export interface ChoiceSpec<Value extends InputValue = InputValue> extends CommonSpec {
@@ -78,7 +98,7 @@ export type FieldSpec = NumberSpec | ChoiceSpec;
 
 interface Placed<Key extends string> {
   readonly key: Key;
-  /** Names the field's help and its chosen unit. It is the key, except that rows share one. */
+  /** Names its chosen unit. It is the key, except that a column of rows or a table shares one. */
   readonly topic: string;
   /** A hidden field is neither validated nor used, and holds its default. */
   readonly shown?: (values: Inputs) => boolean;
@@ -91,7 +111,14 @@ export type ChoiceField<Key extends string = string> = ChoiceSpec & Placed<Key>;
 export type Field<Key extends string = string> = NumberField<Key> | ChoiceField<Key>;
 
 /** A bare number is of the same kind as the field or result that the message is about. */
-export type Amount = number | {readonly value: number; readonly quantity: Quantity};
+export type Amount =
+  | number
+  | {
+      readonly value: number;
+      readonly quantity?: Quantity;
+      /** A rule of thumb, which is round in any unit. */
+      readonly isRough?: boolean;
+    };
 
 /** `{0}`, `{1}` and so on stand for `limits`, shown in the user's units. */
 export interface Message {
@@ -117,47 +144,11 @@ export interface Note<Key extends string = string, Sets = Inputs> extends Issue<
   readonly fix?: Fix<Key, Sets>;
 }
 
-/** Where a value comes from. An example stands in for something that only the user can know. */
-export type Origin = 'typed' | 'vehicle' | 'example' | 'standard';
-
-/** What a form shows of one field. */
-export interface FieldState {
-  readonly field: Field;
-  readonly value: InputValue;
-  readonly unit: Unit;
-  readonly error?: string;
-  /** The error is only that typing is not done, so it waits until the box loses focus. */
-  readonly isUnfinished?: boolean;
-  readonly note?: string;
-  /** What the error or the note offers to put right, with finished labels. */
-  readonly fixes?: readonly Fix[];
-  readonly origin?: Origin;
-  /** It is being typed in, so its note is brought into sight. */
-  readonly isFocused?: boolean;
-  /** The vehicle's value for this field, where it has one. */
-  readonly supplied?: InputValue;
-  /** Another calculator has a value for it. */
-  readonly canBorrow?: boolean;
-}
-
-/** A field or a result, as far as choosing its unit goes. */
+/** A field or a result, as far as choosing its unit or its help goes. */
 export interface Measured {
   readonly key: string;
   readonly topic?: string;
   readonly label: string;
   readonly quantity?: Quantity;
-}
-
-export interface FieldActions {
-  /** Results follow once typing pauses. More may follow a single character; a paste is whole. */
-  readonly type: (key: string, value: InputValue, isOneCharacter?: boolean) => void;
-  /** A tap. Results follow at once. Undefined hands the field back to its vehicle. */
-  readonly choose: (key: string, value: InputValue | undefined) => void;
-  /** A tap that replaces what was typed, such as a correction. */
-  readonly fix: (sets: Inputs) => void;
-  readonly pickUnit: (item: Measured) => void;
-  readonly help?: (topic: string) => void;
-  /** The user vouches for an example as it stands. */
-  readonly accept?: (key: string) => void;
-  readonly borrow?: (field: NumberField) => void;
+  readonly help?: Partial<HelpEntry>;
 }

@@ -1,17 +1,14 @@
-import type {Inputs} from './field';
-import type {Entries, VehicleType} from './records';
+import type {Entries} from './records';
 
 /** A calculator, tied to a configuration unless it is a Quick calc. */
-export interface Subject {
+export interface FormAddress {
   readonly calculatorId: string;
   readonly configurationId?: string;
 }
 
-interface Snapshot extends Subject {
-  readonly inputs: Inputs;
-  readonly vehicleType?: VehicleType;
-  /** The fields whose values are still examples. */
-  readonly exampleKeys: readonly string[];
+/** A form as it stood when another screen was opened from it. */
+export interface Snapshot extends FormAddress {
+  readonly entries: Entries;
 }
 
 export type Routes = {
@@ -19,10 +16,10 @@ export type Routes = {
   VehicleEditor: {vehicleId?: string};
   VehicleDetail: {vehicleId: string};
   Catalog: {vehicleId?: string};
-  Calculator: Subject;
-  SaveAs: Subject & {readonly entries: Entries};
+  Calculator: FormAddress;
+  SaveAs: Snapshot;
   Graph: Snapshot;
   Geometry: Snapshot;
-  Help: {calculatorId: string; topic: string};
+  Help: {title: string; body: string};
   Settings: undefined;
 };

@@ -7,12 +7,14 @@ export type Quantity =
   | 'force'
   | 'rate'
   | 'modulus'
+  | 'stress'
   | 'torsionalRate'
   | 'frequency'
   | 'camberGain'
   | 'rollGradient'
   | 'angle'
   | 'percent'
+  | 'ratio'
   | 'number';
 
 export interface Unit {

@@ -51,12 +51,20 @@ export const ToolButton = steady(function ToolButton({
   label,
   icon,
   isOn,
+  isBare,
   ...props
-}: IconProps & {isOn?: boolean}) {
+}: IconProps & {isOn?: boolean; isBare?: boolean}) {
   const styles = useStyles();
   const tone = isOn ? 'onAccent' : 'ink';
   return (
-    <Tap {...props} style={[styles.button, isOn ? styles.primary : styles.outline, styles.tool]}>
+    <Tap
+      {...props}
+      style={[
+        styles.button,
+        isOn ? styles.primary : isBare ? styles.bare : styles.outline,
+        styles.tool,
+      ]}
+    >
       <Icon name={icon} tone={tone} size={20} />
       <Text variant="small" tone={tone}>
         {label}

@@ -1,11 +1,12 @@
 import type {PropsWithChildren} from 'react';
-import {KeyboardAvoidingView, Modal, ScrollView, View} from 'react-native';
+import {useState} from 'react';
+import {KeyboardAvoidingView, Modal, ScrollView, useWindowDimensions, View} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import type {InputValue, Option} from '../../types/field';
 import {themed} from '../theme';
 import {RADIUS, SPACE} from '../theme/tokens';
 import {Button} from './Button';
-import {TapShield} from './doubleTap';
+import {lastTapY, TapShield} from './doubleTap';
 import {ErrorText} from './ErrorText';
 import {Row, Stack} from './layout';
 import {ListRow} from './ListRow';
@@ -19,9 +20,18 @@ interface Props {
   readonly error?: string;
 }
 
+/** A button that destroys opens in the half of the window that the finger is not in. */
+function usePlace(isDangerous: boolean) {
+  const [opened, setOpened] = useState({isDangerous, y: lastTapY()});
+  if (opened.isDangerous !== isDangerous) setOpened({isDangerous, y: lastTapY()});
+  const isLow = opened.y > useWindowDimensions().height / 2;
+  return isDangerous ? (isLow ? 'flex-start' : 'flex-end') : 'center';
+}
+
 /** The app's one dialog. It is open for as long as it is rendered. */
 export function Dialog({title, onCancel, confirm, error, children}: PropsWithChildren<Props>) {
   const styles = useStyles();
+  const justifyContent = usePlace(confirm?.kind === 'danger');
   return (
     <Modal
       transparent
@@ -33,7 +43,7 @@ export function Dialog({title, onCancel, confirm, error, children}: PropsWithChi
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Backdrop onPress={onCancel} />
-        <SafeAreaView style={styles.middle}>
+        <SafeAreaView style={[styles.middle, {justifyContent}]}>
           <Stack style={styles.card}>
             <ScrollView keyboardShouldPersistTaps="handled">
               <Stack>
@@ -60,9 +70,12 @@ interface ListProps<Value extends InputValue> {
   readonly options: readonly (Option<Value> & {readonly detail?: string})[];
   readonly value?: Value;
   readonly onChoose: (value: Value) => void;
+  /** Each option's test id is this, a dash and its value. */
+  readonly testID?: string;
 }
 
-export function OptionList<Value extends InputValue>({options, value, onChoose}: ListProps<Value>) {
+export function OptionList<Value extends InputValue>(props: ListProps<Value>) {
+  const {options, value, onChoose, testID = 'choose'} = props;
   return (
     <View>
       {options.map(option => (
@@ -72,7 +85,7 @@ export function OptionList<Value extends InputValue>({options, value, onChoose}:
           detail={option.detail}
           icon={option.value === value ? 'check' : undefined}
           aria-label={option.value === value ? `${option.label}, chosen` : undefined}
-          testID={`choose-${option.value}`}
+          testID={`${testID}-${option.value}`}
           onPress={() => onChoose(option.value)}
         />
       ))}
@@ -86,7 +99,6 @@ const useStyles = themed(({colors}) => ({
     flex: 1,
     padding: SPACE.edge,
     alignItems: 'center',
-    justifyContent: 'center',
     pointerEvents: 'box-none',
   },
   card: {

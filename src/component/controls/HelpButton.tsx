@@ -1,22 +1,23 @@
 import type {Measured} from '../../types/field';
+import type {FieldActions} from '../../types/form';
 import {IconButton} from './Button';
 import type {Tone} from './Text';
 
 interface Props {
   readonly about: Measured;
-  readonly onHelp?: (topic: string) => void;
+  readonly onHelp?: FieldActions['help'];
   readonly tone?: Tone;
 }
 
-export function HelpButton({about: {key, topic = key, label}, onHelp, tone}: Props) {
+export function HelpButton({about, onHelp, tone}: Props) {
   if (!onHelp) return null;
   return (
     <IconButton
       icon="help"
-      label={`Help: ${label}`}
-      testID={`help-${key}`}
+      label={`Help: ${about.label}`}
+      testID={`help-${about.key}`}
       tone={tone}
-      onPress={() => onHelp(topic)}
+      onPress={() => onHelp([about])}
     />
   );
 }

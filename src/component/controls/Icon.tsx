@@ -19,6 +19,8 @@ const PATHS = {
   target: 'M12 5a7 7 0 1 0 0 14a7 7 0 1 0 0-14M12 2v6M12 16v6M2 12h6M16 12h6',
   flag: 'M6 21V4h12l-3 4.5l3 4.5H6',
   share: 'M12 15V3M8 7l4-4l4 4M5 12v8h14v-8',
+  take: 'M12 3v11M7.5 9.5L12 14l4.5-4.5M5 15v5h14v-5',
+  back: 'M9 5L4 10l5 5M4 10h10a5 5 0 0 1 0 10h-3',
   dots: 'M12 4.5v1M12 11.5v1M12 18.5v1',
 };
 

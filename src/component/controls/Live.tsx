@@ -10,7 +10,8 @@ export function Live({speech, ...props}: ViewProps & {speech: string | undefined
   const isNew = useRef(true);
   useEffect(() => {
     if (speech && (isNew.current || Platform.OS === 'ios')) {
-      AccessibilityInfo.announceForAccessibility(speech);
+      // In a queue, so that a result does not cut off an error. A browser has no such call.
+      AccessibilityInfo.announceForAccessibilityWithOptions?.(speech, {queue: true});
     }
     isNew.current = false;
   }, [speech]);

@@ -14,6 +14,11 @@ interface Spot {
 }
 
 let tapped: Spot | undefined;
+let lastY = 0;
+
+/** How far down the window the last tap was. */
+export const lastTapY = () => lastY;
+
 const shields = new Set<() => void>();
 
 function cover(spot: Spot | undefined) {
@@ -37,6 +42,7 @@ export const singleTap =
   event => {
     const {pageX: x, pageY: y} = event?.nativeEvent ?? {};
     if (tapped && Math.abs(x - tapped.x) <= REACH && Math.abs(y - tapped.y) <= REACH) return;
+    lastY = y || lastY;
     cover(!repeats && (x || y) ? {x, y} : undefined);
     onPress?.(event);
   };

@@ -3,7 +3,6 @@ import {View} from 'react-native';
 import Svg from 'react-native-svg';
 import type {Calculator} from '../../types/calculator';
 import {thumbnail} from '../../utils/drawing/layout/thumbnail';
-import {pictureOf} from '../../utils/drawing/pictures';
 import {themed, useTheme} from '../theme';
 import {RADIUS, SPACE} from '../theme/tokens';
 import {Paths} from './Paths';
@@ -24,7 +23,7 @@ export const PartPicture = memo(function PartPicture({calculator}: {calculator: 
   const pens = pensOf(useTheme()).map(thinned);
   // The list is shown first, and takes taps while its pictures are worked out.
   const isDue = useDeferredValue(true, false);
-  const view = isDue && pictureOf(calculator);
+  const view = isDue && (calculator.picture?.() ?? calculator.outcome({}).draw()?.views[0]);
   return (
     <View aria-hidden testID="part-picture" style={styles.tile}>
       <Svg {...SIZE}>{view && <Paths strokes={thumbnail(view, SIZE)} pens={pens} />}</Svg>

@@ -28,13 +28,13 @@ export function Vacancy({height, children}: {height: number; children: string | 
   );
 }
 
-interface Reading {
+interface NamedValue {
   readonly label: string;
   readonly text: string;
 }
 
 /** The numbers that go with a drawing. */
-export function Readout({readings, testID}: {readings: readonly Reading[]; testID: string}) {
+export function Readings({readings, testID}: {readings: readonly NamedValue[]; testID: string}) {
   const styles = useStyles();
   return (
     <Live testID={testID} speech={readings.map(({label, text}) => `${label} ${text}`).join(', ')}>

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import type {FieldActions, FieldState} from '../../types/field';
+import type {FieldActions, FieldState} from '../../types/form';
 import {Banner} from '../controls/Banner';
 import {Button} from '../controls/Button';
 import {Row} from '../controls/layout';
@@ -8,25 +8,30 @@ import {SPACE} from '../theme/tokens';
 interface Props extends Pick<FieldState, 'note' | 'fixes'> {
   /** The key of the field or result that it is about. */
   readonly about: string;
-  readonly onFix: FieldActions['fix'];
+  readonly actions: Pick<FieldActions, 'dispatch'>;
 }
 
-/** A note, and the one-tap corrections that it or an error offers. */
-export function Advice({about, note, fixes = [], onFix}: Props) {
+/** A note, and the one-tap corrections that it or an error offers. One stands beside it. */
+export function Advice({about, note, fixes = [], actions}: Props) {
+  const isBeside = note !== undefined && fixes.length === 1;
   const buttons = fixes.map(({label, sets}, index) => (
     <Button
       key={label}
       label={label}
       testID={index === 0 ? `fix-${about}` : `fix-${about}-${index}`}
-      onPress={() => onFix(sets)}
-      style={note !== undefined && styles.beside}
+      onPress={() => actions.dispatch({type: 'correct', key: about, sets})}
+      style={isBeside && styles.beside}
     />
   ));
-  if (!note) return buttons.length > 0 && <Row>{buttons}</Row>;
   return (
-    <Banner testID={`note-${about}`} action={buttons}>
-      {note}
-    </Banner>
+    <>
+      {note && (
+        <Banner testID={`note-${about}`} action={isBeside && buttons}>
+          {note}
+        </Banner>
+      )}
+      {!isBeside && buttons.length > 0 && <Row>{buttons}</Row>}
+    </>
   );
 }
 

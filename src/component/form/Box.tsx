@@ -1,8 +1,7 @@
 import type {ReactNode} from 'react';
-import {useEffect} from 'react';
+import {useLayoutEffect, useRef} from 'react';
 import type {TextInputProps} from 'react-native';
 import {TextInput, View} from 'react-native';
-import {useSight} from '../controls/Page';
 import {font, Text} from '../controls/Text';
 import {themed, useTheme} from '../theme';
 import {FONTS, RADIUS, SPACE, TOUCH_SIZE} from '../theme/tokens';
@@ -14,7 +13,12 @@ interface Props extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'onSubmitEdi
   readonly value: string;
   readonly isFocused: boolean;
   readonly isInvalid: boolean;
-  readonly isExample?: boolean;
+  /** A standard value is plain, and one that only follows from another box is muted. */
+  readonly look?: 'example' | 'standard' | 'derived';
+  /** It follows from an example. */
+  readonly isDashed?: boolean;
+  /** It shares a row, so its text is smaller and its frame alone marks an example. */
+  readonly isCell?: boolean;
   /** Typing replaces the text. */
   readonly selectsAll?: boolean;
   readonly end?: ReactNode;
@@ -23,35 +27,57 @@ interface Props extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'onSubmitEdi
 }
 
 const MARK_WIDTH = 26;
+/** Larger text would not fit a box that shares its row. */
+const MOST_CELL_SCALE = 1.6;
 
 /** The frame and text of any box that is typed in. */
 export function Box(props: Props) {
-  const {name, isFocused, isInvalid, isExample, selectsAll, end, onFocusChange, onNext, ...rest} =
-    props;
+  const {
+    name,
+    isFocused,
+    isInvalid,
+    look,
+    isDashed,
+    isCell,
+    selectsAll,
+    end,
+    onFocusChange,
+    onNext,
+    ...rest
+  } = props;
   const styles = useStyles();
-  const {reveal, keepInSight} = useSight();
   const {ref, focusNext, report} = useChainLink(name);
   const {value, onChangeText} = props;
-  useEffect(() => onRetyped(ref.current, value, () => onChangeText?.(value)));
+  const isExample = look === 'example';
+  const hasMark = isExample && !isCell;
+  // A key's event can come after its change, and before that is drawn.
+  const latest = useRef(value);
+  useLayoutEffect(() => {
+    // Text that the user did not type, such as what follows from the box before, is replaced too.
+    const isNew = value !== latest.current;
+    if (isNew && isFocused && selectsAll && ref.current) selectAll(ref.current, value);
+    latest.current = value;
+    return onRetyped(ref.current, value, () => onChangeText?.(value));
+  });
 
   function changeFocus(hasFocus: boolean) {
     if (hasFocus && selectsAll && ref.current) selectAll(ref.current, value);
-    keepInSight(hasFocus ? ref.current : null);
+    if (hasFocus) report();
     onFocusChange(hasFocus);
-    report(hasFocus);
   }
 
   return (
     <View
+      testID={isExample ? `example-${name}` : undefined}
       style={[
         styles.frame,
-        isExample && styles.exampleFrame,
+        (isExample || isDashed) && styles.exampleFrame,
         isFocused && styles.focused,
         isInvalid && styles.invalid,
       ]}
     >
-      {isExample && (
-        <Text variant="small" tone="muted" testID={`example-${name}`} style={styles.mark}>
+      {hasMark && (
+        <Text variant="small" tone="muted" style={styles.mark}>
           e.g.
         </Text>
       )}
@@ -64,18 +90,29 @@ export function Box(props: Props) {
         spellCheck={false}
         disableFullscreenUI
         keyboardAppearance={useTheme().isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={isCell ? MOST_CELL_SCALE : undefined}
         returnKeyType="next"
         submitBehavior="submit"
         {...rest}
-        // Not on focus, which would put something else under the second half of a double tap.
-        onChange={() => reveal(ref.current)}
+        onChangeText={text => {
+          latest.current = text;
+          onChangeText?.(text);
+        }}
+        // Android sends no change when 8 is typed over 8, but it does send the key.
+        onKeyPress={({nativeEvent: {key}}) => key === latest.current && onChangeText?.(key)}
         onFocus={() => changeFocus(true)}
         onBlur={() => changeFocus(false)}
         onSubmitEditing={() => {
           onNext?.();
           focusNext();
         }}
-        style={[styles.text, props.style, isExample && styles.exampleText]}
+        style={[
+          styles.text,
+          props.style,
+          isCell && styles.cell,
+          look && styles[look],
+          hasMark && styles.marked,
+        ]}
       />
       {end}
     </View>
@@ -109,10 +146,10 @@ const useStyles = themed(({colors, fontScale, layoutScale}) => {
       outlineStyle: 'solid',
       outlineWidth: 0,
     },
-    exampleText: {
-      paddingLeft: SPACE.small + MARK_WIDTH * layoutScale,
-      fontFamily: FONTS.regular,
-      color: colors.muted,
-    },
+    cell: {fontSize: 18 * Math.min(fontScale, MOST_CELL_SCALE), paddingRight: SPACE.tight + 2},
+    marked: {paddingLeft: SPACE.small + MARK_WIDTH * layoutScale},
+    example: {fontFamily: FONTS.regular, color: colors.muted},
+    derived: {fontFamily: FONTS.regular, color: colors.muted},
+    standard: {fontFamily: FONTS.regular, fontSize: 17 * fontScale},
   };
 });

@@ -1,181 +1,148 @@
-import type {PropsWithChildren} from 'react';
-import {memo, useEffect, useRef} from 'react';
 import {View} from 'react-native';
-import {shallowEqual} from 'react-redux';
-import type {ChoiceField, FieldActions, FieldState, NumberField} from '../../types/field';
-import {formatMeasure} from '../../utils/units/format';
+import type {ChoiceField, NumberField} from '../../types/field';
+import type {FieldActions, FieldState} from '../../types/form';
 import {localizeFigures} from '../../utils/units/grouping';
-import {Button} from '../controls/Button';
+import {ToolButton} from '../controls/Button';
 import {ErrorText} from '../controls/ErrorText';
 import {HelpButton} from '../controls/HelpButton';
-import {Heading, Hint, Row, Spread} from '../controls/layout';
-import {useSight} from '../controls/Page';
+import {Hint, Row, Spread} from '../controls/layout';
 import {Segments} from '../controls/Segments';
 import {Text} from '../controls/Text';
 import {themed, useNotation} from '../theme';
 import {SPACE} from '../theme/tokens';
 import {Advice} from './Advice';
-import {useNumberBox} from './useNumberBox';
+import type {RowProps} from './steadyRow';
+import {steadyRow} from './steadyRow';
+import {Under} from './Under';
+import {UnitTag} from './UnitTag';
+import {useBoxes} from './useBoxes';
 
-interface Props {
+interface Props<Field> {
+  readonly field: Field;
   readonly state: FieldState;
   readonly actions: FieldActions;
 }
 
-const Label = ({state: {field}, actions}: Props) => (
-  <Spread end={<HelpButton about={field} onHelp={actions.help} />}>
-    <Text>{field.label}</Text>
-  </Spread>
-);
-
-/** The line under a field. A message covers the hint and takes no more room, so the form stays put. */
-function Underline({hint, children}: PropsWithChildren<{hint: string | undefined}>) {
-  const styles = useStyles();
-  const notation = useNotation();
+/** Hands a box back to what it follows, or takes a number from other work. */
+function LeadButtons({field, state: {overrides, canTake}, actions}: Props<NumberField>) {
+  const {key, label} = field;
   return (
-    <View style={styles.underline}>
-      <View aria-hidden={!!children} style={[styles.layer, !!children && styles.covered]}>
-        <Hint>{hint ? localizeFigures(hint, notation) : '\u00a0'}</Hint>
-      </View>
-      {children && <View style={[styles.layer, styles.cover]}>{children}</View>}
+    <>
+      {overrides && (
+        <ToolButton
+          isBare
+          icon="back"
+          label="Follow"
+          aria-label={`Follow again: ${overrides}`}
+          testID={`inherit-${key}`}
+          onPress={() => actions.dispatch({type: 'handBack', key})}
+        />
+      )}
+      {canTake && (
+        <ToolButton
+          isBare
+          icon="take"
+          label="Take"
+          aria-label={`Take from your other work: ${label}`}
+          testID={`borrow-${key}`}
+          onPress={() => actions.take?.(field)}
+        />
+      )}
+    </>
+  );
+}
+
+/** A label and its box or, where it can be measured in several ways, a box for each under it. */
+function NumberRow(props: Props<NumberField>) {
+  const {field, state, actions} = props;
+  const styles = useStyles();
+  const {rowRef, cells} = useBoxes([state], actions);
+  const unit = <UnitTag field={field} unit={state.unit} onPick={actions.pickUnit} />;
+  const isPlain = cells.length === 1;
+  const isOneUnit = cells.every(({box}) => box.unit === state.unit);
+  const label = state.either?.label ?? field.label;
+  const buttons = (
+    <>
+      <LeadButtons {...props} />
+      {!isPlain && isOneUnit && unit}
+      <HelpButton about={{...field, label}} onHelp={actions.help} />
+    </>
+  );
+  return (
+    <View ref={rowRef} collapsable={false} style={styles.field}>
+      <Row style={styles.line}>
+        <View style={[styles.label, !isPlain && styles.heading]}>
+          <Spread end={buttons}>
+            <Text>{label}</Text>
+          </Spread>
+        </View>
+        {isPlain && <View style={styles.box}>{cells[0]?.draw(unit)}</View>}
+      </Row>
+      {!isPlain && (
+        <Row style={styles.ways}>
+          {cells.map(({box, draw}) => (
+            <View key={box.name} style={styles.way}>
+              <Hint>{box.field.label}</Hint>
+              {draw(isOneUnit ? undefined : <UnitTag {...box} onPick={actions.pickUnit} />)}
+            </View>
+          ))}
+        </Row>
+      )}
+      <Under cells={cells} actions={actions} />
+      {field.presets && (
+        <Segments
+          label={`${field.label} presets`}
+          options={field.presets}
+          value={state.value}
+          testID={`preset-${field.key}`}
+          onChoose={value => actions.dispatch({type: 'preset', key: field.key, value})}
+        />
+      )}
     </View>
   );
 }
 
-function NumberRow({field, state, actions}: Props & {field: NumberField}) {
+function ChoiceRow({field, state, actions}: Props<ChoiceField>) {
   const styles = useStyles();
   const notation = useNotation();
-  const {box, error, echo} = useNumberBox(field, state, actions);
-  const {key, presets, reciprocal} = field;
-  const {unit, origin, supplied} = state;
-  const inverse = 1 / Number(state.value);
-  const aside = (words: string, testID: string) => (
-    <Text variant="small" testID={testID} style={styles.aside}>
-      {words}
-    </Text>
-  );
+  const {key, label, hint} = field;
   return (
-    <>
-      <Row style={styles.line}>
-        <View style={styles.label}>
-          <Label state={state} actions={actions} />
-        </View>
-        <View style={styles.box}>{box}</View>
-      </Row>
-      <Underline hint={field.hint}>
-        {(error || echo || origin === 'vehicle') && (
-          <>
-            {origin === 'vehicle' && aside('From the vehicle', `inherited-${key}`)}
-            {echo && aside(echo, `echo-${key}`)}
-            <ErrorText isSmall testID={`error-${key}`}>
-              {error}
-            </ErrorText>
-          </>
-        )}
-      </Underline>
-      {reciprocal && (
-        <Hint>
-          {reciprocal} ={' '}
-          {inverse > 0 && inverse < Infinity ? formatMeasure(inverse, unit, notation) : '—'}
-        </Hint>
-      )}
-      {presets && (
+    <View style={styles.field}>
+      <Hint>{label}</Hint>
+      <Spread end={<HelpButton about={field} onHelp={actions.help} />}>
         <Segments
-          label={`${field.label} presets`}
-          options={presets}
+          label={label}
+          options={field.options}
           value={state.value}
-          testID={`preset-${key}`}
-          // A preset in the place of a typed number can be undone.
-          onChoose={value =>
-            presets.some(preset => preset.value === state.value)
-              ? actions.choose(key, value)
-              : actions.fix({[key]: value})
-          }
+          testID={`option-${key}`}
+          onChoose={value => actions.dispatch({type: 'choose', key, value})}
         />
-      )}
-      {origin === 'typed' && typeof supplied === 'number' && (
-        <Button
-          label={`Use the vehicle’s ${formatMeasure(supplied, unit, notation)}`}
-          testID={`inherit-${key}`}
-          onPress={() => actions.fix({[key]: undefined})}
-        />
-      )}
-      {state.canBorrow && (
-        <Button
-          label="Take from your other work"
-          aria-label={`Take from your other work: ${field.label}`}
-          testID={`borrow-${key}`}
-          onPress={() => actions.borrow?.(field)}
-        />
-      )}
-    </>
-  );
-}
-
-function ChoiceRow({field, state, actions}: Props & {field: ChoiceField}) {
-  const styles = useStyles();
-  const notation = useNotation();
-  return (
-    <>
-      <View style={styles.question}>
-        <Label state={state} actions={actions} />
-      </View>
-      <Segments
-        label={field.label}
-        options={field.options}
-        value={state.value}
-        testID={`option-${field.key}`}
-        // Choosing what the vehicle has hands the field back to it.
-        onChoose={value => actions.choose(field.key, value === state.supplied ? undefined : value)}
-      />
-      <Hint>{field.hint && localizeFigures(field.hint, notation)}</Hint>
-      <ErrorText isSmall testID={`error-${field.key}`}>
+      </Spread>
+      <Hint>{hint && localizeFigures(hint, notation)}</Hint>
+      <ErrorText isSmall testID={`error-${key}`}>
         {state.error}
       </ErrorText>
-    </>
+      <Advice about={key} note={state.note} fixes={state.fixes} actions={actions} />
+    </View>
   );
 }
 
-export const FieldRow = memo(
-  function FieldRow({state, actions}: Props) {
-    const styles = useStyles();
-    const {field, note, fixes} = state;
-    const row = useRef<View>(null);
-    const {reveal} = useSight();
-    const isNoteDue = state.isFocused && note !== undefined;
-    useEffect(() => {
-      if (isNoteDue) reveal(row.current);
-    }, [isNoteDue, reveal]);
-    return (
-      <View
-        ref={row}
-        collapsable={false}
-        style={[styles.field, field.kind === 'choice' && styles.choice]}
-      >
-        {field.heading && <Heading>{field.heading}</Heading>}
-        {field.kind === 'number' ? (
-          <NumberRow field={field} state={state} actions={actions} />
-        ) : (
-          <ChoiceRow field={field} state={state} actions={actions} />
-        )}
-        <Advice about={field.key} note={note} fixes={fixes} onFix={actions.fix} />
-      </View>
-    );
-  },
-  (a, b) => a.actions === b.actions && shallowEqual(a.state, b.state),
-);
+export const FieldRow = steadyRow(function FieldRow({states: [state], actions}: RowProps) {
+  if (!state) return null;
+  const {field} = state;
+  if (field.kind === 'number') return <NumberRow {...{field, state, actions}} />;
+  // Where only one option fits the vehicle, there is nothing to choose.
+  const isSettled = field.options.length === 1 && !state.error && !state.note;
+  return !isSettled && <ChoiceRow {...{field, state, actions}} />;
+});
 
 const useStyles = themed(({layoutScale}) => ({
-  field: {gap: SPACE.tight},
-  // The help button is taller than its icon, and may reach into the gaps around it.
-  question: {marginVertical: -SPACE.small},
-  choice: {marginBottom: SPACE.small},
+  field: {gap: 2},
   line: {columnGap: 0, rowGap: SPACE.tight},
-  label: {flexGrow: 100, flexShrink: 1, flexBasis: 150 * layoutScale},
-  box: {flexGrow: 1, flexShrink: 1, flexBasis: 168 * layoutScale},
-  underline: {flexDirection: 'row', marginTop: -2},
-  layer: {width: '100%'},
-  covered: {opacity: 0},
-  cover: {marginLeft: '-100%'},
-  aside: {textAlign: 'right'},
+  label: {flexGrow: 100, flexShrink: 1, flexBasis: 160 * layoutScale},
+  // Its buttons are taller than their icons, and may reach into the gaps around them.
+  heading: {marginTop: -SPACE.tight, marginBottom: -SPACE.medium},
+  box: {flexGrow: 1, flexShrink: 1, flexBasis: 160 * layoutScale},
+  ways: {alignItems: 'flex-end'},
+  way: {flexGrow: 1, flexShrink: 1, flexBasis: 90 * layoutScale},
 }));

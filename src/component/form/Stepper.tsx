@@ -1,12 +1,14 @@
 import {View} from 'react-native';
-import type {FieldActions, FieldState, NumberField} from '../../types/field';
+import type {NumberField} from '../../types/field';
+import type {FieldActions, FieldState} from '../../types/form';
 import {stepped} from '../../utils/units/steps';
 import {IconButton} from '../controls/Button';
-import {ErrorText} from '../controls/ErrorText';
-import {Hint, Row} from '../controls/layout';
+import {Row} from '../controls/layout';
 import {Text} from '../controls/Text';
 import {themed} from '../theme';
-import {useNumberBox} from './useNumberBox';
+import {Under} from './Under';
+import {UnitTag} from './UnitTag';
+import {useBoxes} from './useBoxes';
 
 interface Props {
   readonly state: FieldState;
@@ -17,13 +19,15 @@ interface Props {
 
 function NumberStepper({field, state, step, actions}: Props & {field: NumberField}) {
   const styles = useStyles();
-  const {box, error, echo} = useNumberBox(field, state, actions);
+  const {rowRef, cells} = useBoxes([state], actions);
+  const box = cells[0]?.draw(<UnitTag field={field} unit={state.unit} onPick={actions.pickUnit} />);
   const move = (way: 1 | -1) => {
-    const value = stepped(Number(state.value) || 0, way, step, state.unit);
-    actions.choose(field.key, Math.min(field.max, Math.max(field.min, value)));
+    const next = stepped(Number(state.value) || 0, way, step, state.unit);
+    const value = Math.min(field.max, Math.max(field.min, next));
+    actions.dispatch({type: 'choose', key: field.key, value});
   };
   return (
-    <View>
+    <View ref={rowRef} collapsable={false}>
       <Row style={styles.line}>
         <Text style={styles.label}>{field.label}</Text>
         <View style={styles.control}>
@@ -46,8 +50,7 @@ function NumberStepper({field, state, step, actions}: Props & {field: NumberFiel
           />
         </View>
       </Row>
-      <Hint>{echo}</Hint>
-      <ErrorText testID={`error-${field.key}`}>{error}</ErrorText>
+      <Under cells={cells} actions={actions} />
     </View>
   );
 }

@@ -7,5 +7,5 @@ export const selectAll = (box: TextInput, text: string): void => box.setSelectio
 
 type Listen = (box: TextInput | null, text: string, hear: () => void) => (() => void) | undefined;
 
-/** Hears typing that leaves the text as it was, such as 8 over 8. A phone reports that as a change. */
+/** Hears a paste that leaves the text as it was. A phone has no such event. */
 export const onRetyped: Listen = () => undefined;

@@ -1,47 +1,33 @@
-import type {TextStyle} from 'react-native';
-import {StyleSheet, useWindowDimensions} from 'react-native';
-import type {ResultField} from '../../types/calculator';
-import type {Measured} from '../../types/field';
-import type {ResultText} from '../../utils/units/resultText';
+import {StyleSheet} from 'react-native';
+import type {FieldActions, ShownResult} from '../../types/form';
 import {hasOtherUnits} from '../../utils/units/units';
 import {Icon} from '../controls/Icon';
 import {Tap} from '../controls/Tap';
-import {headlineSizeAt, Text} from '../controls/Text';
-import {useTheme} from '../theme';
+import {Text} from '../controls/Text';
 import {SPACE} from '../theme/tokens';
 
-interface Props {
-  readonly result: ResultField;
-  readonly text: ResultText;
-  readonly onPickUnit: (item: Measured) => void;
+interface Props extends Pick<ShownResult, 'result' | 'text'> {
+  /** Without it, the figure takes no tap. */
+  readonly onPickUnit?: FieldActions['pickUnit'];
+  /** Sets it in the readout, at this size. */
+  readonly fontSize?: number;
 }
 
 /** A result's number and unit. Tapping it offers the other units. */
-export function Figure(props: Props & {readonly headline?: TextStyle}) {
-  const {
-    result,
-    text: {figure, suffix},
-    headline,
-    onPickUnit,
-  } = props;
+export function Figure({result, text: {figure, suffix}, fontSize, onPickUnit}: Props) {
+  const unitTone = fontSize ? 'onPanel' : 'muted';
   const words = (
     <Text
-      variant={headline ? 'headline' : 'title'}
-      tone={headline ? 'accent' : 'ink'}
+      variant={fontSize ? 'headline' : 'title'}
+      tone={fontSize ? 'accent' : 'ink'}
       testID={`result-${result.key}`}
-      style={[styles.words, headline]}
+      style={[styles.words, !!fontSize && {fontSize}]}
     >
       {figure}
-      {suffix === '°' ? (
-        suffix
-      ) : (
-        <Text variant={headline ? 'title' : 'body'} tone={headline ? 'onPanel' : 'muted'}>
-          {suffix}
-        </Text>
-      )}
+      {suffix === '°' ? suffix : <Text tone={unitTone}>{suffix}</Text>}
     </Text>
   );
-  if (!hasOtherUnits(result.quantity)) return words;
+  if (!onPickUnit || !hasOtherUnits(result.quantity)) return words;
   return (
     <Tap
       testID={`unit-${result.key}`}
@@ -50,25 +36,9 @@ export function Figure(props: Props & {readonly headline?: TextStyle}) {
       style={styles.tap}
     >
       {words}
-      <Icon name="down" size={14} tone={headline ? 'onPanel' : 'muted'} />
+      <Icon name="down" size={14} tone={unitTone} />
     </Tap>
   );
-}
-
-/** What the margins, the unit and the readout's two buttons take of the width. */
-const OTHER_WIDTH = 235;
-const DIGIT_EMS = 0.53;
-const LEAST_SCALE = 0.3;
-
-/** At the usual text size a long number is set smaller rather than wrapped, so nothing under it moves. */
-export function HeadlineFigure(props: Props) {
-  const {figure, suffix} = props.text;
-  const {fontScale, layoutScale} = useTheme();
-  const room = useWindowDimensions().width - OTHER_WIDTH;
-  const size = headlineSizeAt(fontScale);
-  const needed = suffix && layoutScale === 1 ? figure.length * DIGIT_EMS * size : 0;
-  const scale = needed > room ? Math.max(LEAST_SCALE, room / needed) : 1;
-  return <Figure {...props} headline={{fontSize: scale * size}} />;
 }
 
 const styles = StyleSheet.create({

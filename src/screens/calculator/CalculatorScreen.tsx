@@ -1,115 +1,98 @@
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {Banner} from '../../component/controls/Banner';
 import {Button} from '../../component/controls/Button';
-import {Heading, Hint, Row} from '../../component/controls/layout';
+import {EndSwitch, WHICH_END} from '../../component/controls/EndSwitch';
+import {Row, Stack} from '../../component/controls/layout';
 import {Page} from '../../component/controls/Page';
 import {SaveError} from '../../component/controls/SaveError';
-import {Text} from '../../component/controls/Text';
-import type {FocusRequest} from '../../component/form/FocusChain';
-import {Headline} from '../../component/results/Headline';
-import {ResultList} from '../../component/results/ResultList';
-import {useNotation} from '../../component/theme';
-import {localizeFigures} from '../../utils/units/grouping';
+import {useLatest} from '../../component/controls/useLatest';
+import {Readout} from '../../component/results/Readout';
+import {SPACE} from '../../component/theme/tokens';
 import type {ScreenProps} from '../routing';
-import {UnitSwitch} from '../UnitSwitch';
 import {Drawing} from './Drawing';
-import {InputSection} from './InputSection';
+import {FormTop} from './FormTop';
 import {RestoreOffer} from './RestoreOffer';
+import {ResultsPanel} from './ResultsPanel';
+import {Sections} from './Sections';
 import {SolvePanel} from './SolvePanel';
+import {TakeDialog} from './TakeDialog';
 import {Tools} from './Tools';
 import {UndoBar} from './UndoBar';
+import {useLenders} from './useLenders';
 import {useResults} from './useResults';
 import {useSaving} from './useSaving';
 import {useWorkbench} from './useWorkbench';
 
 function Calculation({navigation, route}: ScreenProps<'Calculator'>) {
   const bench = useWorkbench(route.params);
-  const {session, outcome, headline, exampleKeys} = bench;
-  const {configuration, vehicle, edits} = session;
-  const {view, pinned, onPin, hasBaseline, toggleBaseline, ...comparing} = useResults(bench);
+  const {answer, reader, actions, configuration, focused, goTo, taking} = bench;
+  const {figures, line, pinned, examples, listed, baseline, onPin, ...comparing} =
+    useResults(bench);
   const saving = useSaving(navigation, bench);
-  const notation = useNotation();
-
-  const [focusedKey, setFocusedKey] = useState<string>();
-  const [request, setRequest] = useState<FocusRequest>();
-  const focus = useCallback((key: string) => setRequest({key}), []);
-  const [firstExample] = exampleKeys;
-  const findExample = useCallback(() => firstExample && focus(firstExample), [firstExample, focus]);
+  const {canTake, loansOf} = useLenders(bench);
   const [room, setRoom] = useState(Infinity);
   const [isSolving, setSolving] = useState(false);
 
+  const findExample = useLatest(() => goTo(examples[0]));
+  const mend = useLatest(() => goTo(answer.trouble?.key));
+  const canMend = answer.trouble !== undefined && answer.status !== 'cannotAssemble';
   return (
     <>
-      <Headline
-        result={headline}
-        pinned={pinned}
-        view={view}
-        trouble={outcome.trouble}
-        examplesLeft={exampleKeys.length}
+      <Readout
+        {...{figures, line, pinned, actions}}
+        examplesLeft={examples.length}
         onFindExample={findExample}
-        {...comparing}
+        onMend={canMend ? mend : undefined}
       />
       <SaveError>{saving.error}</SaveError>
+      {saving.giveEnd && (
+        <Banner testID="ask-end" action={<EndSwitch end={undefined} onChoose={saving.giveEnd} />}>
+          {`Saved. ${WHICH_END}`}
+        </Banner>
+      )}
       <View
         style={styles.rest}
         // A screen that is covered by another reports no height.
         onLayout={({nativeEvent: {layout}}) => layout.height > 0 && setRoom(layout.height)}
       >
-        <Drawing bench={bench} room={room} focusedKey={focusedKey} onPick={focus} />
+        <Drawing {...{answer, reader, focused, goTo, room}} />
         <Page>
-          {configuration ? (
-            <Text variant="strong" testID="configuration-name">
-              {configuration.name} <Text tone="muted">· {vehicle?.name}</Text>
-            </Text>
-          ) : (
-            <RestoreOffer bench={bench} />
-          )}
-          <Tools
-            {...{bench, navigation, isSolving, hasBaseline}}
-            onSolve={() => setSolving(!isSolving)}
-            onBaseline={toggleBaseline}
-          />
-          {isSolving && <SolvePanel bench={bench} />}
-          <Row>
-            <UnitSwitch />
-            <Button
-              label="Accept examples"
-              testID="accept-examples"
-              disabled={exampleKeys.length === 0}
-              onPress={() => edits.acceptAll(exampleKeys)}
+          <Stack style={styles.top}>
+            {!configuration && <RestoreOffer bench={bench} />}
+            <FormTop bench={bench} isOtherEnd={saving.isOtherEnd} />
+            <Tools
+              {...{bench, navigation, isSolving}}
+              hasBaseline={comparing.hasBaseline}
+              onSolve={() => setSolving(!isSolving)}
+              onBaseline={comparing.toggleBaseline}
             />
-          </Row>
-          <InputSection
-            bench={bench}
-            focusedKey={focusedKey}
-            request={request}
-            onFocus={setFocusedKey}
-          />
-
-          <Heading>Results</Heading>
-          <ResultList
-            {...{headline, view, pinned, onPin}}
-            notes={outcome.notes}
-            onFix={edits.fix}
-          />
-          {outcome.cautions.map(caution => (
-            <Hint key={caution}>{localizeFigures(caution, notation)}</Hint>
-          ))}
+            {isSolving && <SolvePanel bench={bench} listed={listed} />}
+          </Stack>
+          <Sections bench={bench} canTake={canTake} isInsisting={saving.isRefused} />
+          <ResultsPanel {...{answer, reader, actions, listed, line, pinned, baseline, onPin}} />
           <Row>
-            <Button label="Save as configuration" testID="save-as" onPress={saving.saveAs} />
+            <Button label="Save as configuration" testID="save-as" onPress={saving.openSaveAs} />
             {configuration && (
               <Button
                 label="Revert"
                 testID="revert"
-                disabled={!session.isDirty}
-                onPress={() => edits.replace('Changes dropped', configuration)}
+                disabled={!bench.isDirty}
+                onPress={() =>
+                  actions.dispatch({
+                    type: 'replace',
+                    entries: configuration,
+                    message: 'Changes dropped',
+                  })
+                }
               />
             )}
           </Row>
         </Page>
       </View>
-      <UndoBar undoable={session.undoable} />
-      {bench.units.unitDialog}
+      <UndoBar undo={bench.undo} actions={actions} />
+      {taking && <TakeDialog bench={bench} field={taking} loansOf={loansOf} />}
+      {bench.unitDialog}
     </>
   );
 }
@@ -119,4 +102,7 @@ export const CalculatorScreen = (props: ScreenProps<'Calculator'>) => (
   <Calculation key={props.route.params.configurationId} {...props} />
 );
 
-const styles = StyleSheet.create({rest: {flex: 1}});
+const styles = StyleSheet.create({
+  rest: {flex: 1},
+  top: {gap: SPACE.small, marginTop: -SPACE.small},
+});

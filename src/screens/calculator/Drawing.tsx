@@ -1,11 +1,13 @@
-import {useCallback, useMemo} from 'react';
+import {memo, useCallback, useMemo} from 'react';
 import {View} from 'react-native';
 import {Banner} from '../../component/controls/Banner';
 import {Sketch} from '../../component/drawing/Sketch';
-import {themed, useNotation} from '../../component/theme';
-import {originOf} from '../../utils/engine/entries';
-import {formatMessage} from '../../utils/engine/messages';
-import {valueText} from '../../utils/share/report';
+import {themed} from '../../component/theme';
+import type {Outcome} from '../../types/calculator';
+import type {BoxState} from '../../types/form';
+import type {Answer} from '../../utils/form/answer';
+import {valueText} from '../../utils/form/valueText';
+import {formatMessage} from '../../utils/units/messages';
 import {resultLine} from '../../utils/units/resultText';
 import {UNITS} from '../../utils/units/units';
 import type {Workbench} from './useWorkbench';
@@ -15,53 +17,58 @@ const LEAST_HEIGHT = 90;
 /** A heading, a box and the line under it. */
 const FORM_ROOM = 100;
 
-interface Props {
-  readonly bench: Workbench;
+interface Props extends Pick<Workbench, 'answer' | 'reader' | 'focused' | 'goTo'> {
   /** The height that it shares with the form. It shrinks, and then goes, to leave room for a box. */
   readonly room: number;
-  readonly focusedKey: string | undefined;
-  readonly onPick: (key: string) => void;
+}
+
+/** While another way of measuring has focus, the same part is drawn as measured that way. */
+function measuredAs(answer: Answer, box: BoxState | undefined): Outcome | undefined {
+  const {calculator, inputs, vehicleType} = answer.sheet;
+  const [[by = '', way = ''] = []] = Object.entries(box?.way ?? {});
+  if (!box?.way || way === answer.values[by] || answer.values[box.field.key] === '') return answer;
+  const value = answer.ways(by)[way];
+  if (value === undefined) return undefined;
+  return calculator.outcome({...inputs, ...box.way, [box.field.key]: value}, vehicleType);
 }
 
 /** The part as it is typed, and over it the reason why it cannot be assembled. */
-export function Drawing({bench: {session, outcome, units}, room, focusedKey, onPick}: Props) {
+export const Drawing = memo(function Drawing({answer, reader, focused, goTo, room}: Props) {
   const styles = useStyles();
-  const notation = useNotation();
-  const {unitOf} = units;
-  const {settled} = session;
+  const measured = useMemo(() => measuredAs(answer, focused), [answer, focused]);
+  const outcome = measured ?? answer;
+  const focusedKey = measured && focused?.field.key;
   const diagram = useMemo(() => outcome.draw(), [outcome]);
   const describe = useCallback(
     (key: string) => {
       const field = outcome.fields.find(other => other.key === key);
       if (field) {
-        const text = valueText(field, outcome.values[key], {unitOf, notation});
-        return {
-          label: field.label,
-          text,
-          isExample: originOf(field, outcome, settled) === 'example',
-        };
+        const value = outcome.values[key];
+        const text = typeof value === 'number' ? valueText(field, value, reader) : '';
+        return {label: field.label, text, isExample: answer.sheet.origins[key] === 'example'};
       }
       const result = outcome.listed.find(other => other.key === key);
       const value = outcome.results[key];
       if (!result || value === undefined) return undefined;
-      return {label: result.label, text: resultLine(result, value, unitOf(result), notation)};
+      const text = resultLine(result, value, reader.unitOf(result), reader.notation);
+      return {label: result.label, text};
     },
-    [outcome, settled, unitOf, notation],
+    [outcome, answer, reader],
   );
 
   const height = Math.min(HEIGHT, room - FORM_ROOM);
   const hasRoom = height >= LEAST_HEIGHT;
   return (
     <View style={hasRoom && styles.edge}>
-      {hasRoom && <Sketch {...{diagram, focusedKey, describe, onPick, height}} />}
-      {outcome.why && (
+      {hasRoom && <Sketch {...{diagram, focusedKey, describe, height}} onPick={goTo} />}
+      {answer.why && (
         <View style={hasRoom && styles.over}>
-          <Banner testID="why">{formatMessage(outcome.why, UNITS.none, {unitOf, notation})}</Banner>
+          <Banner testID="why">{formatMessage(answer.why, UNITS.none, reader)}</Banner>
         </View>
       )}
     </View>
   );
-}
+});
 
 const useStyles = themed(({colors}) => ({
   edge: {borderBottomWidth: 1, borderColor: colors.rule},

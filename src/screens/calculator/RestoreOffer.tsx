@@ -2,35 +2,60 @@ import {useState} from 'react';
 import {Banner} from '../../component/controls/Banner';
 import {Button, IconButton} from '../../component/controls/Button';
 import {Dialog, OptionList} from '../../component/controls/Dialog';
-import {useNotation} from '../../component/theme';
-import {sameEntries, selectRestorable} from '../../store/draftActions';
+import {selectRestorable} from '../../store/draftActions';
 import {useAppSelector} from '../../store/hooks';
 import type {Entries} from '../../types/records';
-import {resultLine} from '../../utils/units/resultText';
+import {answerOf, answerText} from '../../utils/form/answer';
+import {hasSameInputs} from '../../utils/form/sameWork';
+import {valueText} from '../../utils/form/valueText';
+import {worksheetOf} from '../../utils/form/worksheet';
+import {typeLabel} from '../../utils/vehicles/vehicle';
 import type {Workbench} from './useWorkbench';
 
+const MOST_DIFFERENCES = 4;
+
+/** Each set by its answer, and by the values that tell it from the others. */
+function optionsOf({surroundings, reader}: Workbench, sets: readonly Entries[]) {
+  const sheets = sets.map(set => worksheetOf(surroundings, set));
+  return sheets.map((sheet, value) => {
+    const {boxes, values, entries, vehicleType} = sheet;
+    const own = boxes.filter(
+      ({key}) =>
+        key in entries.inputs && sheets.some(other => other.entries.inputs[key] !== values[key]),
+    );
+    // Those that fewest others share come first.
+    const sharing = (key: string) =>
+      sheets.filter(other => other.values[key] === values[key]).length;
+    const detail = [
+      value === 0 ? 'The latest' : `${value} before the latest`,
+      sheets.some(other => other.vehicleType !== vehicleType) && typeLabel(vehicleType),
+      ...own
+        .sort((a, b) => sharing(a.key) - sharing(b.key))
+        .slice(0, MOST_DIFFERENCES)
+        .map(field => `${field.label} ${valueText(field, values[field.key], reader) || 'empty'}`),
+    ];
+    return {
+      value,
+      label: answerText(answerOf(sheet), reader),
+      detail: detail.filter(Boolean).join(' · '),
+    };
+  });
+}
+
 /** A Quick calc opens on examples, and offers what was typed in it before. It keeps its place. */
-export function RestoreOffer({bench: {calculator, session, units}}: {bench: Workbench}) {
-  const {draftId, entries, edits, resolve} = session;
-  const notation = useNotation();
+export function RestoreOffer({bench}: {bench: Workbench}) {
+  const {draftId, sheet, actions} = bench;
   const stored = useAppSelector(state => selectRestorable(state, draftId));
-  const sets = stored.filter(set => !sameEntries(set, entries));
-  const [wasOffered] = useState(sets.length > 0);
+  const [wasOffered] = useState(stored.length > 0);
   const [hasRestored, setRestored] = useState(false);
   const [isListing, setListing] = useState(false);
   if (!wasOffered) return null;
+  const sets = stored.filter(set => !hasSameInputs(set, sheet.entries));
 
-  function restore(set: Entries | undefined) {
+  function restore(entries: Entries | undefined) {
     setListing(false);
     setRestored(true);
-    if (set) edits.replace('Earlier numbers restored', set);
-  }
-
-  function option(set: Entries, value: number) {
-    const [headline] = calculator.results;
-    const figure = calculator.outcome(resolve(set).inputs).raw[headline.key];
-    const label = `${headline.label} ${resultLine(headline, figure, units.unitOf(headline), notation)}`;
-    return {value, label, detail: value === 0 ? 'The latest' : undefined};
+    if (entries) actions.dispatch({type: 'replace', entries, message: 'Earlier numbers restored'});
   }
 
   const buttons = sets.length > 0 && (
@@ -52,7 +77,7 @@ export function RestoreOffer({bench: {calculator, session, units}}: {bench: Work
       <Banner action={buttons}>{buttons ? offer : 'These are your numbers from last time'}</Banner>
       {isListing && (
         <Dialog title="Restore earlier numbers" onCancel={() => setListing(false)}>
-          <OptionList options={sets.map(option)} onChoose={index => restore(sets[index])} />
+          <OptionList options={optionsOf(bench, sets)} onChoose={index => restore(sets[index])} />
         </Dialog>
       )}
     </>

@@ -1,10 +1,10 @@
 import {Banner} from '../../component/controls/Banner';
 import {Button} from '../../component/controls/Button';
 import {Hint} from '../../component/controls/layout';
-import {useNotation} from '../../component/theme';
 import type {ResultField} from '../../types/calculator';
-import {withInputs} from '../../utils/engine/entries';
-import type {Answer} from '../../utils/engine/solveFor';
+import type {NumberField} from '../../types/field';
+import type {Solution} from '../../utils/solve/solve';
+import {counted} from '../../utils/units/counted';
 import {formatMeasure} from '../../utils/units/format';
 import {equivalents, resultLine} from '../../utils/units/resultText';
 import type {Workbench} from './useWorkbench';
@@ -12,55 +12,57 @@ import type {Workbench} from './useWorkbench';
 interface Props {
   readonly bench: Workbench;
   readonly result: ResultField;
-  readonly answer: Answer;
+  readonly variable: NumberField;
+  readonly solution: Solution;
+  /** How many examples the answer rests on. */
+  readonly examples: number;
   /** The inputs or the target have changed since. */
   readonly isStale: boolean;
 }
 
-export function SolveAnswer({
-  bench: {session, outcome, units},
-  result,
-  answer: {variable, solution, restated},
-  isStale,
-}: Props) {
-  const notation = useNotation();
+export function SolveAnswer({bench, result, variable, solution, examples, isStale}: Props) {
+  const {sheet, answer, reader, actions} = bench;
+  const {unitOf, notation} = reader;
   if (solution.status !== 'solved') {
     const reason = {
       noEffect: `“${variable.label}” does not change “${result.label}”. Pick another input.`,
-      measured: `“${result.label}” rests on a measurement that holds only at this “${variable.label}”. Pick another input.`,
-      outOfReach: `No value of “${variable.label}” within its limits reaches this target.`,
+      outOfReach: `No value of “${variable.label}” was found that reaches this target.`,
     }[solution.status];
+    const lacks = answer.status !== 'cannotAssemble' && answer.results[result.key] === undefined;
     return (
       <Banner testID="solution">
-        {outcome.status === 'invalid' ? `${outcome.trouble} first.` : reason}
+        {lacks && answer.trouble ? `${answer.trouble.message} first.` : reason}
       </Banner>
     );
   }
 
-  const unit = units.unitOf(variable);
-  const value = formatMeasure(solution.value, unit, notation, variable.usual);
-  const reached = resultLine(result, solution.reached, units.unitOf(result), notation);
-  const otherUnits = equivalents(variable, solution.value, unit, notation);
+  const {key} = variable;
+  const {value} = solution;
+  const unit = unitOf(variable);
+  const reached = resultLine(result, solution.reached, unitOf(result), notation);
+  const lines = [
+    `${variable.label}: ${formatMeasure(value, unit, notation, variable.usual)}${variable.whole ? `, which gives ${reached}` : ''}`,
+    equivalents(variable, value, unit, notation),
+  ];
   const apply = (
     <Button
       kind="primary"
       label="Apply"
       testID="apply"
-      disabled={isStale || session.live.inputs[variable.key] === solution.value}
-      onPress={() =>
-        session.edits.setUndoably(`${variable.label} set to ${value}`, now =>
-          withInputs(now, {...restated?.sets, [variable.key]: solution.value}),
-        )
-      }
+      disabled={isStale || sheet.values[key] === value}
+      onPress={() => actions.dispatch({type: 'apply', key, value, result: result.key})}
       style={{flexGrow: 0}}
     />
   );
   return (
     <>
       <Banner isStrong testID="solution" action={apply}>
-        {`${variable.label}: ${value}${variable.whole ? `, which gives ${reached}` : ''}${otherUnits ? `\n${otherUnits}` : ''}`}
+        {lines.filter(Boolean).join('\n')}
       </Banner>
-      <Hint>{restated?.label}</Hint>
+      <Hint testID="solution-examples">
+        {examples > 0 &&
+          `It rests on ${counted(examples, 'example value')}, and so is an example too.`}
+      </Hint>
     </>
   );
 }

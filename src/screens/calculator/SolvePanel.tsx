@@ -1,17 +1,21 @@
 import {useDeferredValue, useMemo, useRef, useState} from 'react';
 import {View} from 'react-native';
-import {Row} from '../../component/controls/layout';
+import {Hint, Row} from '../../component/controls/layout';
 import {useSight} from '../../component/controls/Page';
 import {Select} from '../../component/controls/Select';
 import {Fields} from '../../component/form/Fields';
-import {themed, useNotation} from '../../component/theme';
+import {FocusChain} from '../../component/form/FocusChain';
+import {themed} from '../../component/theme';
 import {SPACE} from '../../component/theme/tokens';
 import type {ResultField} from '../../types/calculator';
-import type {NumberField} from '../../types/field';
-import {fieldStates, judgeFields} from '../../utils/engine/fieldState';
+import type {InputValue, NumberField} from '../../types/field';
 import {resolveForm} from '../../utils/engine/form';
-import {likelyVariables, solveByAny, variablesOf} from '../../utils/engine/solveFor';
+import type {Answer} from '../../utils/form/answer';
+import {fieldStates, judgeFields} from '../../utils/form/fieldState';
+import {examplesBehind, worksheetWith} from '../../utils/form/reliance';
+import {likelyVariables, solvableBy, solveByAny} from '../../utils/solve/solve';
 import {useLiveInputs} from '../hooks/useLiveInputs';
+import {useRereading} from '../hooks/useRereading';
 import {SolveAnswer} from './SolveAnswer';
 import type {Workbench} from './useWorkbench';
 
@@ -37,41 +41,53 @@ interface Props {
   readonly onChoose: (choice: {result?: string; variable?: string}) => void;
 }
 
+interface Asked {
+  readonly answer: Answer;
+  readonly result: ResultField;
+  readonly target: InputValue | undefined;
+  readonly chosenKey: string | undefined;
+}
+
+function solved({answer, result, target, chosenKey}: Asked) {
+  const {sheet} = answer;
+  const variables = solvableBy(sheet, result);
+  const chosen = variables.filter(({key}) => key === chosenKey);
+  const tries = chosen.length > 0 ? chosen : likelyVariables(answer, result);
+  const found =
+    typeof target === 'number' ? solveByAny(sheet, tries, {result: result.key, target}) : undefined;
+  const there =
+    found?.solution.status === 'solved' &&
+    worksheetWith(sheet, found.variable.key, found.solution.value);
+  return {
+    variables,
+    variable: found?.variable ?? tries[0],
+    solution: found?.solution,
+    examples: there ? examplesBehind(there, [result.key]).length : 0,
+  };
+}
+
 function Goal({bench, result, results, chosenKey, onChoose}: Props) {
-  const {calculator, session, outcome, units} = bench;
+  const {sheet, answer, reader} = bench;
   const styles = useStyles();
   const panel = useRef<View>(null);
   const {reveal} = useSight();
-  const {live, settled, edit} = useLiveInputs({});
+  const {live, settled, dispatch} = useLiveInputs({});
   const field = [targetField(result)];
-  const judged = judgeFields(resolveForm(field, settled));
-  const states = fieldStates(resolveForm(field, live), judged, units.unitOf, useNotation());
+  const form = resolveForm(field, live);
+  const states = fieldStates(form, judgeFields(resolveForm(field, settled)), reader);
+  useRereading(form, reader, dispatch);
 
   // The search waits its turn, so that it never delays the results themselves.
-  const {inputs} = session.settled;
   const {target} = settled;
-  const question = useMemo(
-    () => ({inputs, outcome, result, target, chosenKey}),
-    [inputs, outcome, result, target, chosenKey],
+  const goal = useMemo(
+    () => ({answer, result, target, chosenKey}),
+    [answer, result, target, chosenKey],
   );
-  const asked = useDeferredValue(question);
-  const {variables, variable, answer} = useMemo(() => {
-    const all = variablesOf(calculator, asked.outcome);
-    const chosen = all.filter(({key}) => key === asked.chosenKey);
-    const tries =
-      chosen.length > 0
-        ? chosen
-        : likelyVariables(calculator, asked.inputs, asked.outcome, asked.result);
-    const answer =
-      typeof asked.target === 'number'
-        ? solveByAny(calculator, {...asked, target: asked.target}, tries)
-        : undefined;
-    return {variables: all, variable: answer?.variable ?? tries[0], answer};
-  }, [calculator, asked]);
-  if (!variable) return null;
+  const asked = useDeferredValue(goal);
+  const {variables, variable, solution, examples} = useMemo(() => solved(asked), [asked]);
+  if (!variable) return <Hint>No input here can be solved for.</Hint>;
 
-  const isStale =
-    asked !== question || live !== settled || session.live.own !== session.settled.own;
+  const isStale = asked !== goal || live !== settled || sheet.entries !== answer.sheet.entries;
   return (
     <View testID="solve" style={styles.panel}>
       <Row style={styles.selects}>
@@ -93,20 +109,24 @@ function Goal({bench, result, results, chosenKey, onChoose}: Props) {
         />
       </Row>
       <View ref={panel} onLayout={() => reveal(panel.current)} style={styles.target}>
-        <Fields states={states} actions={{...edit, pickUnit: units.pickUnit}} />
-        {answer && <SolveAnswer {...{bench, result, answer, isStale}} />}
+        <FocusChain order={[]}>
+          <Fields states={states} actions={{dispatch, pickUnit: bench.actions.pickUnit}} />
+        </FocusChain>
+        {solution && <SolveAnswer {...{bench, result, variable, solution, examples, isStale}} />}
       </View>
     </View>
   );
 }
 
 /** "Which spring do I need for 2.2 Hz?" A target belongs to its result, and goes when that does. */
-export function SolvePanel({bench}: {bench: Workbench}) {
+export function SolvePanel({bench, listed}: {bench: Workbench; listed: readonly ResultField[]}) {
   const [chosen, setChosen] = useState<{result?: string; variable?: string}>({});
-  const results = bench.listed.filter(({withheld}) => !withheld);
-  const result = results.find(({key}) => key === chosen.result);
+  const results = listed.filter(({withheld}) => !withheld);
+  const listedAs = (key: string | undefined) => results.find(result => result.key === key);
+  const result = listedAs(chosen.result);
   if (chosen.result && !result) setChosen({});
-  const shown = result ?? bench.headline;
+  const shown = result ?? bench.sheet.question.readout.map(listedAs).find(Boolean) ?? results[0];
+  if (!shown) return null;
   return (
     <Goal
       key={shown.key}

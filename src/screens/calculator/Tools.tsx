@@ -1,12 +1,10 @@
-import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {shareText} from '../../api/share';
 import {ToolButton} from '../../component/controls/Button';
-import {ErrorText} from '../../component/controls/ErrorText';
 import {Row} from '../../component/controls/layout';
-import {useNotation} from '../../component/theme';
 import {SPACE} from '../../component/theme/tokens';
+import {answerOf} from '../../utils/form/answer';
 import {reportText} from '../../utils/share/report';
+import {useShare} from '../hooks/useShare';
 import type {ScreenProps} from '../routing';
 import type {Workbench} from './useWorkbench';
 
@@ -20,29 +18,14 @@ interface Props extends Pick<ScreenProps<'Calculator'>, 'navigation'> {
 
 /** What can be done with the numbers. */
 export function Tools({bench, navigation, isSolving, hasBaseline, onSolve, onBaseline}: Props) {
-  const {subject, calculator, session, outcome, exampleKeys, units} = bench;
-  const {configuration, vehicle, live} = session;
-  const notation = useNotation();
-  const [shared, setShared] = useState<{of: typeof live; ending: 'shared' | 'copied' | 'failed'}>();
-  const ending = shared?.of === live ? shared.ending : undefined;
-
-  async function share() {
-    const now = calculator.outcome(live.inputs, vehicle?.type);
-    const report = {
-      title: [...new Set([calculator.title, configuration?.name, vehicle?.name])]
-        .filter(Boolean)
-        .join(' · '),
-      fields: now.fields.filter(field => vehicle || !field.vehicleOnly),
-      exampleKeys,
-      outcome: now,
-    };
-    const text = reportText(report, {unitOf: units.unitOf, notation});
-    setShared({of: live, ending: await shareText(text).catch(() => 'failed' as const)});
-  }
-
-  const snapshot = {...subject, inputs: live.inputs, vehicleType: vehicle?.type, exampleKeys};
-  const isInvalid = outcome.status === 'invalid';
-  const isSolved = outcome.status === 'ok';
+  const {address, calculator, name, sheet, answer, reader} = bench;
+  const title = [calculator.title, name].filter(Boolean).join(' · ');
+  const {share, isCopied, shareError} = useShare(sheet, () =>
+    reportText(title, answerOf(sheet), reader),
+  );
+  const snapshot = {...address, entries: sheet.entries};
+  const isInvalid = answer.status === 'invalid';
+  const isSolved = answer.status === 'ok';
   return (
     <>
       <Row style={styles.tools}>
@@ -80,16 +63,14 @@ export function Tools({bench, navigation, isSolving, hasBaseline, onSolve, onBas
           />
         )}
         <ToolButton
-          icon={ending === 'copied' ? 'check' : 'share'}
-          label={ending === 'copied' ? 'Copied' : 'Share'}
+          icon={isCopied ? 'check' : 'share'}
+          label={isCopied ? 'Copied' : 'Share'}
           testID="share"
           disabled={!isSolved}
           onPress={share}
         />
       </Row>
-      <ErrorText testID="error-share">
-        {ending === 'failed' ? 'The text could not be shared. Try again.' : undefined}
-      </ErrorText>
+      {shareError}
     </>
   );
 }

@@ -1,38 +1,53 @@
-import {useMemo} from 'react';
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {useCallback, useMemo} from 'react';
 import {useStore} from 'react-redux';
 import type {State} from '../../store/createStore';
-import {draftIdOf, selectDraft, selectRestorable} from '../../store/draftActions';
-import {selectConfigurationsOf} from '../../store/selectors';
-import {calculatorById, CALCULATORS} from '../../utils/calculators';
-import type {Lender} from '../../utils/vehicles/borrowing';
-import type {Session} from './useSession';
+import {draftIdOf, selectRestorable} from '../../store/draftActions';
+import type {Offer} from '../../types/field';
+import {CALCULATORS} from '../../utils/calculators';
+import {endOf} from '../../utils/form/entries';
+import {worksheetOf} from '../../utils/form/worksheet';
+import {lendersIn, loansFrom, mayOffer, savedLoans} from '../../utils/vehicles/taking';
+import type {Workbench} from './useWorkbench';
 
-/** The last Quick calcs, and the vehicle's other configurations, the latest first. */
-export function useLenders({vehicle, configuration}: Session): readonly Lender[] {
+/** Each calculator's last one for each end. */
+const lastQuickCalcs = (state: State, offer: Offer) =>
+  CALCULATORS.filter(it => mayOffer(it, offer)).flatMap(calculator => {
+    const sets = selectRestorable(state, draftIdOf({calculatorId: calculator.id}));
+    const ends = sets.map(set => endOf(calculator, set));
+    return sets.filter((_, at) => ends.indexOf(ends[at]) === at).map(set => ({calculator, set}));
+  });
+
+/** What a form can take from: the vehicle's other configurations, and Quick calcs. */
+export function useLenders({garage, configuration, surroundings: {system}}: Workbench) {
   const store = useStore<State>();
   const ownId = configuration?.id;
-  // Read as the form opens, since no other work changes while it is open.
-  return useMemo(() => {
-    const state = store.getState();
-    const others = vehicle
-      ? selectConfigurationsOf(state, vehicle.id).filter(({id}) => id !== ownId)
-      : [];
-    const saved = others.reverse().flatMap((setup): Lender[] => {
-      const lender = {
-        name: setup.name,
-        calculator: calculatorById(setup.calculator),
-        setup,
-        vehicle,
-      };
-      const draft = selectDraft(state, setup.id);
-      return draft
-        ? [{...lender, name: `${setup.name}, unsaved changes`, setup: {...setup, ...draft}}, lender]
-        : [lender];
-    });
-    const quick = CALCULATORS.flatMap((calculator): Lender[] => {
-      const [setup] = selectRestorable(state, draftIdOf({calculatorId: calculator.id}));
-      return setup ? [{name: `Last Quick calc: ${calculator.title}`, calculator, setup}] : [];
-    });
-    return [...quick, ...saved];
-  }, [store, vehicle, ownId]);
+  // No other work changes while the form is open, so each kind is looked for once.
+  const lendersOf = useMemo(
+    () =>
+      weakMapMemoize((offer: Offer) => ({
+        quick: lastQuickCalcs(store.getState(), offer),
+        saved: garage ? lendersIn(garage, offer, ownId) : [],
+      })),
+    [store, garage, ownId],
+  );
+
+  const canTake = (offer: Offer) => Object.values(lendersOf(offer)).some(({length}) => length > 0);
+  const loansOf = useCallback(
+    (offer: Offer) => {
+      const {quick, saved} = lendersOf(offer);
+      return [
+        ...(garage ? savedLoans(garage, saved, offer) : []),
+        ...quick.flatMap(({calculator, set}) =>
+          loansFrom(
+            worksheetOf({calculator, system}, set),
+            `Quick calc: ${calculator.title}`,
+            ({offers}) => offers === offer,
+          ),
+        ),
+      ];
+    },
+    [lendersOf, garage, system],
+  );
+  return {canTake, loansOf};
 }

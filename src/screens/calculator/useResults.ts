@@ -1,58 +1,73 @@
 import {useCallback, useMemo, useState} from 'react';
-import type {ResultView} from '../../component/results/resultView';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/selectors';
 import {setPin} from '../../store/settingsActions';
-import type {Baseline} from '../../utils/engine/baseline';
-import {baselineOf, isComparable} from '../../utils/engine/baseline';
+import type {SmallLine} from '../../types/form';
+import {keysOf} from '../../utils/form/answer';
+import type {Baseline} from '../../utils/form/baseline';
+import {baselineOf} from '../../utils/form/baseline';
+import {examplesBehind} from '../../utils/form/reliance';
+import {shownResult, smallLine} from '../../utils/form/shownResults';
 import type {Workbench} from './useWorkbench';
 
-/** The results as they are shown: what they are compared with, and which are pinned. */
-export function useResults({
-  calculator,
-  session,
-  outcome,
-  listed,
-  headline,
-  units,
-  help,
-}: Workbench) {
-  const dispatch = useAppDispatch();
-  const {configuration, isDirty, resolve, live} = session;
+const NOT_COMPARED: SmallLine = {
+  testID: 'not-compared',
+  words: 'Not compared: the baseline is an example',
+};
 
+/** The results as they are shown: what they are compared with, and which are pinned. */
+export function useResults({calculator, sheet, answer, saved, isDirty, reader}: Workbench) {
   // A baseline that the user set comes first; failing that, a draft is compared with what is saved.
   const [kept, setKept] = useState<Baseline>();
-  const saved = useMemo(
-    () => configuration && baselineOf(calculator, resolve(configuration)),
-    [calculator, configuration, resolve],
+  const lastSaved = useMemo(
+    () => (saved && isDirty ? baselineOf(saved) : undefined),
+    [saved, isDirty],
   );
-  const against = kept ?? (isDirty ? saved : undefined);
-  const baseline = against && isComparable(against, outcome) ? against.results : undefined;
-  const savedState = configuration && (isDirty ? 'Unsaved changes' : 'Saved');
-  const keptState = baseline ? 'From baseline' : 'Not compared: the baseline is an example';
+  const baseline = kept ?? lastSaved;
 
-  const {raw, results} = outcome;
-  const {unitOf, pickUnit: onPickUnit} = units;
-  const view = useMemo(
-    (): ResultView => ({listed, raw, results, baseline, unitOf, onPickUnit, onHelp: help}),
-    [listed, raw, results, baseline, unitOf, onPickUnit, help],
+  // The results keep their places while there is no solution, so that nothing moves.
+  const isSolved = answer.status === 'ok';
+  const [solved, setSolved] = useState(() =>
+    keysOf((isSolved ? answer : calculator.outcome({})).listed),
+  );
+  if (isSolved && keysOf(answer.listed).join() !== solved.join()) setSolved(keysOf(answer.listed));
+  const listed = useMemo(
+    () =>
+      answer.specs.filter(result => answer.listed.includes(result) || solved.includes(result.key)),
+    [answer, solved],
   );
 
   const pins = useAppSelector(state => selectSettings(state).pins);
-  const {id} = calculator;
+  const readout = useMemo(() => {
+    const behind = (keys: readonly string[]) => examplesBehind(answer.sheet, keys);
+    const figures = answer.figures.map(result => ({
+      ...shownResult(answer, result, reader, baseline),
+      isExample: behind([result.key]).length > 0,
+    }));
+    const line = smallLine(answer, figures, reader, kept ? 'From baseline' : 'From saved');
+    const said = [...answer.figures, line.bound?.result];
+    const pinned = listed.filter(it => pins[`${calculator.id}.${it.key}`] && !said.includes(it));
+    const isUncompared = kept && !answer.trouble && figures.every(({difference}) => !difference);
+    return {
+      figures,
+      line: isUncompared ? NOT_COMPARED : line,
+      pinned: pinned.map(result => shownResult(answer, result, reader, baseline)),
+      examples: behind(keysOf([...answer.figures, ...pinned])),
+    };
+  }, [calculator, answer, listed, reader, baseline, kept, pins]);
+
+  const write = useAppDispatch();
   return {
-    view,
-    comparison: kept ? keptState : savedState,
-    savedState: kept && savedState,
+    ...readout,
+    listed,
+    baseline,
     hasBaseline: kept !== undefined,
-    toggleBaseline: () => setKept(kept ? undefined : baselineOf(calculator, live)),
-    pinned: useMemo(
-      () => listed.filter(item => item !== headline && (pins[`${id}.${item.key}`] ?? item.pinned)),
-      [listed, headline, pins, id],
-    ),
+    toggleBaseline: () => setKept(kept ? undefined : baselineOf(sheet)),
     onPin: useCallback(
-      (key: string, isPinned: boolean) => dispatch(setPin(`${id}.${key}`, isPinned)),
-      [dispatch, id],
+      (key: string, isPinned: boolean) => write(setPin(`${calculator.id}.${key}`, isPinned)),
+      [write, calculator],
     ),
   };
 }
+
+export type ShownResults = ReturnType<typeof useResults>;

@@ -1,77 +1,49 @@
-import {useCallback, useMemo, useRef} from 'react';
+import {useEffect, useMemo, useRef, useState} from 'react';
 import {useStore} from 'react-redux';
+import {newId} from '../../api/ids';
 import type {State} from '../../store/createStore';
-import {draftIdOf, keepDraft, selectDraft, shelveDraft} from '../../store/draftActions';
-import {useAppDispatch, useAppSelector} from '../../store/hooks';
-import {selectConfiguration, selectSettings, selectVehicle} from '../../store/selectors';
-import type {Calculator} from '../../types/calculator';
-import type {Entries} from '../../types/records';
-import type {Subject} from '../../types/routes';
-import {startEntries} from '../../utils/engine/entries';
-import {resolveSetup} from '../../utils/vehicles/inheritance';
-import {isSameWork} from '../../utils/vehicles/sameWork';
-import {useSettling} from '../hooks/useSettling';
-import {useEdits} from './useEdits';
+import {draftIdOf, keepDraft, keepQuickCalc, selectDraft} from '../../store/draftActions';
+import {useAppDispatch} from '../../store/hooks';
+import {selectSettings} from '../../store/selectors';
+import type {FormAddress} from '../../types/routes';
+import {entriesOf} from '../../utils/form/entries';
+import {startEntries} from '../../utils/form/examples';
+import {isSameWork} from '../../utils/form/sameWork';
+import {worksheetOf} from '../../utils/form/worksheet';
+import {useForm, useSurroundings} from '../hooks/useForm';
 
-/** The entries being edited, their draft, and what they take from their vehicle. */
-export function useSession(calculator: Calculator, subject: Subject) {
-  const dispatch = useAppDispatch();
+/** The form being edited, and its draft. */
+export function useSession(address: FormAddress) {
+  const write = useAppDispatch();
   const store = useStore<State>();
-  const draftId = draftIdOf(subject);
-  const configuration = useAppSelector(state =>
-    selectConfiguration(state, subject.configurationId),
-  );
-  const vehicle = useAppSelector(state => selectVehicle(state, configuration?.vehicleId));
-  const system = useAppSelector(state => selectSettings(state).unitSystem);
-  const fallbacks = configuration?.fallbacks;
+  const draftId = draftIdOf(address);
+  const around = useSurroundings(address);
+  const {surroundings, configuration} = around;
 
-  const resolve = useCallback(
-    (entries: Entries) => ({
-      ...resolveSetup(calculator, vehicle, {...entries, fallbacks}),
-      own: entries.inputs,
-    }),
-    [calculator, vehicle, fallbacks],
-  );
-  const setting = useMemo(
-    () => ({system, vehicleType: vehicle?.type, resolve: (now: Entries) => resolve(now).inputs}),
-    [system, vehicle, resolve],
-  );
-
-  // A Quick calc's draft holds other numbers than the form until it has been shelved.
-  const isShelfDue = useRef(!configuration);
-  const autosave = useCallback(
-    (entries: Entries) => {
-      if (isShelfDue.current) dispatch(shelveDraft(draftId));
-      isShelfDue.current = false;
-      dispatch(keepDraft(draftId, entries));
-    },
-    [dispatch, draftId],
-  );
   // The draft is read once: from here on it follows the form, and not the other way round.
-  const {live, settled, change} = useSettling((): Entries => {
-    if (!configuration) return startEntries(calculator, setting);
-    const {inputs, examples} = selectDraft(store.getState(), draftId) ?? configuration;
-    return {inputs, examples};
-  }, autosave);
+  const form = useForm(surroundings, () => {
+    const state = store.getState();
+    return configuration
+      ? entriesOf(selectDraft(state, draftId) ?? configuration)
+      : startEntries(surroundings, {vehicleType: selectSettings(state).vehicleType});
+  });
+  const {sheet} = form;
+  const saved = useMemo(
+    () => configuration && worksheetOf(surroundings, configuration),
+    [surroundings, configuration],
+  );
+  const isDirty = useMemo(() => !saved || !isSameWork(sheet, saved), [sheet, saved]);
 
-  const isQuick = !configuration;
-  const beforeReplacing = useCallback(() => void (isShelfDue.current = isQuick), [isQuick]);
-  const edits = useEdits(calculator, setting, change, beforeReplacing);
+  const [visit] = useState(newId);
+  const {entries} = sheet;
+  const kept = useRef(entries);
+  const isQuick = address.configurationId === undefined;
+  useEffect(() => {
+    if (kept.current === entries) return;
+    kept.current = entries;
+    if (isQuick) write(keepQuickCalc(draftId, visit, entries));
+    else write(keepDraft(draftId, isDirty ? entries : undefined));
+  }, [write, entries, isQuick, isDirty, draftId, visit]);
 
-  return {
-    ...edits,
-    draftId,
-    configuration,
-    vehicle,
-    entries: live,
-    live: useMemo(() => resolve(live), [resolve, live]),
-    settled: useMemo(() => resolve(settled), [resolve, settled]),
-    isDirty: useMemo(
-      () => configuration !== undefined && !isSameWork(calculator, live, configuration),
-      [calculator, live, configuration],
-    ),
-    resolve,
-  };
+  return {...around, ...form, draftId, saved, isDirty};
 }
-
-export type Session = ReturnType<typeof useSession>;

@@ -1,49 +1,66 @@
-import {useMemo, useState} from 'react';
-import type {Subject} from '../../types/routes';
-import {calculatorById} from '../../utils/calculators';
-import {exampleFields} from '../../utils/engine/entries';
+import {useCallback, useMemo, useState} from 'react';
+import {useLatest} from '../../component/controls/useLatest';
+import type {NumberField} from '../../types/field';
+import type {BoxState, FieldActions, FormAction} from '../../types/form';
+import type {FormAddress} from '../../types/routes';
 import {useHelp} from '../hooks/useHelp';
-import {useOutcome} from '../hooks/useOutcome';
+import {useRereading} from '../hooks/useRereading';
 import {useUnits} from '../hooks/useUnits';
+import {useHeldAdvice} from './useHeldAdvice';
 import {useSession} from './useSession';
 
-/** All that the parts of the calculator screen share. */
-export function useWorkbench(subject: Subject) {
-  const calculator = calculatorById(subject.calculatorId);
-  const session = useSession(calculator, subject);
-  const {live, settled, vehicle} = session;
-  const outcome = useOutcome(calculator, settled.inputs, vehicle?.type);
-  const form = useMemo(
-    () => calculator.form(live.inputs, vehicle?.type),
-    [calculator, live, vehicle],
-  );
+/** The section that is open, and the box to go to in it. Each request is a new object. */
+interface Place {
+  readonly section: string;
+  readonly request?: {readonly key: string};
+}
 
-  // The results keep their places while there is no solution, so that nothing moves.
-  const isSolved = outcome.status === 'ok';
-  const [solved, setSolved] = useState(() => (isSolved ? outcome : calculator.outcome({})).listed);
-  if (
-    isSolved &&
-    outcome.listed.some((result, at, {length}) => result !== solved[at] || length !== solved.length)
-  ) {
-    setSolved(outcome.listed);
-  }
-  const listed = useMemo(() => {
-    const known = [...outcome.listed, ...solved];
-    return calculator.results.flatMap(({key}) => known.find(result => result.key === key) ?? []);
-  }, [calculator, outcome, solved]);
+/** All that the parts of the calculator screen share. */
+export function useWorkbench(address: FormAddress) {
+  const session = useSession(address);
+  const {sheet, answer} = session;
+  const {calculator} = sheet;
+  const {reader, pickUnit, unitDialog} = useUnits(calculator.id);
+  const help = useHelp(calculator);
+  const {held, hold} = useHeldAdvice(answer);
+  const [taking, take] = useState<NumberField>();
+  const [focused, focus] = useState<BoxState>();
+
+  const dispatch = useLatest((action: FormAction, isOneCharacter?: boolean) => {
+    hold(isOneCharacter === true);
+    session.dispatch(action);
+  });
+  const actions = useMemo(
+    (): FieldActions => ({dispatch, pickUnit, help, take, focus}),
+    [dispatch, pickUnit, help],
+  );
+  useRereading(sheet, reader, dispatch);
+
+  const [place, setPlace] = useState<Place>({section: sheet.question.id});
+  /** Going to a box asks no question. A drawing may name one by the result that it stands for. */
+  const goTo = useLatest((key: string | undefined) => {
+    const ways = calculator.either.flatMap(either => either.ways);
+    const own = ways.find(({drawnAs}) => key && drawnAs === key)?.key ?? key;
+    const section = sheet.sections.find(({fields}) => fields.some(field => field.key === own));
+    if (key === undefined) setPlace({section: sheet.question.id});
+    else if (section) setPlace({section: section.id, request: {key}});
+  });
+  const show = useCallback((section: string) => setPlace({section}), []);
 
   return {
-    subject,
+    ...session,
+    address,
     calculator,
-    session,
-    /** It follows every keystroke, and the outcome follows once typing pauses. */
-    form,
-    outcome,
-    listed,
-    headline: listed.find(({key}) => key === calculator.results[0].key) ?? calculator.results[0],
-    exampleKeys: exampleFields(calculator, form, live).map(({key}) => key),
-    units: useUnits(calculator.id),
-    help: useHelp(calculator.id),
+    reader,
+    unitDialog,
+    actions,
+    held,
+    taking,
+    take,
+    focused,
+    place,
+    goTo,
+    show,
   };
 }
 

@@ -4,30 +4,30 @@ import {IconButton} from '../../component/controls/Button';
 import {Hint, Row} from '../../component/controls/layout';
 import {Text} from '../../component/controls/Text';
 import {Chart, CHART_HEIGHT} from '../../component/drawing/Chart';
-import {Picture, Readout, Vacancy} from '../../component/drawing/Picture';
-import {useNotation} from '../../component/theme';
+import {Picture, Readings, Vacancy} from '../../component/drawing/Picture';
 import type {Measured} from '../../types/field';
 import type {Plot} from '../../utils/graph/plot';
 import {isBlank, nearestPoint} from '../../utils/graph/plot';
-import type {GraphReading, Subject} from '../../utils/graph/reading';
+import type {GraphReading} from '../../utils/graph/reading';
 import {summaryOf, whyBlank} from '../../utils/graph/summary';
 import {formatMeasure} from '../../utils/units/format';
-import {resultLine} from '../../utils/units/resultText';
+import type {Reader} from '../../utils/units/messages';
+import {resultReading} from '../../utils/units/resultText';
 import {useExport} from '../hooks/useExport';
-import type {Units} from '../hooks/useUnits';
 
 interface Props {
-  readonly subject: Subject;
+  /** The configuration and its vehicle. */
+  readonly name: string | undefined;
   readonly reading: GraphReading;
   readonly plot: Plot;
-  readonly unitOf: Units['unitOf'];
+  readonly reader: Reader;
 }
 
 /** The chart with its readout. The cursor lives here, so that a drag redraws nothing else. */
-export function PlotCard({subject, reading, plot, unitOf}: Props) {
-  const {calculator} = subject;
+export function PlotCard({name, reading, plot, reader}: Props) {
+  const {calculator} = reading.sheet;
+  const {unitOf, notation} = reader;
   const {variable, result, partner, present = plot.xRange[0]} = reading;
-  const notation = useNotation();
   const {pictureRef, exportButton, exportError} = useExport(
     `${calculator.id}-graph`,
     !isBlank(plot),
@@ -42,17 +42,17 @@ export function PlotCard({subject, reading, plot, unitOf}: Props) {
     const {symbol} = unitOf(item);
     return symbol ? `${item.label} (${symbol})` : item.label;
   };
+  const title = [calculator.title, name].filter(Boolean).join(' · ');
   const summary = useMemo(
-    () => summaryOf(subject, reading, plot, {unitOf, notation}),
-    [subject, reading, plot, unitOf, notation],
+    () => `${title}. ${summaryOf(reading, plot, reader)}`,
+    [title, reading, plot, reader],
   );
   const alsoRead = reading.results.filter(({key}) => calculator.graphReadout.includes(key));
   const readings = point && [
     {label: variable.label, text: formatMeasure(point.x, unitOf(variable), notation)},
-    ...[...new Set([result, partner ?? result, ...alsoRead])].map(item => ({
-      label: item.label,
-      text: resultLine(item, point.results[item.key], unitOf(item), notation),
-    })),
+    ...[...new Set([result, partner ?? result, ...alsoRead])].map(item =>
+      resultReading(item, point.results[item.key], reader),
+    ),
   ];
 
   return (
@@ -73,7 +73,7 @@ export function PlotCard({subject, reading, plot, unitOf}: Props) {
           />
         )}
         <Text style={styles.axis}>{titled(variable)}</Text>
-        <Readout testID="chart-readout" readings={readings ?? []} />
+        <Readings testID="chart-readout" readings={readings ?? []} />
         <Hint testID="chart-summary">{summary}</Hint>
       </Picture>
       <Row>

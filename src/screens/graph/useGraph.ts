@@ -1,50 +1,54 @@
-import {useCallback, useMemo, useState} from 'react';
+import {useEffect, useMemo, useRef} from 'react';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {sweeps} from '../../store/tables';
-import type {GraphPreset} from '../../types/calculator';
 import type {Inputs} from '../../types/field';
-import {numberFields} from '../../utils/engine/form';
 import {plotOf} from '../../utils/graph/plot';
 import {firstRange} from '../../utils/graph/range';
-import type {Subject} from '../../utils/graph/reading';
+import type {Graphed} from '../../utils/graph/reading';
 import {readGraph} from '../../utils/graph/reading';
+import {variablesOf} from '../../utils/solve/solve';
+import type {Reader} from '../../utils/units/messages';
 import {useLiveInputs} from '../hooks/useLiveInputs';
-import type {Units} from '../hooks/useUnits';
 
 /** The graph's choices as a form. A configuration remembers them whenever they are valid. */
-export function useGraph(subject: Subject, unitOf: Units['unitOf'], configurationId?: string) {
-  const dispatch = useAppDispatch();
-  const {presets, fields} = useMemo(() => {
-    const outcome = subject.calculator.outcome(subject.inputs, subject.vehicleType);
-    return {presets: outcome.graphs(), fields: numberFields(outcome)};
-  }, [subject]);
+export function useGraph(graphed: Graphed, {unitOf}: Reader, configurationId?: string) {
+  const {sheet} = graphed;
+  const question = sheet.question.id;
+  const presets = useMemo(
+    () => sheet.calculator.outcome(sheet.inputs, sheet.vehicleType).graphs(question),
+    [sheet, question],
+  );
 
   function choicesFor(variable?: string, result?: string): Inputs {
-    const field = fields.find(({key}) => key === variable);
+    const field = variablesOf(sheet).find(({key}) => key === variable);
     const fitting = presets.filter(preset => preset.variable === variable);
-    const preset: GraphPreset | undefined = fitting.find(it => it.result === result) ?? fitting[0];
-    return field ? {...firstRange(subject, field, unitOf(field), preset), result} : {};
+    const preset = fitting.find(it => it.result === result) ?? fitting[0];
+    return field ? {...firstRange(graphed, field, unitOf(field), preset), result} : {};
   }
 
   const remembered = useAppSelector(state => state.sweeps.records[configurationId ?? '']);
-  const [initial] = useState((): Inputs => {
-    const stillFits = remembered && readGraph(subject, {...remembered})?.graph;
+  const {live, settled, dispatch, change} = useLiveInputs(() => {
+    const isAsked = remembered && (remembered.question ?? question) === question;
+    const stillFits = isAsked && readGraph(graphed, {...remembered})?.graph;
     return stillFits ? {...stillFits} : choicesFor(presets[0]?.variable, presets[0]?.result);
   });
+  const reading = useMemo(() => readGraph(graphed, settled), [graphed, settled]);
+  const plot = useMemo(() => reading && plotOf(reading), [reading]);
 
-  const remember = useCallback(
-    (choices: Inputs) => {
-      if (!configurationId) return;
-      const graph = readGraph(subject, choices)?.graph;
-      if (graph) dispatch(sweeps.put({...graph, id: configurationId}));
-    },
-    [subject, configurationId, dispatch],
-  );
-  const {live, settled, edit} = useLiveInputs(initial, remember);
+  const write = useAppDispatch();
+  const kept = useRef(live);
+  useEffect(() => {
+    if (!configurationId || kept.current === live) return;
+    kept.current = live;
+    const graph = readGraph(graphed, live)?.graph;
+    if (graph) write(sweeps.put({...graph, id: configurationId, question}));
+  }, [write, graphed, live, configurationId, question]);
 
-  const reading = useMemo(() => readGraph(subject, settled), [subject, settled]);
-  const plot = useMemo(() => reading && plotOf(subject, reading), [subject, reading]);
+  /** The range stays for as long as its variable does. */
   const show = (variable: string, result: string) =>
-    edit.replace(() => choicesFor(variable, result));
-  return {presets, live, edit, reading, plot, show};
+    change(
+      now => (now.variable === variable ? {...now, result} : choicesFor(variable, result)),
+      false,
+    );
+  return {presets, live, dispatch, reading, plot, show};
 }

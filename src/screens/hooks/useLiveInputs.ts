@@ -1,20 +1,23 @@
-import {useMemo} from 'react';
-import type {Inputs, InputValue} from '../../types/field';
-import {withValue} from '../../utils/engine/entries';
+import {useCallback} from 'react';
+import type {Inputs} from '../../types/field';
+import type {FormAction} from '../../types/form';
 import {useSettling} from './useSettling';
 
-/** The state of a form that has no examples. `edit` keeps its identity. */
-export function useLiveInputs(initial: Inputs, onEdit?: (inputs: Inputs) => void) {
-  const {live, settled, change} = useSettling(initial, onEdit);
-  const edit = useMemo(
-    () => ({
-      type: (key: string, value: InputValue) => change(now => withValue(now, key, value), true),
-      choose: (key: string, value: InputValue | undefined) =>
-        change(now => withValue(now, key, value), false),
-      fix: (sets: Inputs) => change(now => ({...now, ...sets}), false),
-      replace: (update: (inputs: Inputs) => Inputs) => change(update, false),
-    }),
+function setsOf(action: FormAction): Inputs | undefined {
+  if (action.type === 'type') return {...action.way, [action.key]: action.value};
+  if (action.type === 'choose') return {[action.key]: action.value};
+  return action.type === 'correct' ? action.sets : undefined;
+}
+
+/** The state of a form that has no examples, and nothing to undo. */
+export function useLiveInputs(initial: Inputs | (() => Inputs)) {
+  const {live, settled, change} = useSettling(initial);
+  const dispatch = useCallback(
+    (action: FormAction) => {
+      const sets = setsOf(action);
+      if (sets) change(now => ({...now, ...sets}), action.type === 'type');
+    },
     [change],
   );
-  return {live, settled, edit};
+  return {live, settled, dispatch, change};
 }

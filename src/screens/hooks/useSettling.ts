@@ -9,10 +9,7 @@ const SHORTEST_PAUSE_MS = 50;
  * `live` follows every change and feeds the boxes. `settled` follows once typing pauses, and all else
  * derives from it. The pause is the debounce less the time that settling has been taking on this phone.
  */
-export function useSettling<State>(
-  initial: State | (() => State),
-  onChange?: (state: State) => void,
-) {
+export function useSettling<State>(initial: State | (() => State)) {
   const [live, setLive] = useState(initial);
   const [settled, setSettled] = useState(live);
   const latest = useRef(live);
@@ -33,19 +30,15 @@ export function useSettling<State>(
     return () => cancelAnimationFrame(frame);
   }, [settled]);
 
-  const change = useCallback(
-    (update: (state: State) => State, isTyping: boolean) => {
-      const pauseMs = Math.max(SHORTEST_PAUSE_MS, DEBOUNCE_MS - pace.current.costMs);
-      clearTimeout(timer.current);
-      pace.current.dueAt = isTyping ? Date.now() + pauseMs : undefined;
-      if (isTyping) timer.current = setTimeout(() => setSettled(latest.current), pauseMs);
-      const next = update(latest.current);
-      latest.current = next;
-      if (!isTyping) setSettled(next);
-      setLive(next);
-      onChange?.(next);
-    },
-    [onChange],
-  );
+  const change = useCallback((update: (state: State) => State, isTyping: boolean) => {
+    const pauseMs = Math.max(SHORTEST_PAUSE_MS, DEBOUNCE_MS - pace.current.costMs);
+    clearTimeout(timer.current);
+    pace.current.dueAt = isTyping ? Date.now() + pauseMs : undefined;
+    if (isTyping) timer.current = setTimeout(() => setSettled(latest.current), pauseMs);
+    const next = update(latest.current);
+    latest.current = next;
+    if (!isTyping) setSettled(next);
+    setLive(next);
+  }, []);
   return {live, settled, change};
 }

@@ -1,24 +1,36 @@
-import {useCallback, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {Dialog, OptionList} from '../../component/controls/Dialog';
+import {useNotation} from '../../component/theme';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {selectSettings} from '../../store/selectors';
 import {chooseUnit} from '../../store/settingsActions';
 import type {Measured} from '../../types/field';
+import type {Settings} from '../../types/records';
+import type {Reader} from '../../utils/units/messages';
 import {displayUnit, QUANTITIES} from '../../utils/units/units';
 
 const settingName = (scope: string, {key, topic = key}: Measured) => `${scope}.${topic}`;
 
-/** The unit of each field and result of one calculator or form. Render `unitDialog` once. */
+/** The unit of each field and result of one calculator or form. */
+export const unitsIn =
+  ({unitSystem, units}: Pick<Settings, 'unitSystem' | 'units'>, scope: string) =>
+  (item: Measured) =>
+    displayUnit(item.quantity ?? 'number', unitSystem, units[settingName(scope, item)]);
+
+export function useReader(scope: string): Reader {
+  const {unitSystem, units} = useAppSelector(selectSettings);
+  const notation = useNotation();
+  return useMemo(
+    () => ({unitOf: unitsIn({unitSystem, units}, scope), notation}),
+    [scope, unitSystem, units, notation],
+  );
+}
+
+/** Render `unitDialog` once. */
 export function useUnits(scope: string) {
   const dispatch = useAppDispatch();
-  const {unitSystem, units} = useAppSelector(selectSettings);
+  const reader = useReader(scope);
   const [picking, pickUnit] = useState<Measured>();
-
-  const unitOf = useCallback(
-    (item: Measured) =>
-      displayUnit(item.quantity ?? 'number', unitSystem, units[settingName(scope, item)]),
-    [scope, unitSystem, units],
-  );
 
   const unitDialog = picking && (
     <Dialog title={picking.label} onCancel={() => pickUnit(undefined)}>
@@ -27,8 +39,7 @@ export function useUnits(scope: string) {
           value: symbol,
           label: symbol,
         }))}
-        value={unitOf(picking).symbol}
-
+        value={reader.unitOf(picking).symbol}
         onChoose={symbol => {
           dispatch(chooseUnit(settingName(scope, picking), symbol));
           pickUnit(undefined);
@@ -36,7 +47,5 @@ export function useUnits(scope: string) {
       />
     </Dialog>
   );
-  return {unitOf, pickUnit, unitDialog};
+  return {reader, pickUnit, unitDialog};
 }
-
-export type Units = ReturnType<typeof useUnits>;

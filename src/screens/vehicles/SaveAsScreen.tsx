@@ -2,10 +2,12 @@ import {FlatList, ScrollView} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {Banner} from '../../component/controls/Banner';
 import {Button} from '../../component/controls/Button';
+import {EndSwitch, WHICH_END} from '../../component/controls/EndSwitch';
 import {ErrorText} from '../../component/controls/ErrorText';
 import {Heading, Row, Stack, useScrolling} from '../../component/controls/layout';
 import {ListRow} from '../../component/controls/ListRow';
 import {Segments} from '../../component/controls/Segments';
+import {Text} from '../../component/controls/Text';
 import {NameField} from '../../component/form/NameField';
 import {themed} from '../../component/theme';
 import {SPACE} from '../../component/theme/tokens';
@@ -16,7 +18,7 @@ import {useSaveAs} from './useSaveAs';
 /** Save, and what it will do, stay under the list and above the keyboard. */
 export function SaveAsScreen(props: ScreenProps<'SaveAs'>) {
   const styles = useStyles();
-  const {name, vehicleName, type, options, chosen, choose, differences, error, save} =
+  const {name, vehicleName, type, end, options, chosen, choose, differences, error, save} =
     useSaveAs(props);
 
   const option = (title: string, id?: string, detail?: string) => (
@@ -39,6 +41,12 @@ export function SaveAsScreen(props: ScreenProps<'SaveAs'>) {
         extraData={chosen}
         ListHeaderComponent={
           <Stack>
+            {end && (
+              <>
+                <Text>{WHICH_END}</Text>
+                <EndSwitch {...end} />
+              </>
+            )}
             <NameField label="Configuration name" {...name} />
             {options.length > 0 && (
               <>

@@ -9,25 +9,26 @@ import {Page} from '../../component/controls/Page';
 import {MEND_FIRST, SaveError} from '../../component/controls/SaveError';
 import {Segments} from '../../component/controls/Segments';
 import {Text} from '../../component/controls/Text';
-import {Fields, keysOf} from '../../component/form/Fields';
+import {Fields} from '../../component/form/Fields';
 import {FocusChain} from '../../component/form/FocusChain';
 import {NameField} from '../../component/form/NameField';
-import {useNotation} from '../../component/theme';
 import {addVehicle, changeVehicle, deleteVehicle, newStamp} from '../../store/garageActions';
 import {useAppSelector} from '../../store/hooks';
 import {selectVehicle} from '../../store/selectors';
 import type {Vehicle} from '../../types/records';
-import {fieldStates, judgeFields} from '../../utils/engine/fieldState';
-import {fieldIssues} from '../../utils/engine/form';
-import {nameProblem} from '../../utils/vehicles/names';
+import {focusOrder} from '../../utils/form/boxStates';
 import {
+  editorStates,
   measurementForm,
+  measurementIssues,
   measurementsOf,
-  VEHICLE_TYPES,
   vehicleChanges,
-} from '../../utils/vehicles/vehicle';
+} from '../../utils/vehicles/measurements';
+import {nameProblem} from '../../utils/vehicles/names';
+import {VEHICLE_TYPES} from '../../utils/vehicles/vehicle';
 import {useHeaderSave} from '../hooks/useHeaderSave';
 import {useLiveInputs} from '../hooks/useLiveInputs';
+import {useRereading} from '../hooks/useRereading';
 import {useUnits} from '../hooks/useUnits';
 import {useWrite} from '../hooks/useWrite';
 import type {ScreenProps} from '../routing';
@@ -39,10 +40,11 @@ export function VehicleEditorScreen({navigation, route}: ScreenProps<'VehicleEdi
   const [original] = useState((): Vehicle => stored ?? {...newStamp(), name: '', type: 'car'});
   const [name, setName] = useState(original.name);
   const [type, setType] = useState(original.type);
-  const {live, settled, edit} = useLiveInputs(measurementsOf(original));
-  const {unitOf, pickUnit, unitDialog} = useUnits('vehicle');
+  const {live, settled, dispatch} = useLiveInputs(measurementsOf(original));
+  const {reader, pickUnit, unitDialog} = useUnits('vehicle');
   const {write, error} = useWrite();
-  const [hasTried, setTried] = useState(false);
+  const [tried, setTried] = useState<typeof live>();
+  const hasTried = tried !== undefined;
   const [isDeleting, setDeleting] = useState(false);
 
   const [leaving, setLeaving] = useState<NavigationAction>();
@@ -58,13 +60,16 @@ export function VehicleEditorScreen({navigation, route}: ScreenProps<'VehicleEdi
   }, [ending, navigation, original.id]);
 
   const form = measurementForm(type, live);
-  const judged = judgeFields(measurementForm(type, settled));
-  const states = fieldStates(form, judged, unitOf, useNotation());
+  useRereading(form, reader, dispatch);
+  const states = editorStates(type, live, settled, reader).map(state =>
+    // A refused Save marks even an unfinished number.
+    tried === live ? {...state, isUnfinished: false} : state,
+  );
   const nameError = hasTried || name.trim() ? nameProblem(name) : undefined;
-  const isValid = !nameProblem(name) && fieldIssues(form).length === 0;
+  const isValid = !nameProblem(name) && measurementIssues(form).length === 0;
 
   useHeaderSave(() => {
-    setTried(true);
+    setTried(live);
     if (!isValid) return;
     const changes = vehicleChanges(original, {name: name.trim(), type}, live);
     const save = isNew
@@ -77,7 +82,7 @@ export function VehicleEditorScreen({navigation, route}: ScreenProps<'VehicleEdi
     <>
       <SaveError>{hasTried && !isValid ? MEND_FIRST : error}</SaveError>
       <Page>
-        <FocusChain order={['name', ...keysOf(states)]}>
+        <FocusChain order={[['name'], ...focusOrder(states)]}>
           <NameField label="Name" value={name} error={nameError} onChange={setName} />
           <Segments
             label="Type"
@@ -91,7 +96,7 @@ export function VehicleEditorScreen({navigation, route}: ScreenProps<'VehicleEdi
             All optional. This vehicle’s configurations follow them until you type over one.
           </Hint>
           <UnitSwitch />
-          <Fields states={states} actions={{...edit, pickUnit}} />
+          <Fields states={states} actions={{dispatch, pickUnit}} />
         </FocusChain>
         {!isNew && (
           <Button

@@ -1,8 +1,8 @@
-import {calculatorById} from '../../utils/calculators';
-import {resolveSetup} from '../../utils/vehicles/inheritance';
+import {formOf} from '../../utils/testing/forms';
 import {flush} from '../commit';
 import {openStore} from '../createStore';
 import VERSION_1 from '../fixtures/version-1.json';
+import {surroundingsOf} from '../followers';
 import {addConfiguration, newConfiguration} from '../garageActions';
 import {memoryStorage} from './memoryStorage';
 
@@ -27,13 +27,13 @@ export async function launch(storage) {
   const named = name =>
     [...all('vehicles'), ...all('configurations')].find(record => record.name === name);
 
-  /** A configuration, or else a Quick calc, on these entries. */
-  function resolve(id, entries) {
+  /** The form of a configuration, or else of a Quick calc, on these entries or its saved ones. */
+  function form(id, entries) {
     const configuration = records('configurations')[id];
-    const calculator = calculatorById(configuration?.calculator ?? id.replace('quick:', ''));
-    const vehicle = records('vehicles')[configuration?.vehicleId];
-    const resolved = resolveSetup(calculator, vehicle, {...configuration, ...entries});
-    return {...resolved, ...calculator.evaluate(resolved.inputs)};
+    if (!configuration) return formOf(id.replace('quick:', ''), {}, entries);
+    const vehicle = records('vehicles')[configuration.vehicleId];
+    const surroundings = surroundingsOf(store.getState(), vehicle, configuration);
+    return formOf(configuration.calculator, surroundings, entries ?? configuration);
   }
 
   return {
@@ -43,11 +43,14 @@ export async function launch(storage) {
     all,
     named,
     names: table => all(table).map(({name}) => name),
-    resolve,
-    results: name => resolve(named(name).id).results,
-    add(vehicleId, name, calculator = 'coilSpring', inputs = {}) {
-      const source = {name, calculator, ...typed(inputs), fallbacks: {}};
-      return store.dispatch(addConfiguration(newConfiguration(vehicleId, source)));
+    form,
+    results: name => form(named(name).id).results,
+    /** Adds a configuration as the Catalog does, and then saves it with these numbers typed. */
+    add(vehicleId, name, calculator = 'coilSpring', {axle, ...inputs} = {}) {
+      const own = {vehicleId, calculator, name, fallbacks: {}};
+      const surroundings = surroundingsOf(store.getState(), records('vehicles')[vehicleId], own);
+      const {entries} = formOf(calculator, {...surroundings, end: axle}).type(inputs);
+      return store.dispatch(addConfiguration(newConfiguration(own, entries)));
     },
   };
 }

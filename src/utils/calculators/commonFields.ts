@@ -2,7 +2,7 @@
 import type {Usual} from '../../types/field';
 import {note, topic, withFix} from '../engine/definition';
 import type {ChoiceExtras, Extras} from '../engine/fields';
-import {choice, modulus, ratio, size} from '../engine/fields';
+import {choice, modulus, optional, rate, ratio, size} from '../engine/fields';
 
 /** Usual ranges of what several calculators and the vehicle editor ask for or give. One that
  * spans less than a thousand times can tell 4 from 4,000. */
@@ -12,25 +12,56 @@ export const USUAL = {
   cgHeightMm: [150, 2600],
   massKg: [40, 40_000],
   frontWeightPct: [3, 85],
-  rateNPerMm: [3, 2900],
+  rateNPerMm: [3.5, 2900],
   springRollNmPerDeg: [45, 44_000],
   barRollNmPerDeg: [20, 19_000],
   frequencyHz: [0.5, 10],
   stressMpa: [20, 2000],
+  tireNPerMm: [40, 3000],
+  rollCenterMm: [-200, 1200],
 } as const satisfies Record<string, Usual>;
 
 const FRONT_OR_REAR = [
-  {value: 'front', label: 'Front'},
+  {value: 'front', label: 'Front', fits: ['car', 'truck', 'motorcycle']},
   {value: 'rear', label: 'Rear'},
 ] as const;
 
 export const axleChoice = (extras?: ChoiceExtras & {default?: 'front' | 'rear'}) =>
   choice('Which end', FRONT_OR_REAR, extras);
 
-export const trackAxle = axleChoice({
-  vehicleOnly: true,
-  hint: 'Picks the track that the vehicle supplies',
-});
+export const knownRate = (usual: Usual, hint: string, extras?: Extras) =>
+  optional(rate('Known rate', '', usual, {hint, ...extras}));
+
+export const knownSection = {title: 'I know its rate', keys: ['knownRateNPerMm']} as const;
+
+export const isKnown = ({knownRateNPerMm}: {readonly knownRateNPerMm: number | string}) =>
+  knownRateNPerMm !== '';
+
+/** A rate's names once it is known, and once the part is to be changed. */
+export function rateNames<Typed extends Parameters<typeof isKnown>[0]>(
+  isChanged: (values: Typed) => boolean,
+) {
+  const known = 'The rate that you entered as known. Every other result is scaled to it.';
+  const changed = 'The rate of the part as it will be, once it has been changed.';
+  return [
+    {when: isKnown, label: 'Known rate', help: {meaning: known}},
+    {when: isChanged, label: 'New rate', help: {meaning: changed}},
+    {
+      when: (values: Typed) => isKnown(values) && isChanged(values),
+      label: 'New rate, from the known',
+      help: {meaning: `${changed} It is scaled from the rate that you entered as known.`},
+    },
+  ];
+}
+
+export const rateChange = {
+  label: 'Change of rate',
+  quantity: 'percent',
+  usual: [-90, 900],
+  signed: true,
+} as const;
+
+export const TRAVEL_WORDS = ['in bump, or lowered', 'in droop, or raised'] as const;
 
 export const track = size('Track', 1500, USUAL.trackMm, {
   follows: 'track',
@@ -61,8 +92,8 @@ export const elasticModulus = (extras?: Extras) =>
 /** `moving` is what travels, as in "Spring". */
 export const motionRatio = (moving: string, initial: number, extras?: Extras) =>
   ratio('Motion ratio', initial, [0.2, 1.6], {
-    hint: `${moving} travel ÷ wheel travel`,
-    reciprocal: `Wheel travel ÷ ${moving.toLowerCase()} travel`,
+    hint: 'How far one moves for each unit that the other does. Type either',
+    reciprocal: [`${moving} ÷ wheel`, `Wheel ÷ ${moving.toLowerCase()}`],
     ...extras,
   });
 
@@ -73,7 +104,7 @@ export const motionRatioNote = (given: number) =>
   withFix(
     note(
       'motionRatio',
-      'A ratio above {0} is probably inverted. The other way up, this one is {1}',
+      'This is probably the other way up, since few springs move over {0} times as far as the wheel',
       HIGHEST_LIKELY_MOTION_RATIO,
       1 / given,
     ),
@@ -81,9 +112,9 @@ export const motionRatioNote = (given: number) =>
     {motionRatio: 1 / given},
   );
 
-export const trackAxleHelp = topic(
-  'Says whether this is the front or the rear, so that the configuration follows the matching track of its vehicle.',
-  'It enters no formula by itself. It only chooses the track.',
+export const endHelp = topic(
+  'Says whether this part is at the front or the rear. A configuration follows that end’s track, and offers its numbers to that end’s boxes.',
+  'It enters no formula by itself.',
   'Front and rear tracks are usually within 50 mm (2 in) of each other.',
 );
 

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import {CALCULATORS, evaluate, sweep} from '.';
 import {allFields} from '../engine/sweep';
-import {formOf, formsAround} from '../testing/forms';
+import {helpText} from '../help/topics';
+import {formOf, formsAround, readerIn} from '../testing/forms';
 import {nearSamples, samplesOf} from '../testing/samples';
 import {anyInputs, between, holds, plausibleInputs, resultsOf} from '../testing/support';
 import storedKeys from './reference/stored-keys.json';
@@ -90,11 +91,46 @@ describe.each(CALCULATORS)('$id', calculator => {
   });
 
   test('every field and result has help, in plain text that fetches nothing', () => {
-    const topics = [...allFields(calculator), ...calculator.results].map(it => it.topic ?? it.key);
-    for (const topic of ['about', ...topics]) {
-      const {meaning, formula, range} = calculator.help[topic];
+    for (const {key, topic} of [{key: 'about'}, ...allFields(calculator), ...calculator.results]) {
+      const {meaning, formula, range} = calculator.help[key] ?? calculator.help[topic];
       for (const text of [meaning, formula, range]) expect(text).toMatch(/^[^*_<>[\]`]{2,}$/);
     }
+  });
+
+  test('a box or a result that is given another label is given that label’s help', () => {
+    const forms = ['car', 'motorcycle', 'boat'].flatMap(vehicleType => [
+      ...formsAround(formOf(calculator, {vehicleType})),
+      ...samples.map(({inputs}) => calculator.outcome(inputs, vehicleType)),
+    ]);
+    // Either-of boxes share one row, with one label and one help.
+    const ways = calculator.either.flatMap(either => either.ways).map(({key}) => key);
+    const items = forms.flatMap(({fields, specs}) => [...fields, ...specs]);
+    const labels = new Map();
+    for (const item of items.filter(({key}) => !ways.includes(key))) {
+      const name = `${item.key} ${item.kind} ${helpText(calculator, [item], readerIn().notation)}`;
+      labels.set(name, new Set(labels.get(name)).add(item.label));
+    }
+    expect([...labels.values()].filter(({size}) => size > 1)).toEqual([]);
+  });
+
+  test('what it offers never rests on what it takes from its own kind, so no circle can form', () => {
+    const offers = calculator.results.filter(result => result.offers);
+    const reach = offer =>
+      CALCULATORS.filter(({results}) => results.some(result => result.offers === offer)).flatMap(
+        lender =>
+          lender === calculator
+            ? [lender]
+            : lender.fields.flatMap(({accepts}) => (accepts ? reach(accepts) : [])),
+      );
+    const circular = calculator.fields.filter(({accepts}) => accepts && reach(accepts).length > 0);
+    for (const {inputs} of samples) {
+      for (const {key} of circular) {
+        const offered = value =>
+          offers.map(result => resultsOf(id, {...inputs, [key]: value})[result.key]);
+        expect(offered(100)).toEqual(offered(200));
+      }
+    }
+    expect(circular.map(({key}) => key)).toEqual(id === 'antiRollBar' ? ['otherBarNmPerDeg'] : []);
   });
 
   test('no extreme input gets NaN or an infinity through to a caller', () => {
@@ -125,9 +161,11 @@ describe.each(CALCULATORS)('$id', calculator => {
   });
 
   test('every preset keeps all its points', () => {
-    const starts = formsAround(formOf(calculator), 1).filter(({status}) => status === 'ok');
-    for (const {inputs, graphs} of starts) {
-      const presets = graphs();
+    const starts = formsAround(formOf(calculator), 1)
+      .flatMap(form => form.sheet.sections.map(section => form.open(section.id)))
+      .filter(({status}) => status === 'ok');
+    for (const {inputs, graphs, sheet} of starts) {
+      const presets = graphs(sheet.question.id);
       expect(presets.length).toBeGreaterThan(0);
       for (const preset of presets) {
         const plotted = sweep(id, inputs, preset).map(({results}) => results[preset.result]);

@@ -3,10 +3,9 @@ import {calculatorById, CALCULATORS} from '.';
 import {layOut} from '../drawing/layout';
 import {pick} from '../drawing/layout/pick';
 import {thumbnail} from '../drawing/layout/thumbnail';
-import {pictureOf} from '../drawing/pictures';
 import {boundsOf, middleOf, sizeOf} from '../geometry/box';
 import {pointAlong} from '../geometry/polyline';
-import {clashesOf, describerOf, dimensionsOf, notFinite} from '../testing/drawings';
+import {clashesOf, describerOf, dimensionsOf, notFinite, spanOf} from '../testing/drawings';
 import {samplesOf} from '../testing/samples';
 import {anyInputs, between, holds, plausibleInputs} from '../testing/support';
 
@@ -70,9 +69,26 @@ describe.each(CALCULATORS)('$id', calculator => {
     expect([...measuredKeys(calculator), ...choices].filter(each => !seen.has(each))).toEqual([]);
   });
 
+  test('every dimension spans its value', () => {
+    holds(fc.noBias(anyMode(calculator, samples)), inputs => {
+      const outcome = calculator.outcome(inputs);
+      if (outcome.status !== 'ok') return;
+      const wrong = dimensionsOf(outcome.draw()).flatMap(({key, measure}) => {
+        const isBox = outcome.fields.some(field => field.key === key);
+        const value = isBox ? outcome.values[key] : outcome.results[key];
+        const span = spanOf(measure);
+        // A lower leaf's length is drawn along its underside, which is on a slightly different curve.
+        const allowed = (measure.type === 'curve' ? 0.04 : 0.01) * span + 0.01;
+        const isWrong = typeof value === 'number' && Math.abs(span - Math.abs(value)) > allowed;
+        return isWrong ? {key, value, span} : [];
+      });
+      expect(wrong).toEqual([]);
+    });
+  });
+
   test('its small picture fills its tile, and is like no other', () => {
     const tile = {width: 72, height: 48};
-    const strokesOf = each => thumbnail(pictureOf(each), tile);
+    const strokesOf = each => thumbnail(each.picture?.() ?? each.outcome({}).draw().views[0], tile);
     const strokes = strokesOf(calculator);
     const {width, height} = sizeOf(boundsOf(Object.values(strokes).flat()));
     expect(Math.max(width / tile.width, height / tile.height)).toBeGreaterThan(0.9);

@@ -1,33 +1,31 @@
 // What a new form starts on, for every vehicle and in both unit systems.
-import {calculatorById, CALCULATORS} from '.';
-import {undoOf, withExample} from '../engine/entries';
-import {withRowAdded} from '../engine/rowEdits';
-import {farSide} from '../engine/usual';
+import {CALCULATORS} from '.';
+import {refitted} from '../form/examples';
 import {formOf, formsAround} from '../testing/forms';
 import {QUANTITIES} from '../units/units';
+import {farSide} from '../units/usual';
 
-const SETTINGS = [undefined, 'car', 'truck', 'motorcycle', 'boat'].flatMap(vehicleType =>
+const SETTINGS = ['car', 'truck', 'motorcycle', 'boat'].flatMap(vehicleType =>
   ['metric', 'english'].map(system => ({vehicleType, system})),
 );
-/** No motorcycle or hitch has a tandem axle. */
-const isSensible = ({values, own}) =>
-  !(own.wheelsOnAxle > 2 && (values.axle === 'front' || values.massKg < 400));
 const isRow = ({key}) => key.includes('.');
+/** The calculator's own notes, which a form of examples alone does not show. */
+const notesOf = ({sheet}) => sheet.calculator.outcome(sheet.inputs, sheet.vehicleType).notes;
 
 describe.each(CALCULATORS)('$id', calculator => {
   test.each(SETTINGS)('starts a $vehicleType in $system on a real part', setting => {
     const start = formOf(calculator, setting);
-    expect(start).toMatchObject({status: 'ok', notes: []});
+    expect([start.status, notesOf(start)]).toEqual(['ok', []]);
     expect(start.exampleKeys.length).toBeGreaterThan(0);
 
-    for (const {fields, values, own, status, issues} of formsAround(start).filter(isSensible)) {
+    for (const {fields, values, entries, status, issues} of formsAround(start)) {
       const unusual = fields.filter(
         ({key, usual}) => usual && values[key] !== '' && farSide(usual, values[key]),
       );
       // A choice may ask for a box that is still empty, or be refused itself. It breaks no example.
       const broken = issues.filter(({key}) => typeof values[key] === 'number');
-      expect({own, unusual, broken, status}).toEqual({
-        own,
+      expect({own: entries.inputs, unusual, broken, status}).toEqual({
+        own: entries.inputs,
         unusual: [],
         broken: [],
         status: issues.length > 0 ? 'invalid' : 'ok',
@@ -41,7 +39,7 @@ describe.each(CALCULATORS)('$id', calculator => {
         field => exampleKeys.includes(field.key) && !isRow(field),
       )) {
         const shown = values[key] / QUANTITIES[quantity][setting.system].factor;
-        const isRound = [16, 100].some(
+        const isRound = [16, 1000].some(
           parts => Math.abs(shown * parts - Math.round(shown * parts)) < 1e-6,
         );
         expect({key, shown, isRound}).toEqual({key, shown, isRound: true});
@@ -49,95 +47,67 @@ describe.each(CALCULATORS)('$id', calculator => {
     }
   });
 
-  test('in a metric Quick calc, starts on the results of its defaults', () => {
-    const [{key}] = calculator.results;
-    expect(formOf(calculator).results[key]).toBe(calculator.evaluate({}).results[key]);
+  test.each([
+    {type: 'motorcycle', massKg: 103, wheelbaseMm: 1480},
+    {type: 'motorcycle', massKg: 380},
+    {type: 'boat', massKg: 3500, frontWeightPct: 8},
+    {type: 'boat', massKg: 3500, frontWeightPct: 8, axles: 2},
+    {type: 'boat', massKg: 250},
+    {type: 'car', massKg: 520, frontWeightPct: 40},
+    {type: 'truck', massKg: 7500},
+  ])('fits its examples to %j', vehicle => {
+    const ends = typeof calculator.end === 'object' && vehicle.type !== 'boat';
+    for (const end of ends ? ['front', 'rear'] : [undefined]) {
+      const form = formOf(calculator, {vehicle, end});
+      expect({end, status: form.status, notes: notesOf(form)}).toEqual({
+        end,
+        status: 'ok',
+        notes: [],
+      });
+      expect(form.results.sagMm).not.toBe(0);
+    }
   });
 });
 
-const coil = setting => formOf(calculatorById('coilSpring'), setting);
-
 test('a coil in English starts on 1/2 in wire and a 4 in coil, with steel’s modulus as it is', () => {
-  expect(coil({system: 'english'})).toMatchObject({
+  expect(formOf('coilSpring', {system: 'english'})).toMatchObject({
     values: {wireDiameterMm: 12.7, coilDiameterMm: 101.6, shearModulusMpa: 79_300},
     exampleKeys: ['wireDiameterMm', 'coilDiameterMm', 'activeCoils'],
   });
 });
 
 test('a value that is typed is no example, even if it is the same number', () => {
-  expect(coil().type({wireDiameterMm: 12}).exampleKeys).toEqual(['coilDiameterMm', 'activeCoils']);
+  expect(formOf('coilSpring').type({wireDiameterMm: 12}).exampleKeys).toEqual([
+    'coilDiameterMm',
+    'activeCoils',
+  ]);
 });
 
-test('a choice renews the examples that depend on it, and leaves what was typed', () => {
-  const car = formOf(calculatorById('antiSquat')).type({cgHeightMm: 610});
-  expect(car.choose({axle: 'chain'}).values).toMatchObject({wheelbaseMm: 1400, cgHeightMm: 610});
-});
-
-test('a choice made in English leaves the metric examples that do not depend on it', () => {
-  const bar = calculatorById('torsionBar');
-  const {values} = formOf(bar, {system: 'english'}, formOf(bar).entries).choose({
-    section: 'tubular',
-  });
+test('a box that appears in English is round in inches, and the others stay as they were', () => {
+  const {entries} = formOf('torsionBar');
+  const {values} = formOf('torsionBar', {system: 'english'}, entries).choose({section: 'tubular'});
   expect(values).toMatchObject({outerDiameterMm: 25, innerDiameterMm: 0.75 * 25.4});
 });
 
-test('a motorcycle saved before forks existed does not become one at the next tap', () => {
-  const saved = {inputs: {motionRatio: 0.5, axle: 'rear'}, examples: {}};
-  const setting = {system: 'metric', vehicleType: 'motorcycle'};
-  const front = formOf(calculatorById('springFrequency'), setting, saved).choose({axle: 'front'});
-  expect(front.values).toMatchObject({ratioFrom: 'measured', motionRatio: 0.5});
+test('a Quick calc saved to a motorcycle gets a motorcycle’s examples, and keeps what was typed', () => {
+  const {entries} = formOf('springFrequency').type({springRateNPerMm: 90});
+  const {surroundings} = formOf('springFrequency', {vehicle: {type: 'motorcycle'}});
+  const {values} = formOf('springFrequency', surroundings, refitted(surroundings, entries));
+  expect(values).toMatchObject({springRateNPerMm: 90, massKg: 200, unsprungMassKg: 18});
 });
 
-test('a Quick calc that has weighed a motorcycle keeps one wheel from its fork to its shock', () => {
-  const fork = formOf(calculatorById('springFrequency')).choose({ratioFrom: 'fork'});
-  const wheelsAfter = form => form.choose({ratioFrom: 'measured'}).values.wheelsOnAxle;
-  expect([fork.type({massKg: 200}), fork, fork.type({massKg: 1200})].map(wheelsAfter)).toEqual([
-    1, 2, 2,
-  ]);
-});
-
-test('a four-link starts on a solid axle, unless the drive was chosen', () => {
-  const squat = formOf(calculatorById('antiSquat'));
-  const driveOf = form => form.choose({geometry: 'links'}).values.axle;
-  expect([squat, squat.choose({axle: 'independent'})].map(driveOf)).toEqual([
-    'solid',
-    'independent',
-  ]);
-});
-
-test('a corner asks only for its own share of an added load', () => {
-  const {fields} = formOf(calculatorById('leafSpring')).type({loadKg: 380});
-  expect(fields.find(({key}) => key === 'addedLoadKg').label).toMatch(/on this corner/);
-});
-
-test('a leaf that is added to a measured pack is marked as added, and lifts the vehicle', () => {
-  const leaf = calculatorById('leafSpring');
-  const pack = formOf(leaf).choose({method: 'pack'}).type({loadKg: 380});
-  const added = ({entries}) => formOf(leaf, undefined, withRowAdded(leaf.rowSet, entries));
-  expect(added(pack).values['leaves.5.stage']).toBe('main');
-  const lifted = added(pack.type({archMm: 100}).choose({archAt: 'loaded'}));
-  expect(lifted.results.rideHeightMm).toBeGreaterThan(100.5);
-});
-
-test('a number taken from another form outlasts the choices that renew examples', () => {
-  const rates = calculatorById('springFrequency');
-  const taken = formOf(
-    rates,
-    undefined,
-    withExample(formOf(rates).entries, 'springRateNPerMm', 35),
-  );
-  const back = taken.choose({ratioFrom: 'fork'}).choose({ratioFrom: 'measured'});
-  expect(back.values.springRateNPerMm).toBe(35);
-  expect(back.exampleKeys).toContain('springRateNPerMm');
-});
-
-test('undoing a change keeps what was typed after it', () => {
-  const slip = coil().type({wireDiameterMm: 0.5, activeCoils: 3});
-  const mended = slip.choose({wireDiameterMm: 12.7, activeCoils: 4});
-  const later = mended.type({wireDiameterMm: 13, coilDiameterMm: 90});
-  expect(undoOf(slip.entries, mended.entries)(later.entries).inputs).toEqual({
-    wireDiameterMm: 13,
-    coilDiameterMm: 90,
-    activeCoils: 3,
+test('a Quick calc for a trailer has a tongue’s share on the front, not a car’s', () => {
+  expect(formOf('leafSpring', {vehicleType: 'boat'}).values).toMatchObject({
+    axle: 'rear',
+    frontWeightPct: 10,
   });
+});
+
+test('a new anti-roll bar is bent from one piece, with the figure for twist alone beside it', () => {
+  const {values, figures, results} = formOf('antiRollBar');
+  expect(values.construction).toBe('bent');
+  expect(figures.map(({key}) => key)).toEqual(['rateNPerMm', 'rateTwistNPerMm']);
+  // 79,300 × π × 22⁴ ÷ 32 ÷ (900 × 250²)
+  expect(results.rateTwistNPerMm).toBeCloseTo(32.42, 2);
+  expect(results.rateNPerMm).toBeLessThan(25);
 });

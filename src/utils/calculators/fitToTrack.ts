@@ -1,4 +1,4 @@
-import {isUsual} from '../engine/usual';
+import {isUsual} from '../units/usual';
 import {USUAL} from './commonFields';
 
 const STEP_MM = 5;

@@ -12,14 +12,14 @@ import {steering} from './steering/definition';
 
 /** The registry, in the catalog's order. `ids.ts` lists the same. */
 export const CALCULATORS: readonly Calculator[] = [
-  antiDive,
-  antiLift,
-  antiSquat,
   coilSpring,
   leafSpring,
   torsionBar,
   antiRollBar,
   springFrequency,
+  antiDive,
+  antiLift,
+  antiSquat,
   steering,
   strut,
   wishbone,

@@ -1,10 +1,11 @@
-import type {Calculator} from '../../types/calculator';
+import type {Calculator, ResultField} from '../../types/calculator';
 import type {Definition, Examples, FieldSpecs, Model} from '../../types/definition';
-import type {Inputs, VehicleValue} from '../../types/field';
-import {adapter} from './adapt';
+import type {Field, Inputs, VehicleType} from '../../types/field';
+import {adapting} from './adapt';
 import {givenValues, resolveForm, toFields} from './form';
 import {evaluationOf, outcomeOf} from './outcome';
-import type {Recipe} from './recipe';
+import type {Engine, Recipe} from './recipe';
+import {inputsOf, sectionsOf} from './sections';
 import {vary} from './vary';
 
 /** Gives the compiler every key and choice value to check, and the screens a calculator like any other. */
@@ -21,34 +22,36 @@ export function defineCalculator<
   definition: Definition<Specs, RowKey, ResultKey, Varying, Prepared, Solved, Given>,
 ): Calculator;
 export function defineCalculator(specs: FieldSpecs, recipe: Recipe): Calculator {
-  const {id, title, summary, group, rows, geometry, help} = recipe;
+  const {id, title, summary, group, end, picture, misfit, rows, geometry, help} = recipe;
   const fields = toFields(specs).map(field => ({
     ...field,
     shown: recipe.shown?.[field.key],
     defaultFor: recipe.defaults?.[field.key],
   }));
-  const rowSet = rows && {...rows.set, after: rows.after, shown: rows.shown};
-  const [headline, ...others] = Object.entries(recipe.results).map(([key, spec]) => ({
-    ...spec,
-    key,
-  }));
-  if (!headline) throw new Error(`${id} has no result`);
-  const results = [headline, ...others] as const;
+  const [first, ...others] = Object.entries(recipe.results).map(([key, spec]) => ({...spec, key}));
+  if (!first) throw new Error(`${id} has no result`);
+  const results = [first, ...others] as const;
 
-  const resolve = (inputs: Inputs) => resolveForm(fields, inputs, rowSet);
-  const engine = {recipe, fields, rowSet, results, resolve, adapt: adapter(recipe.adapt)};
-  const end = (inputs: Inputs) => recipe.end?.(resolve(inputs).values);
+  const adaptField = adapting<Field>(recipe.adapt);
+  const adaptResult = adapting<ResultField>(recipe.adapt);
+  const engine: Engine = {
+    recipe,
+    fields,
+    resolve: inputs => resolveForm(fields, inputs, rows),
+    present: ({fields: shown, values}, vehicleType) => ({
+      fields: shown.map(field => adaptField(field, values, vehicleType)),
+      values,
+    }),
+    specs: (values, vehicleType) => results.map(it => adaptResult(it, values, vehicleType)),
+  };
 
-  function follows(inputs: Inputs) {
-    const track = ({front: 'trackFrontMm', rear: 'trackRearMm', none: undefined} as const)[
-      end(inputs) ?? 'none'
-    ];
-    const followed: Record<string, VehicleValue> = {};
-    for (const field of fields) {
-      const value = field.follows === 'track' ? track : field.follows;
-      if (value) followed[field.key] = value;
-    }
-    return followed;
+  function implied(tapped: Inputs, values: Inputs, vehicleType: VehicleType): Inputs {
+    const due = (recipe.implies ?? []).filter(
+      ({tap, when}) =>
+        Object.entries(tap).every(([key, value]) => tapped[key] === value) &&
+        (when?.(values, vehicleType) ?? true),
+    );
+    return Object.assign({}, ...due.map(({sets}) => inputsOf(sets)));
   }
 
   return {
@@ -56,19 +59,25 @@ export function defineCalculator(specs: FieldSpecs, recipe: Recipe): Calculator 
     title,
     summary,
     group,
+    end,
+    picture,
+    misfit,
     fields,
-    rowSet,
+    rowSet: rows?.set,
     results,
     graphReadout: recipe.graphReadout ?? [],
     help,
     geometry,
-    form: (inputs, vehicleType) => engine.adapt.form(resolve(inputs), vehicleType),
-    outcome: (inputs, vehicleType) => outcomeOf(engine, inputs, vehicleType),
+    either: recipe.either ?? [],
+    form: (inputs, vehicleType = 'car') => engine.present(engine.resolve(inputs), vehicleType),
+    sections: (form, vehicleType) => sectionsOf(engine, form, vehicleType),
+    outcome: (inputs, vehicleType = 'car') => outcomeOf(engine, inputs, vehicleType),
     evaluate: inputs => evaluationOf(engine, inputs),
     vary: (inputs, key) => vary(engine, inputs, key),
-    end,
-    follows,
     examples: (inputs, vehicleType, known) =>
       recipe.examples?.({...inputs, ...givenValues(fields, inputs)}, vehicleType, known) ?? {},
+    implied,
+    held: values => recipe.held?.(values) ?? [],
+    describe: recipe.describe,
   };
 }

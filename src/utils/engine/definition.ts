@@ -1,7 +1,15 @@
 // The words that a definition is written in.
-import type {HelpEntry, RawResult} from '../../types/calculator';
+import type {Need, RawResult} from '../../types/calculator';
 import type {Refusal} from '../../types/definition';
-import type {Amount, InputValue, Issue, Message, Note} from '../../types/field';
+import type {
+  Amount,
+  HelpEntry,
+  InputValue,
+  Issue,
+  Message,
+  Note,
+  VehicleType,
+} from '../../types/field';
 
 /** One broken rule, blamed on `key`. `{0}` in the message stands for the first limit. */
 export const broken = <const Key extends string>(
@@ -45,3 +53,16 @@ export const topic = (meaning: string, formula: string, range: string): HelpEntr
   formula,
   range,
 });
+
+/** What a question lacks, in a few words that follow "Needs". */
+export const needs = <const Key extends string>(key: Key, what: string): Need<Key> => ({
+  key,
+  message: `Needs ${what}`,
+});
+
+/** For the `when` of an adaptation. */
+export const on = (type: VehicleType) => (_: unknown, vehicleType: VehicleType) =>
+  vehicleType === type;
+
+/** A rule of thumb, for a note. */
+export const roughly = (value: number): Amount => ({value, isRough: true});

@@ -4,8 +4,8 @@ import type {Quantity} from '../../types/units';
 const MAX_LENGTH_MM = 10_000;
 const MAX_ANGLE_DEG = 89;
 
-/** The fold for what few people need. */
-export const MORE = 'More';
+/** The choice of front or rear, in a calculator whose part can be at either. */
+export const END_KEY = 'axle';
 
 export type Extras = Partial<Omit<NumberSpec, 'kind' | 'label' | 'default' | 'usual' | 'optional'>>;
 
@@ -32,7 +32,7 @@ export const mass = positive('mass');
 export const rate = positive('rate');
 export const torsionalRate = positive('torsionalRate');
 export const modulus = positive('modulus');
-export const ratio = positive('number');
+export const ratio = positive('ratio');
 
 export const amount = (min: number, max: number) => numberOf({quantity: 'number', min, max});
 export const count = (min: number, max: number) =>

@@ -8,11 +8,16 @@ import type {
   Limits,
   NumberField,
 } from '../../types/field';
-import type {RowSet} from '../../types/rows';
+import type {Recipe} from './recipe';
 import {shownRows} from './rows';
 
 export const toFields = (specs: Readonly<Record<string, FieldSpec>>): Field[] =>
-  Object.entries(specs).map(([key, spec]) => ({...spec, key, topic: key}));
+  Object.entries(specs).map(([key, spec]) => ({
+    ...spec,
+    key,
+    // A table of points has one unit.
+    topic: spec.kind === 'number' && spec.point ? 'points' : key,
+  }));
 
 export const defaultOf = (field: Field, values: Inputs): InputValue =>
   field.defaultFor ? field.defaultFor(values) : field.default;
@@ -38,7 +43,7 @@ export function givenValues(all: readonly Field[], inputs: Inputs): Record<strin
 }
 
 /** Fills in defaults, in the fields' order. A hidden field holds its default, whatever was typed. */
-export function resolveForm(all: readonly Field[], inputs: Inputs, rowSet?: RowSet): Form {
+export function resolveForm(all: readonly Field[], inputs: Inputs, rows?: Recipe['rows']): Form {
   const values = givenValues(all, inputs);
   const fields: Field[] = [];
   const resolve = (field: Field) => {
@@ -50,8 +55,8 @@ export function resolveForm(all: readonly Field[], inputs: Inputs, rowSet?: RowS
   for (const field of all) {
     if (field.shown || field.defaultFor) resolve(field);
     else fields.push(field);
-    if (!rowSet || field.key !== rowSet.after) continue;
-    for (const row of shownRows(rowSet, values)) row.forEach(resolve);
+    if (!rows || field.key !== rows.after) continue;
+    for (const row of shownRows(rows.set, values)) row.forEach(resolve);
   }
   return {fields, values};
 }
@@ -86,5 +91,5 @@ export function fieldIssue(field: Field, value: InputValue | undefined): Issue |
 export const fieldIssues = ({fields, values}: Form): Issue[] =>
   fields.flatMap(field => fieldIssue(field, values[field.key]) ?? []);
 
-export const numberFields = ({fields}: Form) =>
+export const numberFields = (fields: readonly Field[]) =>
   fields.filter((field): field is NumberField => field.kind === 'number');

@@ -8,8 +8,7 @@ import type {
   ResultValue,
 } from '../../types/calculator';
 import type {GraphSpec, Refusal} from '../../types/definition';
-import type {Inputs} from '../../types/field';
-import type {VehicleType} from '../../types/records';
+import type {Inputs, VehicleType} from '../../types/field';
 import {isRefusal} from './definition';
 import {fieldIssues} from './form';
 import type {Engine, Recipe, Solved} from './recipe';
@@ -17,11 +16,11 @@ import {DEFAULT_STEPS} from './sweep';
 
 const hasValue = (raw: unknown): raw is ResultValue => Number.isFinite(raw) || raw === 'atInfinity';
 
-// One native pass settles the usual case, which saves a tenth of a linkage sweep.
+// One native pass settles the usual case.
 const isAllFinite = (raw: RawResults): raw is Results => Object.values(raw).every(Number.isFinite);
 
 /** Leaves out what has no value, and every overflow and division by zero. */
-function finiteOnly(raw: RawResults): Results {
+export function finiteOnly(raw: RawResults): Results {
   if (isAllFinite(raw)) return raw;
   const results: Record<string, ResultValue> = {};
   for (const key in raw) {
@@ -31,14 +30,8 @@ function finiteOnly(raw: RawResults): Results {
   return results;
 }
 
-const isComplete = (solved: Solved): solved is Solved & {results: Results} =>
-  solved.isComplete === true;
-
-export const resultsOf = (solved: Solved) =>
-  isComplete(solved) ? solved.results : finiteOnly(solved.results);
-
 export function solveValid(recipe: Recipe, values: Inputs): Solved | Refusal {
-  const prepared = recipe.prepare(values);
+  const prepared = recipe.prepare?.(values);
   return isRefusal(prepared) ? prepared : recipe.solve(values, prepared);
 }
 
@@ -50,7 +43,7 @@ export function evaluationOf({recipe, resolve}: Engine, inputs: Inputs): Evaluat
   const issues = fieldIssues(form);
   if (issues.length > 0) return {status: 'invalid', issues};
   const solved = solveValid(recipe, form.values);
-  if (!solved.isRefusal) return {status: 'ok', results: resultsOf(solved)};
+  if (!solved.isRefusal) return {status: 'ok', results: finiteOnly(solved.results)};
   return statusOf(solved) === 'invalid'
     ? {status: 'invalid', issues: solved.issues}
     : {status: 'cannotAssemble'};
@@ -68,8 +61,8 @@ function withinLimits({fields}: Form, preset: GraphSpec): GraphPreset {
   };
 }
 
-export function outcomeOf(engine: Engine, inputs: Inputs, vehicleType?: VehicleType): Outcome {
-  const {recipe, adapt} = engine;
+export function outcomeOf(engine: Engine, inputs: Inputs, vehicleType: VehicleType): Outcome {
+  const {recipe} = engine;
   const form = engine.resolve(inputs);
   const {values} = form;
   const issues = fieldIssues(form);
@@ -79,26 +72,26 @@ export function outcomeOf(engine: Engine, inputs: Inputs, vehicleType?: VehicleT
   const status = statusOf(solved);
 
   const raw = model?.results ?? refusal?.kept ?? {};
-  const listed = engine.results
-    .filter(({key}) => raw[key] !== undefined)
-    .map(result => adapt.result(result, values, vehicleType));
+  const specs = engine.specs(values, vehicleType);
+  const listed = specs.filter(({key, isHidden}) => raw[key] !== undefined && !isHidden);
   const inSight = listed.filter(({withheld}) => !withheld).map(({key}) => [key, raw[key]]);
   const notes = isTyped ? (recipe.notes?.(values, model) ?? []) : [];
   return {
-    ...adapt.form(form, vehicleType),
+    ...engine.present(form, vehicleType),
     status,
     issues: refusal?.issues ?? [],
     why: refusal?.why,
+    specs,
     listed,
     raw,
     results: finiteOnly(Object.fromEntries(inSight)),
     notes: notes.flatMap(note => note || []),
     cautions: recipe.cautions?.(values).flatMap(caution => caution || []) ?? [],
-    graphs: () =>
+    ways: by => (model && recipe.either?.find(it => it.by === by)?.read(values, model)) ?? {},
+    graphs: question =>
       status === 'invalid'
         ? []
-        : recipe.graphs(values, model).map(spec => withinLimits(form, spec)),
-    restated: () => model && recipe.restate?.(values, model),
+        : recipe.graphs(values, question, model).map(spec => withinLimits(form, spec)),
     draw: () => model && recipe.draw(values, model, vehicleType),
     drawGeometry: () => model && recipe.geometry?.draw(values, model),
   };

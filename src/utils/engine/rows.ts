@@ -1,11 +1,11 @@
 // The one module that knows how rows are spelled in the flat input map: "leaves.3.lengthMm".
 import type {Field, FieldSpec, Inputs} from '../../types/field';
-import type {Cells, Rows} from '../../types/rows';
+import type {Cells, RowSet} from '../../types/rows';
 
 type Key<Count extends string, Column extends string> = `${Count}.${number}.${Column}`;
 
 interface RowDefinition<Count extends string, Column extends string> extends Omit<
-  Rows,
+  RowSet,
   'rows' | 'columnLabels'
 > {
   readonly countKey: Count;
@@ -24,7 +24,7 @@ export function defineRows<const Count extends string, const Column extends stri
   max,
   fieldsOf,
   ...set
-}: RowDefinition<Count, Column>): Rows<Key<Count, Column>> {
+}: RowDefinition<Count, Column>): RowSet<Key<Count, Column>> {
   const row = (index: number) => {
     const specs = fieldsOf(index);
     return set.columns.map(column => {
@@ -44,32 +44,21 @@ export function defineRows<const Count extends string, const Column extends stri
   };
 }
 
-export const isRowCount = (set: Rows, count: unknown): count is number =>
+export const isRowCount = (set: RowSet, count: unknown): count is number =>
   typeof count === 'number' && Number.isInteger(count) && count > 0 && count <= set.rows.length;
 
 /** None while the count itself is invalid. */
-export function shownRows(set: Rows, values: Inputs): Rows['rows'] {
+export function shownRows(set: RowSet, values: Inputs): RowSet['rows'] {
   const count = values[set.countKey];
   return isRowCount(set, count) && set.shown(values) ? set.rows.slice(0, count) : [];
 }
 
-export const isRowCell = (set: Rows | undefined, {key}: Pick<Field, 'key'>) =>
+export const isRowCell = (set: RowSet | undefined, key: string) =>
   set !== undefined && key.startsWith(`${set.countKey}.`);
 
 /** What a map holds of one row. */
-export const cellsAt = ({countKey, columns}: Rows, values: Inputs, index: number): Cells =>
+export const cellsAt = ({countKey, columns}: RowSet, values: Inputs, index: number): Cells =>
   Object.fromEntries(columns.map(column => [column, values[rowKey(countKey, index, column)]]));
 
-/** A row's values under their keys in the flat map. */
-export const keyed = ({countKey}: Rows, index: number, cells: Cells): Inputs =>
-  Object.fromEntries(
-    Object.entries(cells).map(([column, value]) => [rowKey(countKey, index, column), value]),
-  );
-
-/** Each cell's example is what it holds, so that only an edit of the rows ever changes one. */
-export const heldCells = (set: Rows, values: Inputs) =>
-  Object.fromEntries(
-    Object.entries(values)
-      .filter(([key]) => isRowCell(set, {key}))
-      .map(([key, value]) => [key, typeof value === 'number' ? {exact: value} : value]),
-  );
+export const roleAt = (set: RowSet, values: Inputs, index: number) =>
+  values[rowKey(set.countKey, index, set.roleColumn)] ?? '';

@@ -2,14 +2,15 @@ import type {Results} from '../../types/calculator';
 import type {Field, Inputs, InputValue} from '../../types/field';
 import {isRefusal} from './definition';
 import {fieldIssue, within} from './form';
-import {evaluationOf, resultsOf, solveValid} from './outcome';
+import {evaluationOf, finiteOnly, solveValid} from './outcome';
 import type {Engine} from './recipe';
 import {shownRows} from './rows';
 
 type Rule = (values: Inputs) => unknown;
 
 /** For each `shown` or default that reads `key`, a test of whether it now says something else. */
-function watchRules({fields, rowSet}: Engine, inputs: Inputs, values: Inputs, key: string) {
+function watchRules({fields, recipe}: Engine, inputs: Inputs, values: Inputs, key: string) {
+  const rowSet = recipe.rows?.set;
   const changes: (() => boolean)[] = [];
   let hasRead = false;
   const spied = new Proxy(values, {
@@ -44,13 +45,13 @@ export function vary(
   inputs: Inputs,
   key: string,
 ): (x: number) => Results | undefined {
-  const {recipe, rowSet} = engine;
+  const {recipe} = engine;
   const afresh = (x: number) => {
     const evaluation = evaluationOf(engine, {...inputs, [key]: x});
     return evaluation.status === 'ok' ? evaluation.results : undefined;
   };
   const isVaried = (field: {key: string}) => field.key === key;
-  const field = engine.fields.find(isVaried) ?? rowSet?.rows.flat().find(isVaried);
+  const field = engine.fields.find(isVaried) ?? recipe.rows?.set.rows.flat().find(isVaried);
   if (field?.kind !== 'number') return afresh;
   const form = engine.resolve({...inputs, [key]: field.max});
   const hasIssue = (shown: Field) => fieldIssue(shown, form.values[shown.key]);
@@ -62,13 +63,13 @@ export function vary(
   const {solve} = recipe;
   const isWithin = within(field);
   const isPrepared = recipe.varying?.includes(key);
-  const prepared = isPrepared ? recipe.prepare(values) : undefined;
+  const prepared = isPrepared ? recipe.prepare?.(values) : undefined;
   if (isRefusal(prepared)) return afresh;
   return x => {
     values[key] = x;
     if (isWatched && changes.some(hasChanged)) return afresh(x);
     if (!isWithin(x)) return undefined;
     const solved = isPrepared ? solve(values, prepared) : solveValid(recipe, values);
-    return solved.isRefusal ? undefined : resultsOf(solved);
+    return solved.isRefusal ? undefined : finiteOnly(solved.results);
   };
 }

@@ -1,8 +1,9 @@
 import type {Results, SweepPoint} from '../../types/calculator';
+import {varied} from '../form/reliance';
 import type {Curve} from './curve';
 import {curveOf, NOISE} from './curve';
 import {stepValues} from './range';
-import type {GraphReading, Subject} from './reading';
+import type {GraphReading} from './reading';
 
 export interface Plot {
   /** Those that are valid and assemble. */
@@ -46,13 +47,13 @@ function plottable(results: Results | undefined, key: string): number {
 }
 
 /** Undefined until the range is valid. */
-export function plotOf({calculator, inputs}: Subject, reading: GraphReading): Plot | undefined {
+export function plotOf(reading: GraphReading): Plot | undefined {
   const {graph, variable, result, partner, present} = reading;
   if (!graph) return undefined;
   const measured = reading.results.filter(({measuredAt}) => measuredAt?.includes(variable.key));
-  const varied = calculator.vary(inputs, variable.key);
+  const allAt = varied(reading.sheet, variable.key);
   function resultsAt(x: number): Results | undefined {
-    const results = varied(x);
+    const results = allAt(x);
     if (!results || x === present || measured.length === 0) return results;
     return {...results, ...Object.fromEntries(measured.map(({key}) => [key, undefined]))};
   }

@@ -4,7 +4,9 @@ import type {NumberField} from '../../types/field';
 import type {Unit} from '../../types/units';
 import {within} from '../engine/form';
 import {DEFAULT_STEPS, stepValue} from '../engine/sweep';
-import type {Subject} from './reading';
+import {varied} from '../form/reliance';
+import type {Graphed} from './reading';
+import {withVariable} from './reading';
 
 type Ends = Pick<GraphPreset, 'min' | 'max'>;
 
@@ -14,21 +16,21 @@ export const stepValues = (range: Ends & {readonly steps: number}) =>
   Array.from({length: range.steps}, (_, index) => stepValue(range, index));
 
 /** The part of an empty input's usual range that the other inputs allow. */
-function workingRange({calculator, inputs}: Subject, field: NumberField): Ends {
+function workingRange(graphed: Graphed, field: NumberField): Ends {
   const [low, high] = [Math.max(field.min, field.usual[0]), Math.min(field.max, field.usual[1])];
   const xs =
     low > 0
       ? stepValues({min: Math.log(low), max: Math.log(high), steps: TRIAL_STEPS}).map(Math.exp)
       : stepValues({min: low, max: high, steps: TRIAL_STEPS});
-  const working = xs.filter(calculator.vary(inputs, field.key));
+  const working = xs.filter(varied(withVariable(graphed, field), field.key));
   return working.length > 1
     ? {min: Math.min(...working), max: Math.max(...working)}
     : {min: low, max: high};
 }
 
-function rangeAround(subject: Subject, field: NumberField, present: number | undefined): Ends {
+function rangeAround(graphed: Graphed, field: NumberField, present: number | undefined): Ends {
   const {min, max, whole, aboveMin, usual} = field;
-  if (present === undefined) return workingRange(subject, field);
+  if (present === undefined) return workingRange(graphed, field);
   const least = whole ? 5 : aboveMin ? 0 : Math.min(50, (usual[1] - usual[0]) / 10);
   const reach = Math.max(Math.abs(present) / 4, least);
   return {min: Math.max(min, present - reach), max: Math.min(max, present + reach)};
@@ -61,9 +63,9 @@ function rounded({min, max}: Ends, field: NumberField, {factor}: Unit, present =
 }
 
 /** A preset's range, or else one around the present value. */
-export function firstRange(subject: Subject, field: NumberField, unit: Unit, preset?: Ends) {
-  const held = subject.calculator.form(subject.inputs).values[field.key];
+export function firstRange(graphed: Graphed, field: NumberField, unit: Unit, preset?: Ends) {
+  const held = graphed.sheet.values[field.key];
   const present = typeof held === 'number' ? held : undefined;
-  const ends = rounded(preset ?? rangeAround(subject, field, present), field, unit, present);
+  const ends = rounded(preset ?? rangeAround(graphed, field, present), field, unit, present);
   return {variable: field.key, ...ends, steps: DEFAULT_STEPS};
 }

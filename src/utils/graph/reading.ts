@@ -1,18 +1,19 @@
 // A graph's choices are a small form: a variable, a result, min, max and steps.
-import type {Calculator, Form, Graph} from '../../types/calculator';
+import type {Form, Graph} from '../../types/calculator';
 import type {Inputs, Issue, NumberField} from '../../types/field';
-import type {VehicleType} from '../../types/records';
-import {boxedFields} from '../engine/entries';
+import type {Surroundings, Worksheet} from '../../types/form';
 import {count} from '../engine/fields';
-import {fieldIssues, numberFields, resolveForm, toFields} from '../engine/form';
+import {fieldIssues, resolveForm, toFields} from '../engine/form';
 import {DEFAULT_STEPS} from '../engine/sweep';
+import {reduce} from '../form/reducer';
+import {worksheetWith} from '../form/reliance';
+import {worksheetOf} from '../form/worksheet';
+import {variablesOf} from '../solve/solve';
 
-/** What is graphed. */
-export interface Subject {
-  readonly calculator: Calculator;
-  readonly inputs: Inputs;
-  readonly vehicleType?: VehicleType;
-  readonly exampleKeys: readonly string[];
+/** The form that is graphed. */
+export interface Graphed {
+  readonly surroundings: Surroundings;
+  readonly sheet: Worksheet;
 }
 
 const MAX_STEPS = 200;
@@ -43,21 +44,30 @@ function spanIssues(min: number, max: number): Issue[] {
   return max - min < least ? [{key: 'max', message, limits: [least]}] : [];
 }
 
+/** An empty box may bring others with it. The graph has them as the form would, once it was typed in. */
+export function withVariable({surroundings, sheet}: Graphed, {key, usual}: NumberField): Worksheet {
+  if (sheet.values[key] !== '') return sheet;
+  const state = {entries: sheet.entries, undo: []};
+  const {entries} = reduce(surroundings, state, {type: 'type', key, value: usual[1]});
+  return worksheetOf(surroundings, entries);
+}
+
 /** Those that apply at the present inputs or within the range, such as what an empty load would add. */
-function plottableResults({calculator, inputs, vehicleType}: Subject, key: string, xs: number[]) {
-  const listed = [inputs, ...xs.map(x => ({...inputs, [key]: x}))]
-    .flatMap(tried => calculator.outcome(tried, vehicleType).listed)
+function plottableResults(sheets: readonly Worksheet[]) {
+  const listed = sheets
+    .flatMap(({calculator, inputs, vehicleType}) => calculator.outcome(inputs, vehicleType).listed)
     .filter(({withheld}) => !withheld);
-  return calculator.results.flatMap(result => listed.find(it => it.key === result.key) ?? []);
+  const all = sheets[0]?.calculator.results ?? [];
+  return all.flatMap(result => listed.filter(it => it.key === result.key).slice(-1));
 }
 
 /** `graph` is there when the choices are valid. Undefined: the variable is not a present input. */
-export function readGraph(subject: Subject, choices: Inputs) {
-  const {calculator, inputs, vehicleType} = subject;
-  const given = calculator.form(inputs, vehicleType);
-  const variables = numberFields({...given, fields: boxedFields(calculator, given)});
+export function readGraph(graphed: Graphed, choices: Inputs) {
+  const given = graphed.sheet;
+  const variables = variablesOf(given);
   const variable = variables.find(({key}) => key === choices.variable);
   if (!variable) return undefined;
+  const sheet = withVariable(graphed, variable);
 
   const form = rangeForm(variable, choices);
   const [min, max] = [Number(choices.min), Number(choices.max)];
@@ -67,9 +77,12 @@ export function readGraph(subject: Subject, choices: Inputs) {
   const isValid = issues.length === 0;
 
   const tried = isValid ? [min, (min + max) / 2, max] : [];
-  const results = plottableResults(subject, variable.key, tried);
+  const results = plottableResults([
+    given,
+    ...tried.map(x => worksheetWith(sheet, variable.key, x)),
+  ]);
   const result =
-    results.find(({key}) => key === choices.result) ?? results[0] ?? calculator.results[0];
+    results.find(({key}) => key === choices.result) ?? results[0] ?? sheet.calculator.results[0];
   const partner = results.find(({key}) => key === result.plotWith);
   const held = given.values[variable.key];
   const present = typeof held === 'number' ? held : undefined;
@@ -77,6 +90,9 @@ export function readGraph(subject: Subject, choices: Inputs) {
     ? {variable: variable.key, result: result.key, min, max, steps}
     : undefined;
   return {
+    sheet,
+    /** The boxes that are in the graph and not on the form. */
+    brought: sheet.boxes.filter(({key}) => !(key in given.origins)),
     variables,
     variable,
     present,

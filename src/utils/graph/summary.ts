@@ -1,23 +1,24 @@
 // What a graph says of itself. It is part of the exported picture.
-import type {NumberField} from '../../types/field';
-import type {Reader} from '../engine/messages';
+import type {Field} from '../../types/field';
+import {examplesBehind, worksheetWith} from '../form/reliance';
+import {saysSomething, valueText} from '../form/valueText';
 import {counted} from '../units/counted';
 import {formatMeasure} from '../units/format';
+import type {Reader} from '../units/messages';
 import type {Plot} from './plot';
-import type {GraphReading, Subject} from './reading';
+import type {GraphReading} from './reading';
 
 /** The position of the linkage, and whatever else differs from what a reader would assume. */
-function heldFields({calculator, inputs}: Subject, {variables, variable, results}: GraphReading) {
-  const {values} = calculator.form(inputs);
+function heldFields({sheet, variable, results, brought}: GraphReading) {
   // A measured angle is not held through the sweep: it belongs to its one point.
   const hasMeasured = results.some(({measuredAt}) => measuredAt?.includes(variable.key));
   const isControl = (key: string) =>
-    !hasMeasured && calculator.geometry?.controls.some(it => it.key === key);
-  return variables.flatMap(field => {
-    const value = values[field.key];
-    const isStated = isControl(field.key) || (field.standard && value !== field.default);
-    return isStated && field !== variable && typeof value === 'number' ? {field, value} : [];
-  });
+    !hasMeasured && sheet.calculator.geometry?.controls.some(it => it.key === key);
+  const isStated = (field: Field) =>
+    isControl(field.key) ||
+    (brought.includes(field) && saysSomething(sheet, field)) ||
+    (field.kind === 'number' && field.standard && sheet.values[field.key] !== field.default);
+  return sheet.boxes.filter(field => field.key !== variable.key && isStated(field));
 }
 
 function countsOf({points, dropped, curves, isMeasured}: Plot) {
@@ -31,18 +32,22 @@ function countsOf({points, dropped, curves, isMeasured}: Plot) {
   ];
 }
 
-export function summaryOf(subject: Subject, reading: GraphReading, plot: Plot, reader: Reader) {
-  const {variable, result, present} = reading;
-  const measure = (field: NumberField, value: number) =>
-    formatMeasure(value, reader.unitOf(field), reader.notation);
-  const now = present === undefined ? undefined : measure(variable, present);
+export function summaryOf(reading: GraphReading, plot: Plot, reader: Reader) {
+  const {sheet, variable, result, present} = reading;
+  const now =
+    present !== undefined && formatMeasure(present, reader.unitOf(variable), reader.notation);
   const isOutside = present !== undefined && (present < plot.xRange[0] || present > plot.xRange[1]);
-  const held = heldFields(subject, reading).map(
-    ({field, value}) => `${field.label} ${measure(field, value)}`,
-  );
-  const examples = subject.exampleKeys.filter(key => key !== variable.key).length;
+  const held = heldFields(reading).map(field => {
+    const mark = sheet.origins[field.key] === 'example' ? ' (example)' : '';
+    return `${field.label} ${valueText(field, sheet.values[field.key], reader)}${mark}`;
+  });
+  // At the line's far end, where the most of a part is at work.
+  const x = plot.curves[0]?.flat().at(-1)?.x;
+  const examples =
+    x === undefined
+      ? 0
+      : examplesBehind(worksheetWith(sheet, variable.key, x), [result.key]).length;
   return [
-    `${subject.calculator.title}.`,
     held.length > 0 && `Held at: ${held.join('; ')}.`,
     plot.isMeasured && `“${result.label}” rests on a measurement at ${now}, so it is one point.`,
     ...countsOf(plot),

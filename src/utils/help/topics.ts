@@ -1,23 +1,28 @@
 import type {Calculator} from '../../types/calculator';
+import type {Measured} from '../../types/field';
 import type {Notation} from '../../types/units';
 import {localizeFigures} from '../units/grouping';
 
 /** The topic of the calculator as a whole. */
 export const ABOUT = 'about';
 
-function titleOf(calculator: Calculator, topic: string): string {
-  const {rowSet, results, title} = calculator;
-  const column = rowSet?.rows[0]?.findIndex(field => field.topic === topic) ?? -1;
-  if (rowSet && column >= 0) return `${rowSet.noun} ${rowSet.columnLabels[column]?.toLowerCase()}`;
-  const named = [...calculator.fields, ...results].find(({key}) => key === topic);
-  return named?.label ?? title;
+function entryOf(calculator: Calculator, {key, topic = key, help}: Measured) {
+  const entry = calculator.help[key] ?? calculator.help[topic];
+  if (!entry) throw new RangeError(`${calculator.id} has no help on "${key}"`);
+  return {...entry, ...help};
 }
 
-/** A topic's title and its markdown, which has no links or images. */
-export function helpTopic(calculator: Calculator, topic: string, notation: Notation) {
-  const entry = calculator.help[topic];
-  if (!entry) throw new RangeError(`${calculator.id} has no help on "${topic}"`);
-  const {meaning, formula, range} = entry;
-  const parts = [meaning, '## Formula', formula, '## Typical range, as a rule of thumb', range];
-  return {title: titleOf(calculator, topic), body: localizeFigures(parts.join('\n\n'), notation)};
+/** Markdown, with no links or images, for one item as it is on screen or for a row of them. */
+export function helpText(calculator: Calculator, items: readonly Measured[], notation: Notation) {
+  const entries = items.map(item => ({label: item.label, ...entryOf(calculator, item)}));
+  const each = (part: 'meaning' | 'range') =>
+    entries.map(entry => (entries.length > 1 ? `${entry.label}: ${entry[part]}` : entry[part]));
+  const parts = [
+    ...each('meaning'),
+    '## Formula',
+    ...new Set(entries.map(({formula}) => formula)),
+    '## Typical range, as a rule of thumb',
+    ...each('range'),
+  ];
+  return localizeFigures(parts.join('\n\n'), notation);
 }

@@ -1,60 +1,77 @@
-// A calculation as plain text in the user's units, for someone who does not have the app.
-import type {Outcome, ResultField} from '../../types/calculator';
-import type {Field, InputValue} from '../../types/field';
-import type {Reader} from '../engine/messages';
-import {formatMessage} from '../engine/messages';
-import {formatInput, unitSuffix} from '../units/format';
+// A calculation, or a vehicle's setup, as plain text for someone who does not have the app.
+import type {ResultField} from '../../types/calculator';
+import type {Field} from '../../types/field';
+import type {Worksheet} from '../../types/form';
+import type {Answer} from '../form/answer';
+import {answerOf, answerText, keysOf} from '../form/answer';
+import {examplesBehind} from '../form/reliance';
+import {noteLines} from '../form/shownResults';
+import {partText, saysSomething, valueText, wordFor} from '../form/valueText';
+import {counted} from '../units/counted';
 import {localizeFigures} from '../units/grouping';
-import {resultText} from '../units/resultText';
+import type {Reader} from '../units/messages';
+import {resultWords} from '../units/resultText';
+import {asksEnd, END_NAMES} from '../vehicles/names';
 
-interface Report {
-  readonly title: string;
-  readonly fields: readonly Field[];
-  readonly exampleKeys: readonly string[];
-  readonly outcome: Outcome;
-}
+/** Headed lists, without those that are empty. */
+export const listed = (title: string, lists: readonly (readonly string[])[]) =>
+  [title, ...lists.filter(({length}) => length > 1).map(lines => lines.join('\n'))].join('\n\n');
 
-/** A number in full with its unit, or a choice's name. Empty for an empty box or for text. */
-export function valueText(field: Field, value: InputValue | undefined, {unitOf, notation}: Reader) {
-  if (field.kind === 'choice')
-    return field.options.find(option => option.value === value)?.label ?? '';
-  if (typeof value !== 'number') return '';
-  const unit = unitOf(field);
-  return formatInput(value, unit, notation, field.usual) + unitSuffix(unit);
-}
-
-export function reportText({title, fields, exampleKeys, outcome}: Report, reader: Reader): string {
-  const inputLine = (field: Field) => {
-    const text = valueText(field, outcome.values[field.key], reader);
-    const mark = exampleKeys.includes(field.key) ? ' (example, not measured)' : '';
-    return text && `${field.label}: ${text}${mark}`;
-  };
-  const resultLine = (result: ResultField) => {
-    const unit = reader.unitOf(result);
-    const {figure, suffix, word, why} = resultText(
-      result,
-      outcome.raw[result.key],
-      unit,
-      reader.notation,
-    );
-    const remark = why ?? word;
-    return `${result.label}: ${figure}${suffix}${remark ? ` (${remark})` : ''}`;
-  };
-  const noteLines = [...fields, ...outcome.listed].flatMap(item =>
-    outcome.notes
-      .filter(({key}) => key === item.key)
-      .map(note => `${item.label}: ${formatMessage(note, reader.unitOf(item), reader)}`),
+/** An example that the answer does not rest on is left out, with the results that it is in. */
+export function reportText(title: string, answer: Answer, reader: Reader): string {
+  const {sheet, figures, raw} = answer;
+  const asked = [...keysOf(figures), ...sheet.sections[0].readout];
+  const examples = examplesBehind(sheet, asked);
+  const fields = sheet.boxes.filter(
+    field =>
+      saysSomething(sheet, field) &&
+      (sheet.origins[field.key] !== 'example' || examples.includes(field.key)),
   );
-  const cautions = outcome.cautions.map(caution => localizeFigures(caution, reader.notation));
-  const sections = [
-    ['Inputs', ...fields.map(inputLine).filter(Boolean)],
+  const results = [
+    ...new Set([...figures, ...answer.listed.filter(({isQuiet}) => !isQuiet)]),
+  ].filter(
+    ({key}) =>
+      raw[key] !== undefined && examplesBehind(sheet, [key]).every(it => examples.includes(it)),
+  );
+
+  function inputLine(field: Field) {
+    const value = sheet.values[field.key];
+    const remarks = [
+      wordFor(field, value),
+      examples.includes(field.key) && 'example, not measured',
+    ];
+    const remark = remarks.filter(Boolean).join('; ');
+    return `${field.label}: ${valueText(field, value, reader)}${remark && ` (${remark})`}`;
+  }
+  const resultLine = (result: ResultField) =>
+    `${result.label}: ${resultWords(result, raw[result.key], reader.unitOf(result), reader.notation)}`;
+  return listed(title, [
+    ['Inputs', ...fields.map(inputLine)],
     [
-      exampleKeys.length > 0 ? 'Results, which rest on examples' : 'Results',
-      ...outcome.listed.map(resultLine),
+      examples.length > 0 ? 'Results, which rest on examples' : 'Results',
+      ...results.map(resultLine),
     ],
-    ['Notes', ...noteLines, ...cautions],
-  ];
-  return [title, ...sections.filter(({length}) => length > 1).map(lines => lines.join('\n'))].join(
-    '\n\n',
+    [
+      'Notes',
+      ...noteLines(answer, reader),
+      ...answer.cautions.map(caution => localizeFigures(caution, reader.notation)),
+    ],
+  ]);
+}
+
+/** A configuration as its vehicle lists it: the part, its answer, and what is uncertain in that. */
+export function setupLines(sheet: Worksheet, reader: Reader): string[] {
+  const answer = answerOf(sheet);
+  const {calculator, end, vehicleType, leads, entries, origins} = sheet;
+  const hasEnd = asksEnd(calculator, vehicleType);
+  const count = answer.trouble ? 0 : examplesBehind(sheet, keysOf(answer.figures)).length;
+  const lost = Object.entries(leads).flatMap(([key, {source, isLost}]) =>
+    isLost && key in origins && !(key in entries.inputs) ? `“${source?.name}”` : [],
   );
+  return [
+    [hasEnd && end && END_NAMES[end], partText(sheet, reader)].filter(Boolean).join(' · '),
+    answerText(answer, reader),
+    count > 0 ? `Rests on ${counted(count, 'example value')}` : '',
+    lost.length > 0 ? `Keeps the last value from ${lost.join(' and ')}` : '',
+  ].filter(Boolean);
 }

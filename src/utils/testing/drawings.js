@@ -85,3 +85,13 @@ export function notFinite(data, path = []) {
   }
   return found;
 }
+
+const distance = (a, b) => Math.hypot(b.x - a.x, b.y - a.y);
+
+/** The length or angle that a dimension is drawn across. NaN for a callout. */
+export function spanOf({type, from, to, axis, at, zero, points, sweepDeg, diameterMm}) {
+  if (type === 'length') return axis ? Math.abs(to[axis] - from[axis]) : distance(from, to);
+  if (type === 'coordinate') return Math.abs(at[axis] - zero);
+  if (type === 'curve') return segmentsOf(points).reduce((sum, ends) => sum + distance(...ends), 0);
+  return Math.abs(sweepDeg ?? diameterMm);
+}

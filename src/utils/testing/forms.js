@@ -1,35 +1,68 @@
 // A form as the screen drives it, without the screen.
-import {exampleFields, startEntries, withExamples, withInputs} from '../engine/entries';
+import {calculatorById} from '../calculators';
+import {answerOf} from '../form/answer';
+import {startEntries} from '../form/examples';
+import {reduce} from '../form/reducer';
+import {exampleKeysOf, worksheetOf} from '../form/worksheet';
+import {displayUnit} from '../units/units';
 
-export function formOf(
-  calculator,
-  setting = {system: 'metric'},
-  entries = startEntries(calculator, setting),
-) {
-  const inputs = {...entries.examples, ...entries.inputs};
-  const outcome = calculator.outcome(inputs, setting.vehicleType);
-  const edited = isTyping => changes => {
-    const edit = {before: entries, after: withInputs(entries, changes), isTyping};
-    return formOf(calculator, setting, withExamples(calculator, edit, setting));
-  };
+export const readerIn = (system = 'metric', decimals = 2) => ({
+  unitOf: ({quantity = 'number'}) => displayUnit(quantity, system),
+  notation: {decimalSeparator: '.', decimals},
+});
+
+/** Its answer, and a method for each edit, which gives the next form. */
+function formIn(surroundings, state) {
+  const sheet = worksheetOf(surroundings, state.entries);
+  const after = (...actions) =>
+    formIn(
+      surroundings,
+      actions.reduce((now, action) => reduce(surroundings, now, action), state),
+    );
+  const each = type => changes =>
+    after(...Object.entries(changes).map(([key, value]) => ({type, key, value})));
   return {
-    ...outcome,
-    entries,
-    inputs,
-    own: entries.inputs,
-    exampleKeys: exampleFields(calculator, outcome, {own: entries.inputs}).map(({key}) => key),
-    type: edited(true),
-    choose: edited(false),
+    ...answerOf(sheet),
+    ...state,
+    surroundings,
+    inputs: sheet.inputs,
+    origins: sheet.origins,
+    exampleKeys: exampleKeysOf(sheet),
+    after,
+    type: each('type'),
+    choose: each('choose'),
+    open: section => after({type: 'open', section}),
   };
 }
 
-/** A new form, and every form that is up to `taps` choices away from it. */
-export function formsAround(form, taps = 2) {
-  const tapped = form.fields.flatMap(({key, options = []}) =>
-    options.filter(({value}) => value !== form.values[key]).map(({value}) => ({[key]: value})),
+/** A new form, or one on `entries`. `vehicleType` is a Quick calc's, and `end` a configuration's. */
+export function formOf(calculator, {vehicleType, end, ...others} = {}, entries = undefined) {
+  const surroundings = {
+    calculator: calculator.id ? calculator : calculatorById(calculator),
+    system: 'metric',
+    ...others,
+  };
+  const start = entries ?? startEntries(surroundings, {vehicleType, end});
+  return formIn(surroundings, {entries: start, undo: []});
+}
+
+/** A form in which these inputs are the user's, and all else is at its default. */
+export const formWith = (calculator, inputs = {}, around = {}) =>
+  formOf(calculator, around, {inputs, examples: {}});
+
+/** Every choice that a user can make, by a tap, by opening a question, or by typing in a box. */
+export const choicesOf = ({sheet, fields, values}) =>
+  fields.flatMap(({key, options = []}) =>
+    options
+      .filter(
+        ({value, fits}) => value !== values[key] && fits?.includes(sheet.vehicleType) !== false,
+      )
+      .map(({value}) => ({type: 'choose', key, value})),
   );
-  const fresh = tapped.filter(choice => !Object.keys(choice).some(key => key in form.own));
-  return taps === 0
-    ? [form]
-    : [form, ...fresh.flatMap(choice => formsAround(form.choose(choice), taps - 1))];
+
+/** A form, and every form that is up to `taps` choices away from it. */
+export function formsAround(form, taps = 2) {
+  if (taps === 0) return [form];
+  const fresh = choicesOf(form).filter(({key}) => !(key in form.entries.inputs));
+  return [form, ...fresh.flatMap(choice => formsAround(form.after(choice), taps - 1))];
 }

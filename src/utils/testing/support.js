@@ -7,7 +7,12 @@ export const RADIANS = Math.PI / 180;
 export const holds = (arbitrary, check, runs = 200) =>
   fc.assert(
     fc.property(arbitrary, value => void check(value)),
-    {seed: 20270106, numRuns: runs * Number(process.env.PROPERTY_RUNS ?? 1)},
+    {
+      seed: 20270106,
+      numRuns: runs * Number(process.env.PROPERTY_RUNS ?? 1),
+      includeErrorInReport: true,
+      endOnFailure: true,
+    },
   );
 
 /** Evenly spread, unlike fc.double, which crowds toward zero. */

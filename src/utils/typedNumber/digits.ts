@@ -47,8 +47,27 @@ export function readDigits(text: string, rules: DigitRules): number {
   return readDecimal(mantissa, rules, exponent);
 }
 
-/** What a division would be as a mixed number, if it may be one, or NaN. */
-export const readPointedMixed = (text: string) => readMixed(POINTED_MIXED.exec(text));
+/** As a tape or a count has them: 5/16, 2/3 or 125/1000. */
+const FRACTION = /^(\d+) ?\/ ?([2-9]|10|16|32|64|128|100|1000)$/;
+/** "13/4" may have lost the space of "1 3/4". */
+const RUN_TOGETHER = [1, 2].map(
+  digits => new RegExp(`^(\\d+)([1-9]\\d{${digits - 1}}) ?\\/ ?(2|4|8|16|32|64)$`),
+);
+
+export function isFraction(text: string) {
+  const [, top, bottom] = FRACTION.exec(text) ?? [];
+  return MIXED.test(text) || Number(top) < Number(bottom);
+}
+
+/** What a division that is no fraction may mean in a size or a count. */
+export function slashReadings(text: string, rules: DigitRules): number[] {
+  if (!/\/ ?(?:2|4|8|16|32|64)$/.test(text)) return [];
+  const mixed = [POINTED_MIXED, ...RUN_TOGETHER]
+    .map(pattern => pattern.exec(text))
+    .filter(match => Number(match?.[2]) % 2 === 1)
+    .map(readMixed);
+  return [readDigits(text, rules), ...mixed].filter(size => !Number.isNaN(size));
+}
 
 /** Two whole numbers of a like size, as in "300/400". In a rate they may be two springs. */
 export function likePair(text: string): number[] {

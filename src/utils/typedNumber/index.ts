@@ -15,10 +15,10 @@ const MAX_HELD_CHARACTERS = 200;
 const MAX_SIZE = 1e300;
 const PUNCTUATED = /([^.,])[.,;]$/;
 
-export type Reading = (Value & {readonly outcome: 'number'}) | Refusal;
+type TypedNumber = (Value & {readonly outcome: 'number'}) | Refusal;
 
 /** Reads a number as builders type it, into base units. It never throws and is never non-finite. */
-export function readTypedNumber(typed: string, context: BoxContext): Reading {
+export function readTypedNumber(typed: string, context: BoxContext): TypedNumber {
   if (typed.length > MAX_CHARACTERS) {
     return rejected(`Too long: a number can have ${MAX_CHARACTERS} characters at most`);
   }
@@ -32,8 +32,8 @@ export function readTypedNumber(typed: string, context: BoxContext): Reading {
 
   const readings = values.map(({base}) => base);
   if (readings.some(base => Math.abs(base) > MAX_SIZE)) return rejected('This number is too large');
-  if (readings.length > 1) return ambiguous(readings);
-  const mismatch = wrongWayAcross(plain, context.label ?? '');
+  if (readings.length > 1 || value.isGuess) return ambiguous(readings);
+  const mismatch = wrongWayAcross(plain, context.across);
   return mismatch ? rejected(mismatch) : {outcome: 'number', ...value};
 }
 

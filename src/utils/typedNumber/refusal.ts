@@ -1,4 +1,5 @@
 import {QUANTITIES} from '../units/units';
+import {isDivision, readDigits} from './digits';
 import {startsAUnit, unitsSpelled} from './spellings';
 import type {BoxContext} from './values';
 import {pairOf, readValues, split} from './values';
@@ -17,13 +18,15 @@ const unfinished = (message: string): Refusal => ({outcome: 'unfinished', messag
 
 export const ambiguous = (readings: readonly number[]): Refusal => ({
   ...rejected(
-    `This can be read ${readings.length > 2 ? 'three' : 'two'} ways. Choose one, or type one number`,
+    readings.length > 1
+      ? `This can be read ${readings.length > 2 ? 'three' : 'two'} ways. Choose one, or type one number`
+      : 'This is a division, and not a fraction. Choose its answer, or type one number',
   ),
   readings: [...readings].sort((a, b) => a - b),
 });
 
 /** Endings that finish any unfinished digits: "5/", "1-3", "1-5/1", "1,234,5", "2,06,". */
-const ENDINGS = ['1', '0', '00', '000', '1/2', '/9999999', '9999999'];
+const ENDINGS = ['1', '2', '6', '0', '00', '000', '1/2', '/9999999', '9999999'];
 /** And those that finish a load test: "500 lb/2". */
 const TRAVEL_ENDINGS = ['1 in', ' in', 'n'];
 const POWER_BEGUN = /^[-+]?[1-9][\d.,]* ?[x×*·⋅] ?(?:10?\*?)?$/;
@@ -89,6 +92,9 @@ export function refusalOf(text: string, context: BoxContext): Refusal {
     return rejected('A ratio with “:” can be read two ways. Type one number');
   }
   if (suffix && readValues(digits, context).length > 0) return wrongSuffix(suffix, context);
+  if (readDigits(digits, {...context, thousands: false}) > 0 && isDivision(digits)) {
+    return rejected('This is two numbers, and not a fraction. Type one');
+  }
   if (/[.,][^/]*[.,]/.test(digits)) {
     return rejected('Too many separators. Use one decimal point, and groups of three');
   }

@@ -57,6 +57,19 @@ const LENGTHS: readonly Spelled[] = [
   [words('thou thous thousandth thousandths mil mils'), typedOnly(UNITS.in.factor / 1000, true)],
 ];
 
+const PRESSURES: readonly Spelled[] = [
+  [[...words('mpa megapascal megapascals'), ...per(NEWTON, SQUARE_MM)], UNITS.mpa],
+  [[...words('gpa gigapascal gigapascals'), ...per(['kn'], SQUARE_MM)], UNITS.gpa],
+  [words('pa pascal pascals n/m2'), typedOnly(1e-6)],
+  [['kpa'], typedOnly(1e-3)],
+  [per(['dan'], SQUARE_MM), typedOnly(10, true)],
+  [per(KILO_FORCE, SQUARE_MM), typedOnly(GRAVITY, true)],
+  [per(KILO_FORCE, words('cm2 sqcm')), typedOnly(GRAVITY / 100, true)],
+  [['psi', ...per(POUND_FORCE, words('in2 sqin'))], UNITS.psi],
+  [words('ksi kpsi'), UNITS.ksi],
+  [words('msi mpsi milpsi'), typedOnly(1000 * UNITS.ksi.factor)],
+];
+
 /** A spelling in two rows means different things in different countries. */
 const SPELLINGS: Readonly<Record<Quantity, readonly Spelled[]>> = {
   length: LENGTHS,
@@ -90,18 +103,8 @@ const SPELLINGS: Readonly<Record<Quantity, readonly Spelled[]>> = {
     [[...per([...KILO_FORCE, 'k'], MM), ...KILO_FORCE, ...words('k kgmm kgfmm')], UNITS.kgPerMm],
     [per(KILO_FORCE, CM), typedOnly(UNITS.kgPerMm.factor / 10)],
   ],
-  modulus: [
-    [[...words('mpa megapascal megapascals'), ...per(NEWTON, SQUARE_MM)], UNITS.mpa],
-    [[...words('gpa gigapascal gigapascals'), ...per(['kn'], SQUARE_MM)], UNITS.gpa],
-    [words('pa pascal pascals n/m2'), typedOnly(1e-6)],
-    [['kpa'], typedOnly(1e-3)],
-    [per(['dan'], SQUARE_MM), typedOnly(10, true)],
-    [per(KILO_FORCE, SQUARE_MM), typedOnly(GRAVITY, true)],
-    [per(KILO_FORCE, words('cm2 sqcm')), typedOnly(GRAVITY / 100, true)],
-    [['psi', ...per(POUND_FORCE, words('in2 sqin'))], UNITS.psi],
-    [words('ksi kpsi'), UNITS.ksi],
-    [words('msi mpsi milpsi'), typedOnly(1000 * UNITS.ksi.factor)],
-  ],
+  modulus: PRESSURES,
+  stress: PRESSURES,
   torsionalRate: [
     [perDegree(['nm']), UNITS.nmPerDeg],
     [perDegree(POUND_FOOT), UNITS.lbFtPerDeg],
@@ -128,6 +131,7 @@ const SPELLINGS: Readonly<Record<Quantity, readonly Spelled[]>> = {
     [words('rad radian radians'), typedOnly(DEGREES_PER_RADIAN)],
   ],
   percent: [[words('% pct percent'), UNITS.percent]],
+  ratio: [],
   number: [
     [words('coil coils turn turns leaf leaves leafs spring springs teeth tooth t'), UNITS.none],
   ],

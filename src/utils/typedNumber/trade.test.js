@@ -22,7 +22,7 @@ const RATE = box('rate', 'N/mm', {usual: [2, 1500]});
 const LB_IN = box('rate', 'lb/in', {usual: [2, 1500]});
 const MODULUS = box('modulus', 'MPa', {usual: [30_000, 230_000]});
 const ROLL = box('torsionalRate', 'lb·ft/deg', {usual: [20, 15_000]});
-const RATIO = box('number', '', {usual: [0.2, 1.3], reciprocal: true});
+const RATIO = box('ratio', '', {usual: [0.2, 1.3]});
 const ANGLE = box('angle');
 const PERCENT = box('percent');
 
@@ -42,10 +42,9 @@ test.each([
   ['1,200/2.5', RATE, 480],
   ['1/1,760', RATIO, 1 / 1.76],
   ['-1,200', box('length', 'mm', {usual: [-2000, -100]}), -1200],
-  // Both or neither are usual, so the unit decides.
+  // Both are usual, so the unit decides.
   ['1,200', box('length', 'mm', {usual: [0, 5000]}), 1200],
   ['1,200', box('length', 'in', {usual: [0, 50_000]}), 30.48],
-  ['99,000', THICKNESS, 99_000],
   // The device's own separator stays a decimal.
   ['79,300', german(MODULUS), 79.3],
   ['2.600', WHEELBASE, 2.6],
@@ -75,8 +74,10 @@ test.each([
   ['500 lb / 1-1/4 in', RATE, 400 * LB_PER_IN],
   ['1,000 lb per 2.5"', RATE, 400 * LB_PER_IN],
   ['200kg/25mm', LB_IN, 78.4532],
-  ['1,5/2', MM, 0.75],
-  ['50/50', MM, 1],
+  // Fractions, in any box.
+  ['11/16', INCH, 17.4625],
+  ['125/1000', INCH, 3.175],
+  ['2/3', box('number'), 2 / 3],
   // Shares.
   ['60/40', PERCENT, 60],
   ['50/50', PERCENT, 50],
@@ -117,8 +118,8 @@ test.each([
   ['~12', MM, 12],
   ['approx. 12 mm', INCH, 12],
   ['12ish', MM, 12],
-  ['.188 wall', {...INCH, label: 'Wall thickness'}, 4.7752],
-  ['1.25 OD', {...INCH, label: 'Outside diameter'}, 31.75],
+  ['.188 wall', {...INCH, across: 'wall'}, 4.7752],
+  ['1.25 OD', {...INCH, across: 'outside'}, 31.75],
   ['1-1/4" O.D.', MM, 31.75],
   ['ID 65mm', INCH, 65],
   ['12 mm dia.', INCH, 12],
@@ -140,6 +141,16 @@ test.each([
   ['2:1', RATIO, [0.5, 2]],
   ['1 to 1.6', RATIO, [0.625, 1.6]],
   ['1.1/2', INCH, [13.97, 38.1]],
+  ['13/4', INCH, [44.45, 82.55]],
+  ['51/2', box('number'), [5.5, 25.5]],
+  ['115/16', INCH, [49.2125, 182.5625, 287.3375]],
+  ['1450/2', MM, [725]],
+  ['8 ft 13/4 in', MM, [2482.85, 2520.95]],
+  // Neither reading is usual.
+  ['29,000 ksi', box('modulus', 'psi', {usual: [24_000, 90_000]}), [29e3 * PSI, 29e6 * PSI]],
+  ['3,000', box('rate', 'N/mm', {usual: [5, 2500]}), [3, 3000]],
+  ['99,000', THICKNESS, [99, 99_000]],
+  ['1,000', box('length', 'mm', {usual: [-500, 900]}), [1, 1000]],
   ['300/400', RATE, [0.75, 300, 400]],
   ['2 tons', MASS, [4000 * LB, 2000]],
   ['20 mil', MM, [0.508, 20]],
@@ -164,6 +175,10 @@ test.each([
   ['60:40', MM],
   ['0:1', RATIO],
   ['1/2/3', MM],
+  ['.323/.291', INCH],
+  ['245/45', MM],
+  ['45/245', MM],
+  ['50/50', MASS],
   ['135/0.0', RATE],
   ['500 lb/0 in', RATE],
   ['500 lb/2', RATE],
@@ -181,9 +196,9 @@ test.each([
   ['- -2', ANGLE],
   ['12,34,56', MM],
   ['12 OD', MASS],
-  ['2.5 ID', {...INCH, label: 'Outside diameter'}],
-  ['4 OD', {...INCH, label: 'Mean diameter'}],
-  ['.188 wall', {...INCH, label: 'Inside diameter'}],
+  ['2.5 ID', {...INCH, across: 'outside'}],
+  ['4 OD', {...INCH, across: 'mean'}],
+  ['.188 wall', {...INCH, across: 'inside'}],
 ])('%j is never taken for a number', (text, context) => {
   expect(readTypedNumber(text, context)).toEqual({
     outcome: expect.stringMatching(/unfinished|rejected/),
@@ -208,6 +223,9 @@ test.each([
   ['1.25" O.D.', INCH],
   ['250 thou', MM],
   ['8 ft 6 in', MM],
+  ['15/16', INCH],
+  ['31/32', INCH],
+  ['125/1000', INCH],
 ])('no keystroke on the way to %j is rejected', (text, context) => {
   const starts = [...text].map((_, end) => text.slice(0, end + 1));
   expect(starts.filter(start => readTypedNumber(start, context).outcome === 'rejected')).toEqual(

@@ -1,9 +1,9 @@
 // Every value that a text may stand for. None is a refusal, and several are for the user to choose from.
-import type {Usual} from '../../types/field';
+import type {Across, Usual} from '../../types/field';
 import type {Quantity, Unit} from '../../types/units';
-import {groupsThousands} from '../units/grouping';
+import {separatorMeans} from '../units/grouping';
 import {UNITS} from '../units/units';
-import {isDivision, likePair, readDecimal, readDigits, readPointedMixed} from './digits';
+import {isDivision, isFraction, likePair, readDecimal, readDigits, slashReadings} from './digits';
 import {SUBDIVISIONS, unitsSpelled} from './spellings';
 
 export interface BoxContext {
@@ -11,16 +11,15 @@ export interface BoxContext {
   readonly unit: Unit;
   readonly decimalSeparator: string;
   readonly usual?: Usual;
-  /** The box is a motion ratio, which the trade writes either way up. */
-  readonly reciprocal?: boolean;
-  /** The box's own, so that "2.5 ID" is not taken for an outside diameter. */
-  readonly label?: string;
+  readonly across?: Across;
 }
 
 export interface Value {
   readonly base: number;
   /** The unit that it was typed in. */
   readonly unit: Unit;
+  /** It is offered, and never taken unasked. */
+  readonly isGuess?: boolean;
 }
 
 /** A box, with "1,200" taken one way or the other. */
@@ -42,19 +41,26 @@ export function split(text: string) {
 const valuesIn = (unit: Unit, ...sizes: number[]): Value[] =>
   sizes.filter(size => !Number.isNaN(size)).map(size => ({base: size * unit.factor, unit}));
 
+const DIVIDED: readonly Quantity[] = ['ratio', 'rate', 'torsionalRate'];
+
 function readSingle(text: string, rules: Rules): Value[] {
   const {digits, suffix} = split(text);
+  const {quantity} = rules;
   // A division in a percent box is a split or a share, and never so many percent.
-  if (rules.quantity === 'percent' && isDivision(digits)) return [];
+  if (quantity === 'percent' && isDivision(digits)) return [];
   const size = readDigits(digits, rules);
-  if (rules.reciprocal && suffix === '%') return valuesIn(UNITS.none, size / 100);
-  const asMixed = rules.reciprocal ? NaN : readPointedMixed(digits);
-  const asTwo = rules.quantity === 'rate' ? likePair(digits) : [];
-  const units = suffix ? unitsSpelled(suffix, rules.quantity) : [rules.unit];
+  if (quantity === 'ratio' && suffix === '%') return valuesIn(UNITS.none, size / 100);
+  const units = suffix ? unitsSpelled(suffix, quantity) : [rules.unit];
+  if (isDivision(digits) && !isFraction(digits) && !DIVIDED.includes(quantity)) {
+    return units
+      .flatMap(unit => valuesIn(unit, ...slashReadings(digits, rules)))
+      .map(value => ({...value, isGuess: true}));
+  }
+  const asTwo = quantity === 'rate' ? likePair(digits) : [];
   // Springs of 1,000 to 2,500 lb/in are sold too, and "1.2k" may be one.
   const isThousands = suffix === 'k' && rules.unit === UNITS.lbPerIn && size >= 1 && size <= 2.5;
   return [
-    ...units.flatMap(unit => valuesIn(unit, size, asMixed, ...asTwo)),
+    ...units.flatMap(unit => valuesIn(unit, size, ...asTwo)),
     ...(isThousands ? valuesIn(rules.unit, 1000 * size) : []),
   ];
 }
@@ -67,7 +73,7 @@ function readCompound(text: string, rules: Rules): Value[] {
   if (!smaller) return [];
   return readMeasure(rest, {...rules, unit: smaller})
     .filter(part => part.unit === smaller && part.base < unit.factor * (1 - 1e-12))
-    .map(part => ({base: Number(whole) * unit.factor + part.base, unit}));
+    .map(part => ({...part, base: Number(whole) * unit.factor + part.base, unit}));
 }
 
 const readMeasure = (text: string, rules: Rules) => [
@@ -78,8 +84,9 @@ const readMeasure = (text: string, rules: Rules) => [
 /** A load test, "500 lb / 1.25 in", or two travels, "18 mm / 1 in". */
 function readQuotient(text: string, rules: Rules): Value[] {
   const [, top, bottom] = MEASURE_BY_MEASURE.exec(text) ?? [];
-  if (!top || !bottom || !(rules.quantity === 'rate' || rules.reciprocal)) return [];
-  const tops = readMeasure(top, {...rules, quantity: rules.reciprocal ? 'length' : 'force'});
+  const isRatio = rules.quantity === 'ratio';
+  if (!top || !bottom || !(rules.quantity === 'rate' || isRatio)) return [];
+  const tops = readMeasure(top, {...rules, quantity: isRatio ? 'length' : 'force'});
   return readMeasure(bottom, {...rules, quantity: 'length', thousands: false}).flatMap(length =>
     tops.flatMap(({base}) => valuesIn(UNITS.none, base / (length.base || NaN))),
   );
@@ -92,12 +99,12 @@ export function pairOf(text: string, decimalSeparator: string) {
   return {first: readDecimal(first, rules), joint, second: readDecimal(second, rules)};
 }
 
-function readPair(text: string, {quantity, reciprocal, decimalSeparator}: Rules): Value[] {
+function readPair(text: string, {quantity, decimalSeparator}: Rules): Value[] {
   const {first, joint, second} = pairOf(text, decimalSeparator);
   if (quantity === 'percent') {
     return Math.abs(first + second - 100) < 1e-9 ? valuesIn(UNITS.percent, first) : [];
   }
-  if (!reciprocal || joint !== ':' || first * second === 0) return [];
+  if (quantity !== 'ratio' || joint !== ':' || first * second === 0) return [];
   return valuesIn(UNITS.none, ...new Set([first / second, second / first]));
 }
 
@@ -114,14 +121,14 @@ function readSigned(text: string, rules: Rules): Value[] {
 export function readValues(text: string, context: BoxContext): Value[] {
   const decimals = readSigned(text, {...context, thousands: false});
   const groups = readSigned(text, {...context, thousands: true});
-  return decimals.map((decimal, index) => {
+  return decimals.flatMap((decimal, index) => {
     const grouped = groups[index] ?? decimal;
+    if (grouped.base === decimal.base) return decimal;
     // Nobody groups the digits before an exponent, and a load test's unit is the box's.
     const isPlain = !/\d ?e[-+]?\d/.test(text);
     const unit = decimal.unit === UNITS.none ? context.unit : decimal.unit;
     const readings = {grouped: grouped.base, decimal: decimal.base};
-    return groupsThousands(readings, isPlain ? unit : UNITS.none, context.usual)
-      ? grouped
-      : decimal;
+    const meaning = separatorMeans(readings, isPlain ? unit : UNITS.none, context.usual);
+    return {grouped, decimal, either: [decimal, grouped]}[meaning];
   });
 }

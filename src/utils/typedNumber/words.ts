@@ -1,4 +1,5 @@
 // The words that builders write around a number, other than its unit.
+import type {Across} from '../../types/field';
 
 const ROUGHLY = /^(?:[~≈∼=]|about|around|approx(?:imately|\.)?|ca\.?) ?| ?(?:-?ish|approx\.?)$/g;
 const SIGN_FIRST = /^(neg(?:ative|\.)?|minus|pos(?:itive|\.)?|plus) ?(?=[\d.,])/;
@@ -23,12 +24,12 @@ export const withoutWords = (text: string) =>
     .replace(/(\d) ?[x×*·⋅] ?10 ?(?:\^|\*\*) ?/, '$1e')
     .trim();
 
-/** Ways across a round part. A label that names one of them takes no word for another. */
+/** Ways across a round part. A box for one of them takes no word for another. */
 const ACROSS = [
-  {typed: 'o[./]?d|outside|outer', label: /outside/i, name: 'an outside diameter'},
-  {typed: 'i[./]?d|inside|inner|bore', label: /inside/i, name: 'an inside diameter'},
-  {typed: 'mean', label: /mean|wire cent/i, name: 'a mean diameter'},
-  {typed: 'wall', label: /wall/i, name: 'a wall'},
+  {across: 'outside', typed: 'o[./]?d|outside|outer', name: 'an outside diameter'},
+  {across: 'inside', typed: 'i[./]?d|inside|inner|bore', name: 'an inside diameter'},
+  {across: 'mean', typed: 'mean', name: 'a mean diameter'},
+  {across: 'wall', typed: 'wall', name: 'a wall'},
 ].map(way => ({...way, pattern: new RegExp(`(?:^|[^a-z])(?:${way.typed})(?![a-z])`)}));
 
 const SIZE_WORDS = 'diameter dia thickness thick thk wide long tall wire bar'.split(' ');
@@ -47,10 +48,10 @@ export const startsAWord = (word: string) =>
   );
 
 /** Says so if the text names another way across than the box does, as "2.5 ID" for an outside. */
-export function wrongWayAcross(text: string, label: string): string | undefined {
+export function wrongWayAcross(text: string, across: Across | undefined): string | undefined {
   const typed = ACROSS.find(way => way.pattern.test(text));
-  const wanted = ACROSS.find(way => way.label.test(label));
+  const wanted = ACROSS.find(way => way.across === across);
   return typed && wanted && typed !== wanted
-    ? `That is ${typed.name}, and this box takes ${wanted.name}. Change how it is measured first`
+    ? `That is ${typed.name}, and this box takes ${wanted.name}. Type it in its own box`
     : undefined;
 }

@@ -20,11 +20,11 @@ function significant(value: number, digits: number): string {
 
 function roundedDigits(value: number): string {
   const size = Math.abs(value);
-  if (size < 1000 || size >= LARGEST_PLAIN) return significant(value, ROUNDED_DIGITS);
+  if (size < 1000 || size >= 1e6) return significant(value, ROUNDED_DIGITS);
   return String(Number(value.toFixed(size < 10_000 ? 1 : 0)));
 }
 
-/** About four significant digits, but never fewer than the whole part has. */
+/** About four significant digits, and all of a whole part that is under a million. */
 export const formatRounded: Format = (base, unit, notation, usual) =>
   writtenIn(roundedDigits(base / unit.factor), unit, notation, usual);
 

@@ -1,21 +1,25 @@
 import type {Usual} from '../../types/field';
 import type {Notation, Unit} from '../../types/units';
+import {isUsual} from './usual';
 
 /** A space groups digits on any phone. This one never breaks a line. */
 const SPACE = '\u00a0';
 
 /**
- * Settles a lone separator before three digits, as in "1,200". It groups thousands if only that
- * reading is usual. If both or neither are, the unit decides. The readings are in base units.
+ * Settles a lone separator before three digits, as in "1,200", by which reading is usual. If both
+ * are, the unit decides. If neither is, nothing does. The readings are in base units.
  */
-export function groupsThousands(
+export function separatorMeans(
   readings: {readonly grouped: number; readonly decimal: number},
   unit: Unit,
   usual?: Usual,
-): boolean {
-  const isUsual = (base: number) => usual !== undefined && base >= usual[0] && base <= usual[1];
-  const grouped = isUsual(readings.grouped);
-  return grouped === isUsual(readings.decimal) ? unit.thousands === true : grouped;
+): 'grouped' | 'decimal' | 'either' {
+  const byUnit = unit.thousands ? 'grouped' : 'decimal';
+  if (!usual) return byUnit;
+  const fits = isUsual(usual, readings.decimal);
+  if (isUsual(usual, readings.grouped)) return fits ? byUnit : 'grouped';
+  // Any small number fits a range that runs through zero, so that says nothing.
+  return fits && (usual[0] > 0 || !unit.thousands) ? 'decimal' : 'either';
 }
 
 const grouped = (digits: string, separator: string) =>
@@ -32,7 +36,7 @@ export function writtenIn(digits: string, unit: Unit, notation: Notation, usual?
   const base = Number(digits) * unit.factor;
   const isMisread =
     /^-?\d{5,6}$/.test(digits) &&
-    !groupsThousands({grouped: base, decimal: base / 1000}, unit, usual);
+    separatorMeans({grouped: base, decimal: base / 1000}, unit, usual) !== 'grouped';
   return isMisread ? grouped(digits, SPACE) : written(digits, notation);
 }
 

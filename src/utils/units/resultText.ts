@@ -1,10 +1,11 @@
 import type {RawResult, ResultField, ResultValue} from '../../types/calculator';
+import type {ResultText} from '../../types/form';
 import type {Notation, Quantity, Unit} from '../../types/units';
 import {formatResult, unitSuffix} from './format';
+import type {Reader} from './messages';
 import {QUANTITIES, UNITS} from './units';
 
 export const NO_RESULT = '—';
-export const CANNOT_ASSEMBLE = 'Geometry cannot be assembled at this position';
 const NO_VALUE = 'It cannot be worked out from these inputs';
 const OUT_OF_RANGE = 'These inputs give a number too large to work with';
 
@@ -15,15 +16,6 @@ const NOISE = 1e-8;
 const RELATIVE: readonly Quantity[] = ['angle', 'percent', 'camberGain'];
 
 const crossesZero = (result: ResultField) => result.signed || RELATIVE.includes(result.quantity);
-
-export interface ResultText {
-  /** Digits, words such as "IC at infinity", or a dash. */
-  readonly figure: string;
-  readonly suffix: string;
-  /** What the number means, where the trade has a word for it. */
-  readonly word?: string;
-  readonly why?: string;
-}
 
 const dash = (why?: string): ResultText => ({figure: NO_RESULT, suffix: '', why});
 
@@ -54,6 +46,13 @@ export function resultLine(...args: Parameters<typeof resultText>): string {
   return figure + suffix;
 }
 
+/** The same with its word, or with why it has no value. */
+export function resultWords(...args: Parameters<typeof resultText>): string {
+  const {figure, suffix, word, why} = resultText(...args);
+  const remark = why ?? word;
+  return figure + suffix + (remark ? ` (${remark})` : '');
+}
+
 /** A spring rate in the other two rate units. */
 export function equivalents(...[result, value, unit, notation]: Parameters<typeof resultText>) {
   if (result.quantity !== 'rate' || typeof value !== 'number') return undefined;
@@ -61,21 +60,6 @@ export function equivalents(...[result, value, unit, notation]: Parameters<typeo
     .filter(other => other !== unit)
     .map(other => resultLine(result, value, other, notation))
     .join(' · ');
-}
-
-/** A result with the one that bounds it: the bound under its name, or the two as a range. */
-export function boundText(
-  bound: ResultField,
-  {value, limit}: {value: RawResult; limit: RawResult},
-  unit: Unit,
-  notation: Notation,
-): string | undefined {
-  if (typeof value !== 'number' || typeof limit !== 'number') return undefined;
-  const line = (amount: number) => resultLine(bound, amount, unit, notation);
-  if (bound.bound?.name) return `${bound.bound.name} ${line(limit)}`;
-  if (line(value) === line(limit)) return undefined;
-  const least = resultText(bound, Math.min(value, limit), unit, notation).figure;
-  return `Range ${least} to ${line(Math.max(value, limit))}`;
 }
 
 /** The change from a baseline, as in "−14.56 N/mm (−19.6 %)". */
@@ -101,4 +85,10 @@ export function differenceText(
   const percent = Math.abs((100 * change) / baseline);
   if (crossesZero(result) || !Number.isFinite(percent)) return amount;
   return `${amount} (${sign}${formatResult(percent, UNITS.percent, {...notation, decimals: 1})} %)`;
+}
+
+/** A result as a line beside a picture. Its word goes with its label. */
+export function resultReading(result: ResultField, value: RawResult, {unitOf, notation}: Reader) {
+  const {figure, suffix, word} = resultText(result, value, unitOf(result), notation);
+  return {label: word ? `${result.label}: ${word}` : result.label, text: figure + suffix};
 }

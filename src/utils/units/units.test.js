@@ -1,7 +1,7 @@
-import {formatMessage} from '../engine/messages';
 import {near} from '../testing/support';
 import {formatInput, formatResult} from './format';
 import {localizeFigures} from './grouping';
+import {formatMessage} from './messages';
 import {differenceText, equivalents, resultText} from './resultText';
 import {UNITS} from './units';
 
@@ -24,7 +24,7 @@ test.each([
   [0.291 * 25.4, 'in', '0.291'],
   [15.875, 'mm', '15.875'],
   [2600, 'in', '102.4'],
-  [79_300, 'psi', '11,501,482'],
+  [79_300, 'psi', '11,500,000'],
   [2600, 'mm', '2600'],
   [-79_300, 'mpa', '-79,300'],
   [-0, 'mm', '0'],

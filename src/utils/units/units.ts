@@ -64,12 +64,14 @@ export const QUANTITIES: Readonly<Record<Quantity, QuantityUnits>> = {
   force: units(UNITS.newton, UNITS.lbf, UNITS.kgf),
   rate: units(UNITS.nPerMm, UNITS.lbPerIn, UNITS.kgPerMm),
   modulus: units(UNITS.mpa, UNITS.psi, UNITS.gpa, UNITS.ksi),
+  stress: units(UNITS.mpa, UNITS.ksi, UNITS.psi, UNITS.gpa),
   torsionalRate: units(UNITS.nmPerDeg, UNITS.lbFtPerDeg, UNITS.lbInPerDeg),
   frequency: units(UNITS.hz, UNITS.hz, UNITS.cpm),
   camberGain: units(UNITS.degPerCm, UNITS.degPerIn),
   rollGradient: units(UNITS.degPerG),
   angle: units(UNITS.degree),
   percent: units(UNITS.percent),
+  ratio: units(UNITS.none),
   number: units(UNITS.none),
 };
 

@@ -1,3 +1,6 @@
+import type {Calculator} from '../../types/calculator';
+import type {End, VehicleType} from '../../types/field';
+
 const MAX_NAME_LENGTH = 60;
 
 /** Counted in code points, so that an emoji or a rare Han character is not two. */
@@ -23,4 +26,37 @@ export function freeName(name: string, taken: ReadonlySet<string>): string {
     candidate = stem.slice(0, MAX_NAME_LENGTH - suffix.length).join('') + suffix;
   }
   return candidate;
+}
+
+export const END_NAMES = {front: 'Front', rear: 'Rear'} as const;
+
+export const END_OPTIONS = (['front', 'rear'] as const).map(value => ({
+  value,
+  label: END_NAMES[value],
+}));
+
+/** Its part can be at either end of such a vehicle. A trailer has only its axle. */
+export const asksEnd = ({end}: Calculator, type: VehicleType) =>
+  typeof end === 'object' && type !== 'boat';
+
+/** The end that needs no asking. */
+export const soleEnd = ({end}: Calculator, type: VehicleType) =>
+  typeof end === 'object' && type === 'boat' ? 'rear' : undefined;
+
+/** What a new configuration is called: "Front springs". */
+export function firstName(
+  {title, end: where}: Calculator,
+  end: End | undefined,
+  type: VehicleType,
+) {
+  return typeof where === 'object' && end && type !== 'boat'
+    ? `${END_NAMES[end]} ${where.part}`
+    : title;
+}
+
+/** "Rear shock" becomes "Front shock". A name that says no end has no twin. */
+export function nameAtEnd(name: string, end: End): string | undefined {
+  const word = /\b(?:front|rear)\b/i;
+  const swapped = name.replace(word, was => (/^[FR]/.test(was) ? END_NAMES[end] : end));
+  return word.test(name) && !nameProblem(swapped) ? swapped : undefined;
 }

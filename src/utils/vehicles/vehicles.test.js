@@ -1,11 +1,10 @@
-import {calculatorById} from '../calculators';
-import {fieldStates, judgeFields} from '../engine/fieldState';
-import {displayUnit} from '../units/units';
+import {isSameWork} from '../form/sameWork';
+import {formOf, formWith, readerIn} from '../testing/forms';
+import {near} from '../testing/support';
 import {differences} from './differences';
-import {resolveSetup, setupFromQuickCalc, setupToSave} from './inheritance';
-import {freeName, nameProblem} from './names';
-import {isSameWork} from './sameWork';
-import {measurementForm, vehicleChanges} from './vehicle';
+import {adopted, atEnd, fallbacksFor} from './inheritance';
+import {editorStates, vehicleChanges} from './measurements';
+import {freeName, nameAtEnd, nameProblem} from './names';
 
 const bare = {name: 'Bare', type: 'car'};
 const MEASURED = {
@@ -18,143 +17,130 @@ const MEASURED = {
 };
 const car = {...bare, ...MEASURED};
 
-const READER = {
-  unitOf: ({quantity}) => displayUnit(quantity ?? 'number', 'metric'),
-  notation: {decimals: 2, decimalSeparator: '.'},
-};
+const on = (vehicle, id, end = 'front') =>
+  formOf(id, {vehicle, end: typeof formOf(id).sheet.calculator.end === 'object' ? end : undefined});
 
-const saved = (id, vehicle, inputs = {}, examples = {}) =>
-  setupToSave(calculatorById(id), vehicle, {inputs, examples, fallbacks: {}});
-const resolved = (id, vehicle, setup = saved(id, vehicle)) =>
-  resolveSetup(calculatorById(id), vehicle, setup);
+/** A form as it is saved, opened again once its vehicle has changed. */
+const reopened = ({surroundings, entries}, vehicle) =>
+  formOf(
+    surroundings.calculator,
+    {vehicle, fallbacks: fallbacksFor(surroundings, entries)},
+    entries,
+  );
+
+/** A Quick calc as Save as puts it on a vehicle. */
+function savedAs(quick, vehicle, end) {
+  const {surroundings} = formOf(quick.sheet.calculator, {vehicle});
+  const entries = adopted(surroundings, atEnd(quick.surroundings, quick.sheet, end));
+  return formOf(surroundings.calculator, surroundings, entries);
+}
 
 describe('a configuration', () => {
   test.each([
-    ['antiDive', {wheelbaseMm: 2400, cgHeightMm: 460}],
-    ['antiLift', {wheelbaseMm: 2400, cgHeightMm: 460}],
-    ['antiSquat', {wheelbaseMm: 2400, cgHeightMm: 460}],
-    ['springFrequency', {massKg: 1100, frontWeightPct: 52, wheelsOnAxle: 2}],
+    ['antiDive', {wheelbaseMm: 2400, cgHeightMm: 460, trackMm: 1450}],
+    ['antiLift', {wheelbaseMm: 2400, cgHeightMm: 460, trackMm: 1480}],
+    ['antiSquat', {wheelbaseMm: 2400, cgHeightMm: 460, trackMm: 1480}],
+    ['springFrequency', {massKg: 1100, frontWeightPct: 52, wheelsOnAxle: 2, trackMm: 1450}],
     ['steering', {wheelbaseMm: 2400, trackMm: 1450}],
-    ['antiRollBar', {trackMm: 1450}],
+    ['antiRollBar', {trackMm: 1450, otherTrackMm: 1480, massKg: 1100}],
     ['strut', {trackMm: 1450}],
     ['wishbone', {trackMm: 1450}],
   ])('of %s takes each value from the vehicle’s own for it', (id, expected) => {
-    expect(resolved(id, car).inputs).toMatchObject(expected);
+    expect(on(car, id).inputs).toMatchObject(expected);
   });
 
   test('follows its vehicle until a field is overridden', () => {
-    const setup = saved('steering', car, {trackMm: 1600});
     const changed = {...car, wheelbaseMm: 2500, trackFrontMm: 1400};
-    expect(resolved('steering', changed, setup)).toMatchObject({
-      inputs: {wheelbaseMm: 2500, trackMm: 1600},
-      supplied: {wheelbaseMm: 2500, trackMm: 1400},
+    expect(reopened(on(car, 'steering').type({trackMm: 1600}), changed)).toMatchObject({
+      values: {wheelbaseMm: 2500, trackMm: 1600},
+      sheet: {leads: {trackMm: {value: 1400}}},
     });
   });
 
   test('follows a measurement that the vehicle gains later, and keeps one that it loses', () => {
-    expect(resolved('steering', car, saved('steering', bare)).inputs.wheelbaseMm).toBe(2400);
-    expect(
-      resolved('steering', bare, saved('steering', car, {}, {wheelbaseMm: 2600})),
-    ).toMatchObject({
-      inputs: {wheelbaseMm: 2400},
-      kept: {wheelbaseMm: 2400},
+    expect(reopened(on(bare, 'steering'), car).values.wheelbaseMm).toBe(2400);
+    expect(reopened(on(car, 'steering'), bare)).toMatchObject({
+      values: {wheelbaseMm: 2400},
+      origins: {wheelbaseMm: 'typed'},
     });
-  });
-
-  test('keeps as an example a value that the vehicle never had', () => {
-    const setup = saved('steering', bare, {}, {wheelbaseMm: 2590.8});
-    expect(setup).toMatchObject({examples: {wheelbaseMm: 2590.8, trackMm: 1500}});
-    expect([setup.inputs, setup.fallbacks]).toEqual([{}, {}]);
   });
 
   test('takes the rear track at the rear, and none from a motorcycle', () => {
-    expect(
-      resolved('antiRollBar', car, saved('antiRollBar', car, {axle: 'rear'})).inputs.trackMm,
-    ).toBe(1480);
-    expect(resolved('antiRollBar', {...car, type: 'motorcycle'}).inputs.trackMm).toBe(1500);
-    expect(resolved('springFrequency', {...car, type: 'motorcycle'}).inputs.wheelsOnAxle).toBe(1);
+    const bike = {...car, type: 'motorcycle'};
+    expect(on(car, 'antiRollBar', 'rear').values.trackMm).toBe(1480);
+    expect(on(bike, 'antiRollBar').origins.trackMm).toBe('example');
+    expect(on(bike, 'springFrequency').values.wheelsOnAxle).toBe(1);
   });
 
   test('never takes the front track’s fallback at the rear', () => {
-    const front = saved('antiRollBar', car, {}, {trackMm: 1524});
-    const {inputs, kept} = resolved('antiRollBar', bare, {...front, inputs: {axle: 'rear'}});
-    expect([inputs.trackMm, kept]).toEqual([1524, {}]);
+    const rear = reopened(on(car, 'strut'), bare).choose({axle: 'rear'});
+    expect(rear.origins.trackMm).toBe('example');
   });
 
-  test('is saved with every shown value, rows too, and keeps typed ones that are hidden', () => {
-    expect(saved('leafSpring', car, {method: 'pack', thicknessMm: 9})).toMatchObject({
-      inputs: {thicknessMm: 9},
-      examples: {widthMm: 60, 'leaves.4.lengthMm': 240},
-    });
+  test('of a tandem trailer has four wheels under it', () => {
+    const tandem = {...bare, type: 'boat', axles: 2, massKg: 3000, frontWeightPct: 10};
+    // 2,700 kg on the axles, over four springs.
+    expect(on(tandem, 'leafSpring', 'rear').results.springRatingKg).toEqual(near(675));
   });
 
   test('made from a Quick calc overrides the vehicle only with a different typed value', () => {
-    const from = inputs => {
-      const quick = {inputs, examples: {wheelbaseMm: 2600, trackMm: 1500}};
-      return setupFromQuickCalc(calculatorById('steering'), car, quick);
-    };
-    expect(from({trackMm: 1450}).inputs).toEqual({});
-    expect(resolved('steering', car, from({trackMm: 1600})).inputs).toEqual({
-      wheelbaseMm: 2400,
-      trackMm: 1600,
-    });
+    const from = trackMm => savedAs(formOf('steering').type({trackMm}), car);
+    expect(from(1450).entries.inputs).toEqual({});
+    expect(from(1600).values).toMatchObject({wheelbaseMm: 2400, trackMm: 1600});
+  });
+
+  test('made from a Quick calc for the rear has the rear track', () => {
+    expect(savedAs(formOf('wishbone'), car, 'rear').values.trackMm).toBe(1480);
   });
 });
 
 test.each([
-  ['a choice tapped away and back', {massFrom: 'vehicle'}, {sprungCornerMassKg: 317}, true],
-  ['another choice', {massFrom: 'corner'}, {}, false],
-  ['an accepted example', {springRateNPerMm: 52}, {}, false],
-  ['a hidden typed number', {sprungCornerMassKg: 300}, {}, false],
-  ['a renewed example', {}, {springRateNPerMm: 60}, false],
-  ['a choice that overrides the vehicle', {wheelsOnAxle: 2}, {}, false],
-])('%s (%j over %j) is the same work: %s', (_name, inputs, examples, expected) => {
-  const start = {inputs: {}, examples: {springRateNPerMm: 52}};
-  const edited = {inputs, examples: {...start.examples, ...examples}};
-  expect(isSameWork(calculatorById('springFrequency'), edited, start)).toBe(expected);
+  [
+    'a choice tapped away and back',
+    form => form.choose({massFrom: 'axle'}).choose({massFrom: 'vehicle'}),
+    true,
+  ],
+  ['a question opened', form => form.open('sag'), true],
+  ['another choice', form => form.choose({massFrom: 'corner'}), false],
+  ['an accepted example', form => form.after({type: 'accept', key: 'springRateNPerMm'}), false],
+  ['a hidden typed number', form => form.type({sprungCornerMassKg: 300}), false],
+  ['the vehicle’s own number, typed', form => form.type({massKg: 1100}), false],
+])('%s is the same work: %s', (_name, edit, expected) => {
+  const start = on(car, 'springFrequency');
+  expect(isSameWork(edit(start).sheet, start.sheet)).toBe(expected);
 });
 
-test('Save as names each shown value that is not the vehicle’s, and says which is saved', () => {
-  const calculator = calculatorById('springFrequency');
-  const bike = {...bare, type: 'motorcycle', massKg: 210, frontWeightPct: 48};
-  const named = inputs => {
-    const quick = {inputs, examples: {massKg: 900}};
-    const setup = setupFromQuickCalc(calculator, bike, quick);
-    return differences(
-      calculator,
-      {onScreen: {massKg: 900, ...inputs}, vehicle: bike, setup},
-      READER,
-    );
-  };
-  expect(named({frontWeightPct: 50})).toEqual([
-    'Total mass becomes the vehicle’s 210 kg, not 900 kg.',
-    'Weight on the front stays 50 %. The vehicle has 48 %.',
-    expect.stringMatching(/^Wheels .* becomes the vehicle’s One, not Two/),
-  ]);
-  expect(named({massKg: 210, frontWeightPct: 48, wheelsOnAxle: 1})).toEqual([]);
-  expect(named({massFrom: 'corner', frontWeightPct: 50})).toEqual([]);
-});
+describe('Save as', () => {
+  const said = (quick, ...where) =>
+    differences(quick.sheet, savedAs(quick, ...where).sheet, readerIn());
+  const quick = formOf('springFrequency');
 
-test('Save as does not name an empty box that the vehicle fills', () => {
-  const setup = {inputs: {massFrom: 'axle'}, examples: {trackMm: ''}, fallbacks: {}};
-  const saving = {onScreen: {massFrom: 'axle', trackMm: ''}, vehicle: car, setup};
-  expect(resolved('springFrequency', car, setup).inputs.trackMm).toBe(1450);
-  expect(differences(calculatorById('springFrequency'), saving, READER)).toEqual([]);
-});
+  test('names each shown value that is not the vehicle’s, and says which is saved', () => {
+    const bike = {...bare, type: 'motorcycle', massKg: 210, frontWeightPct: 48};
+    expect(said(quick.type({frontWeightPct: 50}), bike, 'front').sort()).toEqual([
+      'Total mass becomes the vehicle’s 210 kg, not 1300 kg.',
+      'Weight on the front stays 50 %. The vehicle has 48 %.',
+      expect.stringMatching(/^Wheels .* becomes the vehicle’s One, not Two/),
+    ]);
+    expect(said(quick.type({frontWeightPct: 50}).choose({massFrom: 'corner'}), bike)).toEqual([]);
+  });
 
-test.each([
-  ['front', [expect.stringMatching(/hitch/)]],
-  ['rear', []],
-])('Save as says when the %s is a trailer’s hitch', (axle, expected) => {
-  const setup = {inputs: {axle}, examples: {}, fallbacks: {}};
-  const saving = {onScreen: setup.inputs, vehicle: {...bare, type: 'boat'}, setup};
-  expect(differences(calculatorById('springFrequency'), saving, READER)).toEqual(expected);
+  test('does not name an empty box that the vehicle fills', () => {
+    expect(said(quick.choose({massFrom: 'axle'}), car, 'front')).toEqual([]);
+  });
+
+  test.each([
+    ['front', [expect.stringMatching(/hitch/)]],
+    ['rear', []],
+  ])('says when the %s is a trailer’s hitch', (axle, expected) => {
+    const form = formWith('springFrequency', {axle});
+    expect(said(form, {...bare, type: 'boat'}, 'rear')).toEqual(expected);
+  });
 });
 
 describe('the vehicle editor', () => {
   const noted = (type, inputs) => {
-    const form = measurementForm(type, inputs);
-    const states = fieldStates(form, judgeFields(form), READER.unitOf, READER.notation);
+    const states = editorStates(type, inputs, inputs, readerIn());
     return states.filter(({note}) => note).map(({field}) => field.label);
   };
 
@@ -180,6 +166,23 @@ describe('the vehicle editor', () => {
   test('changes only what was edited', () => {
     const changes = vehicleChanges(car, bare, {...MEASURED, massKg: '', cgHeightMm: 470});
     expect(changes).toStrictEqual({massKg: undefined, cgHeightMm: 470});
+  });
+
+  test('asks a trailer for no front track, but shows one that it has', () => {
+    const keys = inputs =>
+      editorStates('boat', inputs, inputs, readerIn()).map(({field}) => field.key);
+    expect(keys({})).not.toContain('trackFrontMm');
+    expect(keys({trackFrontMm: 1700})).toContain('trackFrontMm');
+  });
+
+  test('stores a tongue’s weight as its share of the total', () => {
+    const trailer = {...bare, type: 'boat'};
+    const changes = vehicleChanges(trailer, trailer, {
+      massKg: 1500,
+      tongueBy: 'weight',
+      tongueKg: 120,
+    });
+    expect(changes).toEqual({massKg: 1500, frontWeightPct: 8});
   });
 
   test.each([-5, 0, 1e9, '14/'])('does not store a hidden track of %j', trackFrontMm => {
@@ -208,4 +211,12 @@ test('a taken name gets a number, within the limit', () => {
 
 test('a copy keeps a number that is part of its name', () => {
   expect(freeName('Bar 22', new Set(['Bar 22']))).toBe('Bar 22 2');
+});
+
+test('a name that says its end has a twin at the other', () => {
+  expect(['Rear shock', 'Stock rear', 'Rearward'].map(name => nameAtEnd(name, 'front'))).toEqual([
+    'Front shock',
+    'Stock front',
+    undefined,
+  ]);
 });

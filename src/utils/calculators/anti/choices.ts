@@ -24,6 +24,8 @@ const only =
 
 const lowerJoint = only('links', 'torqueArm', 'wishbones', 'strut');
 const upperJoint = only('links', 'wishbones');
+export const hasLowerArm = only('wishbones', 'strut');
+export const canTravel = only('links', 'chain');
 
 export const shown = {
   geometry: (choices: Choices) => choices.axle !== 'chain',
@@ -34,9 +36,9 @@ export const shown = {
   lowerAxleZMm: lowerJoint,
   lowerChassisXMm: only('links', 'torqueArm'),
   lowerChassisZMm: only('links', 'torqueArm'),
-  lowerFrontZMm: only('wishbones', 'strut'),
-  lowerRearZMm: only('wishbones', 'strut'),
-  lowerPivotSpanMm: only('wishbones', 'strut'),
+  lowerFrontZMm: hasLowerArm,
+  lowerRearZMm: hasLowerArm,
+  lowerPivotSpanMm: hasLowerArm,
   upperAxleXMm: upperJoint,
   upperAxleZMm: upperJoint,
   upperChassisXMm: only('links'),
@@ -47,7 +49,18 @@ export const shown = {
   strutTopXMm: only('strut'),
   strutTopZMm: only('strut'),
   strutLeanDeg: only('strut'),
-  travelMm: only('links', 'chain'),
+  strutTopYMm: only('strut'),
+  strutInwardDeg: only('strut'),
+  trackMm: hasLowerArm,
+  lowerAxleYMm: hasLowerArm,
+  lowerFrontXMm: hasLowerArm,
+  lowerFrontYMm: hasLowerArm,
+  lowerRearYMm: hasLowerArm,
+  upperAxleYMm: only('wishbones'),
+  upperFrontXMm: only('wishbones'),
+  upperFrontYMm: only('wishbones'),
+  upperRearYMm: only('wishbones'),
+  travelMm: canTravel,
 };
 
 export const shownAtRear = {...shown, torqueArmXMm: only('torqueArm')};

@@ -1,7 +1,7 @@
 import {defineCalculator} from '../../engine/defineCalculator';
 import {shown, shownAtRear, shownForSquat} from './choices';
 import {drawDive, drawRear, drawSquat} from './drawing';
-import {driveOf, examplesOf, FRONT_BRAKE_PCT} from './examples';
+import {DRIVES, examplesOf, FRONT_BRAKE_PCT} from './examples';
 import {diveFields, liftFields, squatFields} from './fields';
 import {graphsOf, rearGraphsOf, squatGraphsOf} from './graphs';
 import {antiDiveHelp, antiLiftHelp, antiSquatHelp} from './help';
@@ -13,11 +13,16 @@ import {
   solveLift,
   solveSquat,
 } from './model';
-import {chainNotes, forkNote, notesOf, torqueArmNote} from './notes';
+import {chainNotes, driveNote, forkNote, notesOf, torqueArmNote} from './notes';
+import {pitching} from './picture';
+import {describe, sectionsOf} from './sections';
 import {resultsOf, wordingOf} from './wording';
 
 const group = 'Anti geometry';
 const BOLTS = ['upperChassisZMm', 'lowerChassisZMm'] as const;
+
+const halfTrack = ({trackMm}: {readonly trackMm: number | string}) => Number(trackMm) / 2;
+const defaults = {lowerAxleYMm: halfTrack, upperAxleYMm: halfTrack, strutTopYMm: halfTrack};
 
 export const antiDive = defineCalculator(diveFields, {
   id: 'antiDive',
@@ -30,10 +35,14 @@ export const antiDive = defineCalculator(diveFields, {
   results: resultsOf('Anti-dive', 'front', BOLTS),
   shown,
   adapt: wordingOf('front'),
-  end: () => 'front',
+  end: 'front',
+  picture: () => pitching(38, -1),
+  defaults,
+  sections: sectionsOf(diveFields),
+  describe,
   examples: (view, vehicleType) => ({
     ...examplesOf(view, 'front', vehicleType),
-    frontBrakePct: FRONT_BRAKE_PCT[vehicleType ?? 'car'],
+    frontBrakePct: FRONT_BRAKE_PCT[vehicleType],
   }),
   notes: view => [...notesOf(view), forkNote(view)],
   graphs: graphsOf,
@@ -53,10 +62,14 @@ export const antiLift = defineCalculator(liftFields, {
   results: resultsOf('Anti-lift', 'rear', BOLTS),
   shown: shownAtRear,
   adapt: wordingOf('rear'),
-  end: () => 'rear',
+  end: 'rear',
+  picture: () => pitching(-38, 1),
+  defaults,
+  sections: sectionsOf(liftFields),
+  describe,
   examples: (view, vehicleType) => ({
     ...examplesOf(view, 'rear', vehicleType),
-    frontBrakePct: FRONT_BRAKE_PCT[vehicleType ?? 'car'],
+    frontBrakePct: FRONT_BRAKE_PCT[vehicleType],
   }),
   notes: view => [...notesOf(view), torqueArmNote(view)],
   graphs: rearGraphsOf,
@@ -76,16 +89,26 @@ export const antiSquat = defineCalculator(squatFields, {
   results: resultsOf('Anti-squat', 'rear', [...BOLTS, 'swingarmPivotZMm']),
   shown: shownForSquat,
   defaults: {
+    ...defaults,
     wheelbaseMm: ({axle}) => (axle === 'chain' ? 1400 : 2600),
     cgHeightMm: ({axle}) => (axle === 'chain' ? 650 : 500),
   },
   adapt: wordingOf('rear'),
-  end: () => 'rear',
+  end: 'rear',
+  picture: () => pitching(-42, -1),
+  sections: sectionsOf(squatFields),
+  implies: [
+    {tap: {geometry: 'links'}, sets: {axle: 'solid'}},
+    {tap: {geometry: 'torqueArm'}, sets: {axle: 'solid'}},
+    {tap: {geometry: 'wishbones'}, sets: {axle: 'independent'}},
+    {tap: {geometry: 'strut'}, sets: {axle: 'independent'}},
+  ],
+  describe,
   examples: (view, vehicleType) => ({
     ...examplesOf(view, 'rear', vehicleType),
-    axle: driveOf(view, vehicleType ?? 'car'),
+    axle: DRIVES[vehicleType],
   }),
-  notes: view => [...notesOf(view), torqueArmNote(view), ...chainNotes(view)],
+  notes: view => [...notesOf(view), torqueArmNote(view), driveNote(view), ...chainNotes(view)],
   graphs: squatGraphsOf,
   graphReadout: ['antiPct', 'axleRotationDeg'],
   draw: drawSquat,

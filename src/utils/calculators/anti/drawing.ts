@@ -17,6 +17,7 @@ import {
 } from '../../drawing/items';
 import {circle, ground} from '../../drawing/parts';
 import {between, polar, RADIANS_PER_DEGREE} from '../../geometry/plane';
+import {hasLowerArm} from './choices';
 import {
   FROM_AXLE,
   FROM_GROUND,
@@ -28,6 +29,7 @@ import {
 } from './drawingParts';
 import type {Rear, Shared, Squat} from './fields';
 import type {Anti} from './formula';
+import {frontView} from './frontView';
 import {pointAt} from './suspension';
 
 /** A ray from the force's start, as far as the other axle or the top of the view. */
@@ -80,24 +82,28 @@ function sideView<const Key extends string>(
   const gravity = pointAt(wheelbaseMm / 2, cgHeightMm);
   const dropped = pointAt(gravity.x, model.cgHeightMm);
   const isFront = end === 'front';
-  return diagram('From the side: the line to the instant center, and the line for 100 %', [
-    view<Key | 'cgHeightMm' | 'wheelbaseMm' | 'tireRadiusMm'>('From the side', [
-      ground(-1.2 * radius, wheelbaseMm + 1.2 * radius),
-      [hub, otherHub].map(at => [circle('body', at, 2 * radius), joint(at)]),
-      sightlines(model, topMm),
-      centerOfGravity(dropped),
-      // Beside this wheel, so that a close view keeps it.
-      arrow('Front', pointAt((isFront ? 0.8 : 2) * radius, 2.2 * radius), isFront ? 180 : 0),
-      coordinate('cgHeightMm', gravity, 'y', {...FROM_GROUND, name: 'CG'}),
-      length('wheelbaseMm', pointAt(0, 0), pointAt(wheelbaseMm, 0), {
-        axis: 'x',
-        side: 'below',
-        datum: 'between wheel centers',
-      }),
-      suspension,
-      coordinate('tireRadiusMm', hub, 'y', FROM_GROUND),
-    ]),
-  ]);
+  return diagram<Key | keyof Shared>(
+    'From the side: the line to the instant center, and the line for 100 %',
+    [
+      view<Key | 'cgHeightMm' | 'wheelbaseMm' | 'tireRadiusMm'>('From the side', [
+        ground(-1.2 * radius, wheelbaseMm + 1.2 * radius),
+        [hub, otherHub].map(at => [circle('body', at, 2 * radius), joint(at)]),
+        sightlines(model, topMm),
+        centerOfGravity(dropped),
+        // Beside this wheel, so that a close view keeps it.
+        arrow('Front', pointAt((isFront ? 0.8 : 2) * radius, 2.2 * radius), isFront ? 180 : 0),
+        coordinate('cgHeightMm', gravity, 'y', {...FROM_GROUND, name: 'CG'}),
+        length('wheelbaseMm', pointAt(0, 0), pointAt(wheelbaseMm, 0), {
+          axis: 'x',
+          side: 'below',
+          datum: 'between wheel centers',
+        }),
+        suspension,
+        coordinate('tireRadiusMm', hub, 'y', FROM_GROUND),
+      ]),
+      hasLowerArm(given) && frontView(given),
+    ],
+  );
 }
 
 function sharedParts(given: Shared, model: Anti, end: End) {

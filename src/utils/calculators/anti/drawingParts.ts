@@ -8,7 +8,8 @@ import type {Line} from '../../geometry/plane';
 import {between, minus, plus, polar, scaled, unit} from '../../geometry/plane';
 import type {Rear, Shared, Squat} from './fields';
 import type {Anti} from './formula';
-import type {Wishbone} from './suspension';
+import type {Wishbone} from './planes';
+import {jointsOf} from './planes';
 import {chainRun, endOf, pointAt, sprocketsOf} from './suspension';
 
 export const FROM_AXLE = {datum: 'from the wheel center'};
@@ -85,13 +86,11 @@ export function torqueArmParts(given: Rear) {
   ];
 }
 
-/** Only the slope between the pivots counts, so they are drawn either side of the ball joint. */
 function wishbone<const Arm extends 'lower' | 'upper'>(given: Wishbone<Arm>, arm: Arm, end: End) {
   const [x, z] = [`${arm}AxleXMm`, `${arm}AxleZMm`] as const;
-  const ball = pointAt(given[x], given[z]);
-  const half = ((end === 'front' ? 1 : -1) * given[`${arm}PivotSpanMm`]) / 2;
-  const front = pointAt(ball.x - half, given[`${arm}FrontZMm`]);
-  const rear = pointAt(ball.x + half, given[`${arm}RearZMm`]);
+  const joints = jointsOf(given, arm, end === 'front' ? 1 : -1);
+  const seen = (joint: keyof typeof joints) => pointAt(joints[joint].x, joints[joint].z);
+  const [ball, front, rear] = [seen('ball'), seen('front'), seen('rear')];
   return {
     ball,
     points: [ball, front, rear],
@@ -101,7 +100,7 @@ function wishbone<const Arm extends 'lower' | 'upper'>(given: Wishbone<Arm>, arm
       part('centerline', [between(front, rear, -0.4), between(front, rear, 1.4)]),
     ],
     dimensions: [
-      coordinate(`${arm}FrontZMm`, front, 'y', FROM_GROUND),
+      ...placing(front, `${arm}FrontXMm`, `${arm}FrontZMm`),
       coordinate(`${arm}RearZMm`, rear, 'y', FROM_GROUND),
       length(`${arm}PivotSpanMm`, front, rear, {axis: 'x', datum: 'between the chassis pivots'}),
       ...placing(ball, x, z),

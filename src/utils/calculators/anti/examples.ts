@@ -1,8 +1,8 @@
 // What a new form starts on. The numbers are model-written.
-import type {End} from '../../../types/field';
-import type {VehicleType} from '../../../types/records';
+import type {End, VehicleType} from '../../../types/field';
+import {fitToTrack} from '../fitToTrack';
 import type {Choices} from './choices';
-import {layoutOf, needsWheelCenter} from './choices';
+import {layoutOf} from './choices';
 
 const BODIES = {
   car: {wheelbaseMm: 2600, cgHeightMm: 500, tireRadiusMm: 310},
@@ -52,15 +52,35 @@ function jointsOf(choices: Choices, end: End, vehicleType: VehicleType) {
   };
 }
 
-export function examplesOf(choices: Choices, end: End, given: VehicleType | undefined) {
-  const vehicleType = choices.axle === 'chain' ? 'motorcycle' : (given ?? 'car');
+const TRACKS = {car: 1500, truck: 1720, motorcycle: 950, boat: 1800};
+
+/** Laid out for a car's track. The lower arm's pivots are angled, as most are. */
+function acrossOf(end: End, trackMm: number | string) {
+  const fit = fitToTrack(TRACKS.car, trackMm);
+  return {
+    lowerAxleYMm: fit(690),
+    lowerFrontXMm: end === 'front' ? -150 : 170,
+    lowerFrontYMm: fit(300),
+    lowerRearYMm: fit(330),
+    upperAxleYMm: fit(650),
+    upperFrontXMm: end === 'front' ? -90 : 130,
+    upperFrontYMm: fit(390),
+    upperRearYMm: fit(410),
+    strutTopYMm: fit(560),
+    strutInwardDeg: 9,
+  };
+}
+
+type Typed = Choices & {readonly trackMm: number | string};
+
+export function examplesOf(choices: Typed, end: End, vehicleType: VehicleType) {
   const [instantCenterXMm, instantCenterZMm] = CENTERS[vehicleType][end];
   const isBike = vehicleType === 'motorcycle';
   const isFork = isBike && end === 'front';
   return {
     ...BODIES[vehicleType],
-    // Where it changes nothing, it is not one more thing to measure.
-    ...(!needsWheelCenter(choices) && {tireRadiusMm: BODIES.car.tireRadiusMm}),
+    trackMm: TRACKS[vehicleType],
+    ...acrossOf(end, choices.trackMm),
     ...jointsOf(choices, end, vehicleType),
     geometry: isFork ? 'angle' : 'instantCenter',
     instantCenterXMm,
@@ -69,13 +89,9 @@ export function examplesOf(choices: Choices, end: End, given: VehicleType | unde
   } as const;
 }
 
-const DRIVES = {
+export const DRIVES = {
   car: 'independent',
   truck: 'solid',
   motorcycle: 'chain',
   boat: 'solid',
 } as const;
-
-/** A four-link nearly always holds a solid axle. */
-export const driveOf = ({geometry}: Choices, vehicleType: VehicleType) =>
-  vehicleType === 'car' && geometry === 'links' ? 'solid' : DRIVES[vehicleType];

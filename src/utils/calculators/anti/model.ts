@@ -6,10 +6,15 @@ import type {Choices} from './choices';
 import {isAtHub} from './choices';
 import type {Rear, Shared, Squat} from './fields';
 import {antiOf} from './formula';
-import type {Rearward, Suspension} from './suspension';
-import {chain, fourLink, sprocketsOf, strut, torqueArm, wishbones} from './suspension';
+import type {Rearward} from './planes';
+import {strutLine, wishboneLine} from './planes';
+import type {Suspension} from './suspension';
+import {chain, fourLink, sprocketsOf, torqueArm} from './suspension';
 
 type Fixed<Given> = Omit<Given, 'travelMm'>;
+
+const NO_ARM =
+  'Seen from above, this arm’s pivots are in line with its ball joint. Check all three';
 
 const hasNoLength = (suspension: Suspension, arm: 'lower' | 'upper') =>
   magnitude(suspension.atRest[arm].direction) < SAME_POINT_MM;
@@ -31,8 +36,16 @@ function checked<const Key extends string>(suspension: Suspension, last: Key) {
 function suspensionOf(view: Fixed<Shared>, rearward: Rearward) {
   const {geometry} = view;
   if (geometry === 'links') return checked(fourLink(view), 'upperChassisZMm');
-  if (geometry === 'wishbones') return checked(wishbones(view, rearward), 'upperPivotSpanMm');
-  return geometry === 'strut' ? checked(strut(view, rearward), 'strutLeanDeg') : undefined;
+  if (geometry !== 'wishbones' && geometry !== 'strut') return undefined;
+  const lower = wishboneLine(view, 'lower', rearward);
+  if (!lower) return broken('lowerRearYMm', NO_ARM);
+  if (geometry === 'strut') {
+    return checked({atRest: {lower, upper: strutLine(view, rearward)}}, 'strutLeanDeg');
+  }
+  const upper = wishboneLine(view, 'upper', rearward);
+  return upper
+    ? checked({atRest: {lower, upper}}, 'upperPivotSpanMm')
+    : broken('upperRearYMm', NO_ARM);
 }
 
 export const frontSuspensionOf = (view: Fixed<Shared>) => suspensionOf(view, 1);

@@ -2,7 +2,7 @@
 import {note, withFix} from '../../engine/definition';
 import {areParallel, distance} from '../../geometry/plane';
 import type {Choices} from './choices';
-import {layoutOf} from './choices';
+import {hasLowerArm, layoutOf, needsWheelCenter} from './choices';
 import type {Rear, Shared, Squat} from './fields';
 import {fourLink, sprocketsOf} from './suspension';
 
@@ -37,6 +37,10 @@ const HEIGHTS = [
   'strutTopZMm',
 ] as const;
 
+const ACROSS = ['lowerAxleYMm', 'upperAxleYMm', 'strutTopYMm'] as const;
+/** As a share of half the track. */
+const MOST_OUTBOARD = 1.02;
+
 const buried = <Key extends string>(view: Readonly<Record<Key, number>>, keys: readonly Key[]) =>
   keys.map(
     key => view[key] <= 0 && note(key, 'This is not above the ground. Measure up from the floor'),
@@ -55,6 +59,22 @@ export function notesOf(view: Shared & Choices) {
       view.strutTopZMm <= view.lowerAxleZMm &&
       note('strutTopZMm', 'The top mount is not above the ball joint'),
     layout === 'links' && wishboneNote(view),
+    needsWheelCenter(view) &&
+      view.tireRadiusMm >= view.cgHeightMm &&
+      note(
+        'tireRadiusMm',
+        'This puts the hub above the center of gravity. Measure to the hub, and not across the tire',
+      ),
+    ...ACROSS.map(
+      key =>
+        hasLowerArm(view) &&
+        view[key] > MOST_OUTBOARD * (view.trackMm / 2) &&
+        note(
+          key,
+          'This is outboard of the tire’s center, which is {0} from the centerline',
+          view.trackMm / 2,
+        ),
+    ),
   ];
 }
 
@@ -73,6 +93,13 @@ export const torqueArmNote = (view: Rear) =>
   view.geometry === 'torqueArm' &&
   (view.torqueArmXMm <= 0 || view.torqueArmXMm > view.wheelbaseMm) &&
   note('torqueArmXMm', 'A torque arm’s front mount lies between the two axles');
+
+export const driveNote = (view: Squat) =>
+  view.axle === 'solid' &&
+  hasLowerArm(view) &&
+  withFix(note('axle', 'Wishbones and struts hold independent wheels'), 'Use Independent', {
+    axle: 'independent',
+  });
 
 export function chainNotes(bike: Squat) {
   if (bike.axle !== 'chain') return [];

@@ -1,13 +1,13 @@
 import {topic} from '../../engine/definition';
-import {wheelbaseHelp} from '../commonFields';
+import {trackHelp, wheelbaseHelp} from '../commonFields';
 
 export const ANTI = 'Anti % = tan θ ÷ (CG height ÷ wheelbase) × this axle’s share of the force';
 export const SLOPE =
   'tan θ = (instant center height − start height) ÷ its distance from the axle. The line starts at the ground, or at the wheel center for inboard brakes and independent drive.';
 const WISHBONE =
-  'A wishbone’s line runs through its ball joint, parallel to the line through its two chassis pivots. The instant center is where the upper and lower lines cross.';
+  'A wishbone’s line is where the plane through its ball joint and its two pivots cuts the wheel’s plane, at half the track. The instant center is where the upper and lower lines cross.';
 const STRUT =
-  'A strut’s line runs through its top mount, square to the strut. The instant center is where it crosses the lower arm’s line.';
+  'A strut’s line is where the plane through its top mount, square to the strut, cuts the wheel’s plane. The instant center is where it crosses the lower arm’s line.';
 const TRAVEL =
   'The body drops level by the travel. The links keep their lengths, and everything is measured again from the moved axle.';
 const CROSSING =
@@ -31,18 +31,41 @@ const boltHeight = (bolt: string, range: string) =>
 
 const pivotHeight = (pivot: string, range: string) =>
   topic(
-    `The height above level ground of the center of the ${pivot} on the chassis, at ride height. Front and rear are the vehicle’s. Only the difference between the arm’s two pivots counts, so measure both with care.`,
+    `The height above level ground of the center of the ${pivot} on the chassis, at ride height. Front and rear are the vehicle’s. A few millimeters between the arm’s two pivots matter, so measure both with care.`,
     WISHBONE,
     range,
   );
 
 const pivotSpan = (arm: string, range: string) =>
   topic(
-    `The level distance, fore and aft, between the ${arm} wishbone’s two chassis pivots. Their axis is taken to run straight fore and aft, seen from above.`,
+    `The level distance, fore and aft, between the ${arm} wishbone’s two chassis pivots. It places the rear pivot behind the front one.`,
     WISHBONE,
     range,
   );
 
+const across = (joint: string, range: string, formula = WISHBONE) =>
+  topic(
+    `How far the center of the ${joint} is from the vehicle’s centerline. Measure between the left and right ones, and halve it. An arm whose pivots are angled, as seen from above, can have a very different anti.`,
+    formula,
+    range,
+  );
+
+const frontPivotDistance = (arm: string) =>
+  topic(
+    `How far the ${arm} wishbone’s front pivot is from the axle line, measured level. It is positive toward the other axle, and front is the vehicle’s front.`,
+    WISHBONE,
+    'Within 300 mm (12 in) of the axle line.',
+  );
+
+export function ballJointHelp(arm: string, axis: 'x' | 'z') {
+  const joint = `${arm.toLowerCase()} ball joint`;
+  const heights = arm === 'Lower' ? '120–240 mm (5–9.5 in).' : '350–750 mm (14–30 in).';
+  const entry = axis === 'x' ? boltDistance(joint, AT_AXLE) : boltHeight(joint, heights);
+  return {...entry, formula: WISHBONE};
+}
+
+const PIVOT_ACROSS = '200–500 mm (8–20 in).';
+const BALL_ACROSS = '30–160 mm (1–6 in) less than half the track.';
 const LOWER_PIVOT = '130–350 mm (5–14 in), and within 40 mm (1.6 in) of the other pivot.';
 const UPPER_PIVOT = '300–700 mm (12–28 in), and within 50 mm (2 in) of the other pivot.';
 const AT_AXLE = 'Within 150 mm (6 in) of the axle line, either way.';
@@ -79,22 +102,34 @@ export const sideViewHelp = {
     ANTI,
     '2–12° on cars, and −23 to −32° for forks.',
   ),
-  lowerAxleXMm: boltDistance('lower link’s bolt on the axle (or the lower ball joint)', AT_AXLE),
-  lowerAxleZMm: boltHeight(
-    'lower link’s bolt on the axle (or the lower ball joint)',
-    '150–450 mm (6–18 in).',
-  ),
+  lowerAxleXMm: boltDistance('lower link’s bolt on the axle', AT_AXLE),
+  lowerAxleZMm: boltHeight('lower link’s bolt on the axle', '150–450 mm (6–18 in).'),
   lowerChassisXMm: boltDistance('lower link’s bolt on the chassis', '400–1,100 mm (16–43 in).'),
   lowerChassisZMm: boltHeight('lower link’s bolt on the chassis', '170–600 mm (7–24 in).'),
-  upperAxleXMm: boltDistance('upper link’s bolt on the axle (or the upper ball joint)', AT_AXLE),
+  upperAxleXMm: boltDistance('upper link’s bolt on the axle', AT_AXLE),
   upperAxleZMm: boltHeight(
-    'upper link’s bolt on the axle (or the upper ball joint)',
+    'upper link’s bolt on the axle',
     '150–280 mm (6–11 in) above the lower.',
   ),
   upperChassisXMm: boltDistance('upper link’s bolt on the chassis', '250–900 mm (10–35 in).'),
   upperChassisZMm: boltHeight(
     'upper link’s bolt on the chassis',
     '80–220 mm (3–9 in) above the lower.',
+  ),
+  trackMm: trackHelp(WISHBONE),
+  lowerAxleYMm: across('lower ball joint', BALL_ACROSS),
+  upperAxleYMm: across('upper ball joint', BALL_ACROSS),
+  lowerFrontXMm: frontPivotDistance('lower'),
+  upperFrontXMm: frontPivotDistance('upper'),
+  lowerFrontYMm: across('lower wishbone’s front pivot', PIVOT_ACROSS),
+  lowerRearYMm: across('lower wishbone’s rear pivot', PIVOT_ACROSS),
+  upperFrontYMm: across('upper wishbone’s front pivot', PIVOT_ACROSS),
+  upperRearYMm: across('upper wishbone’s rear pivot', PIVOT_ACROSS),
+  strutTopYMm: across('strut’s top mount', '500–620 mm (20–24 in).', STRUT),
+  strutInwardDeg: topic(
+    'The lean of the strut’s own tube from upright, seen from the front. It is positive when the top leans in, and is usually less than the kingpin inclination.',
+    STRUT,
+    '3–12°.',
   ),
   lowerFrontZMm: pivotHeight('lower wishbone’s front pivot', LOWER_PIVOT),
   lowerRearZMm: pivotHeight('lower wishbone’s rear pivot', LOWER_PIVOT),
@@ -110,7 +145,7 @@ export const sideViewHelp = {
     '2–8° at the front, and within 10° of upright at the rear.',
   ),
   travelMm: topic(
-    'How far the wheel center has risen toward the body from the ride height at which you measured. Droop is negative. The graph shows the whole travel at once.',
+    'How far the wheel center has risen toward the body from the ride height at which you measured. Lowering the vehicle is positive too, and droop or a lift is negative. The graph shows the whole travel at once.',
     TRAVEL,
     'Within 100 mm (4 in) either way on the road, and 250 mm (10 in) off it.',
   ),

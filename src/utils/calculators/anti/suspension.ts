@@ -2,16 +2,7 @@
 // Each kind of suspension gives two lines, whose crossing is its instant center.
 import type {Point} from '../../../types/diagram';
 import type {Line} from '../../geometry/plane';
-import {
-  distance,
-  lineThrough,
-  magnitude,
-  minus,
-  plus,
-  RADIANS_PER_DEGREE,
-  rotated,
-  scaled,
-} from '../../geometry/plane';
+import {distance, lineThrough, magnitude, minus, plus, rotated, scaled} from '../../geometry/plane';
 import {fourBar} from '../linkage/fourBar';
 
 /** The lines as they stand after some travel, measured from the moved axle. */
@@ -30,15 +21,9 @@ export interface Suspension {
   readonly at?: (travelMm: number) => Position | undefined;
 }
 
-/** The sign of X toward the vehicle's rear: 1 at the front axle, and −1 at the rear one. */
-export type Rearward = 1 | -1;
-
-type Arm = 'lower' | 'upper';
-type Millimeters<Name extends string> = Readonly<Record<`${Name}Mm`, number>>;
+export type Arm = 'lower' | 'upper';
+export type Millimeters<Name extends string> = Readonly<Record<`${Name}Mm`, number>>;
 type Link<A extends Arm> = Millimeters<`${A}${'Axle' | 'Chassis'}${'X' | 'Z'}`>;
-export type Wishbone<A extends Arm> =
-  Millimeters<`${A}${'AxleX' | 'AxleZ' | 'FrontZ' | 'RearZ' | 'PivotSpan'}`>;
-type Strut = Millimeters<'strutTopX' | 'strutTopZ'> & {readonly strutLeanDeg: number};
 
 interface ChainDrive extends Millimeters<
   'tireRadius' | 'chainPitch' | `${'swingarmPivot' | 'frontSprocket'}${'X' | 'Z'}`
@@ -57,33 +42,6 @@ const linkLine = <A extends Arm>(link: Link<A>, arm: A) =>
   );
 
 export const endOf = ({through, direction}: Line) => plus(through, direction);
-
-/** A ball joint moves square to its arm's pivot axis, so its line is parallel to that axis. */
-const wishboneLine = <A extends Arm>(wishbone: Wishbone<A>, arm: A, rearward: Rearward): Line => ({
-  through: pointAt(wishbone[`${arm}AxleXMm`], wishbone[`${arm}AxleZMm`]),
-  direction: pointAt(
-    rearward * wishbone[`${arm}PivotSpanMm`],
-    wishbone[`${arm}RearZMm`] - wishbone[`${arm}FrontZMm`],
-  ),
-});
-
-export const wishbones = (arms: Wishbone<Arm>, rearward: Rearward): Suspension => ({
-  atRest: {
-    lower: wishboneLine(arms, 'lower', rearward),
-    upper: wishboneLine(arms, 'upper', rearward),
-  },
-});
-
-/** The upright slides along the strut at its top mount, so that line is square to the strut. */
-export const strut = (view: Wishbone<'lower'> & Strut, rearward: Rearward): Suspension => ({
-  atRest: {
-    lower: wishboneLine(view, 'lower', rearward),
-    upper: {
-      through: pointAt(view.strutTopXMm, view.strutTopZMm),
-      direction: rotated(pointAt(1, 0), -rearward * view.strutLeanDeg * RADIANS_PER_DEGREE),
-    },
-  },
-});
 
 /** The arm's front mount slides fore and aft, and so pushes only up or down. */
 export const torqueArm = (view: Link<'lower'> & Millimeters<'torqueArmX'>): Suspension => ({

@@ -1,10 +1,13 @@
 // Labels and hints that follow the choices.
+import type {Adaptations} from '../../../types/definition';
 import type {End} from '../../../types/field';
-import type {VehicleType} from '../../../types/records';
-import {MORE} from '../../engine/fields';
+import {on} from '../../engine/definition';
+import {hitchToAxle} from '../load/fields';
 import type {Choices, Layout} from './choices';
-import {isAtHub, layoutOf, needsWheelCenter} from './choices';
-import {GEOMETRIES, WAYS} from './fields';
+import {hasLowerArm, isAtHub, layoutOf, needsWheelCenter} from './choices';
+import type {diveFields} from './fields';
+import {pointAtEnd, WAYS} from './fields';
+import {ballJointHelp} from './sideViewHelp';
 
 const ABOUT: Partial<Record<Layout, string>> = {
   instantCenter: 'The point that the wheel swings about, such as a trailing arm’s pivot',
@@ -14,48 +17,58 @@ const ABOUT: Partial<Record<Layout, string>> = {
   torqueArm: 'A long arm bolted to the axle, and two lower links',
 };
 
-function angleHint(choices: Choices, isFork: boolean) {
-  if (isFork) return 'A fork’s is minus its rake: −25° for 25°. It starts at the contact patch';
-  const start = isAtHub(choices) ? 'wheel center' : 'contact patch';
-  const choice = choices.brakes ? 'Inboard or outboard' : 'The drive';
-  return `Starts at the ${start}, rising toward the other axle. ${choice} only sets that start`;
-}
+const RISING = 'rising toward the other axle';
+const isAtRest = ({travelMm}: {readonly travelMm: number | string}) => travelMm === 0;
 
 export function wordingOf(end: End) {
-  const {toward} = WAYS[end];
-  const hasBallJoints = (choices: Choices) => ['wishbones', 'strut'].includes(layoutOf(choices));
-  const jointPlace = (arm: string) => (choices: Choices) =>
-    hasBallJoints(choices)
-      ? {label: `${arm} ball joint, ${toward} the axle`, heading: `${arm} wishbone`}
-      : undefined;
-  const jointHeight = (arm: string) => (choices: Choices) =>
-    hasBallJoints(choices) ? {label: `${arm} ball joint height`} : undefined;
+  const named = pointAtEnd(end);
+  /** The same two boxes hold a link's bolt or a wishbone's ball joint. */
+  const joint = (arm: 'Lower' | 'Upper', axis: 'x' | 'z') => [
+    {when: () => true, meaning: 'bolt'},
+    {
+      when: hasLowerArm,
+      ...named[axis](`${arm} ball joint`),
+      meaning: 'ball joint',
+      help: ballJointHelp(arm, axis),
+    },
+  ];
   return {
-    wheelbaseMm: (_: Choices, vehicleType: VehicleType | undefined) =>
-      vehicleType === 'boat' ? {label: 'Hitch to axle'} : undefined,
-    tireRadiusMm: (choices: Choices) =>
-      needsWheelCenter(choices)
-        ? undefined
-        : {fold: MORE, standard: true, hint: 'Here it only sizes the drawing'},
-    geometry: (choices: Choices) => ({
-      hint: ABOUT[layoutOf(choices)],
-      ...(choices.axle === 'independent' &&
-        choices.geometry !== 'torqueArm' && {options: GEOMETRIES}),
-    }),
-    armAngleDeg: (choices: Choices, vehicleType: VehicleType | undefined) => ({
-      hint: angleHint(choices, end === 'front' && vehicleType === 'motorcycle'),
-    }),
-    lowerAxleXMm: jointPlace('Lower'),
-    lowerAxleZMm: jointHeight('Lower'),
-    upperAxleXMm: jointPlace('Upper'),
-    upperAxleZMm: jointHeight('Upper'),
-    axleRotationDeg: ({axle}: Choices) =>
-      axle === 'independent' ? {label: 'Hub rotation'} : undefined,
-  };
+    wheelbaseMm: [hitchToAxle],
+    tireRadiusMm: [
+      {
+        when: (choices: Choices) => !needsWheelCenter(choices),
+        hint: 'Here it only sizes the drawing',
+      },
+    ],
+    geometry: Object.entries(ABOUT).map(([layout, hint]) => ({
+      when: (choices: Choices) => layoutOf(choices) === layout,
+      hint,
+    })),
+    armAngleDeg: [
+      {when: () => true, meaning: 'patch', hint: `From the contact patch, ${RISING}`},
+      {when: isAtHub, meaning: 'hub', hint: `From the wheel center, ${RISING}`},
+      ...(end === 'front'
+        ? [{when: on('motorcycle'), hint: 'A fork’s is minus its rake: −25° for 25°'}]
+        : []),
+    ],
+    lowerAxleXMm: joint('Lower', 'x'),
+    lowerAxleZMm: joint('Lower', 'z'),
+    upperAxleXMm: joint('Upper', 'x'),
+    upperAxleZMm: joint('Upper', 'z'),
+    axleShiftMm: [{when: isAtRest, isQuiet: true}],
+    axleRotationDeg: [
+      {when: isAtRest, isQuiet: true},
+      {
+        when: ({axle}: Choices) => axle === 'independent',
+        label: 'Hub rotation',
+        help: {
+          meaning:
+            'How far the hub carrier turns over this travel, positive when its top turns forward.',
+        },
+      },
+    ],
+  } satisfies Adaptations<typeof diveFields, 'axleShiftMm' | 'axleRotationDeg'>;
 }
-
-const way = (positive: string, negative: string) => (value: number) =>
-  Math.abs(value) < 1e-6 ? '' : value > 0 ? positive : negative;
 
 /** `solveBy` names the brackets to move for a target, where the graph would suggest the travel. */
 export function resultsOf<const Key extends string>(
@@ -88,17 +101,15 @@ export function resultsOf<const Key extends string>(
     },
     linkCenterZMm: {...center, label: 'Instant center height', usual: [-5000, 8000]},
     axleShiftMm: {
-      label: 'Axle shift',
+      label: `Axle shift, ${isFront ? 'rearward' : 'forward'}`,
       quantity: 'length',
       usual: [-150, 150],
       signed: true,
-      word: isFront ? way('rearward', 'forward') : way('forward', 'rearward'),
       group,
     },
     axleRotationDeg: {
       ...angle,
-      label: isFront ? 'Caster change' : 'Pinion angle change',
-      word: isFront ? undefined : way('nose down', 'nose up'),
+      label: isFront ? 'Caster change' : 'Pinion change, nose down',
       group,
     },
   } as const;

@@ -12,7 +12,11 @@ const anyBar = fc
     armLengthMm: between(120, 450),
     splay: between(1, 1.7),
   })
-  .map(({splay, ...bar}) => ({...bar, bendingArmLengthMm: splay * bar.armLengthMm}));
+  .map(({splay, ...bar}) => ({
+    ...bar,
+    construction: 'bent',
+    bendingArmLengthMm: splay * bar.armLengthMm,
+  }));
 
 test('a tube is the solid bar less the bar that would fill its bore', () => {
   holds(between(1, 24), bore => {
@@ -33,7 +37,7 @@ test('bushes moved inward never stiffen a bar', () => {
       const rate = share =>
         sway({
           ...bar,
-          ...(isRigid && {bendingArmLengthMm: ''}),
+          ...(isRigid && {construction: 'separate'}),
           bushSpacingMm: share * bar.lengthMm,
         }).rateNPerMm;
       expect(rate(outer * inner)).toBeLessThanOrEqual(rate(outer) * (1 + 1e-12));
@@ -41,13 +45,27 @@ test('bushes moved inward never stiffen a bar', () => {
   );
 });
 
-test('no one-piece bar is stiffer than its bound, nor the bound than rigid arms', () => {
-  holds(fc.tuple(anyBar, between(0.3, 1)), ([bar, share]) => {
+test('a bent bar is softer than one with rigid arms, and that than by twist alone', () => {
+  holds(fc.tuple(anyBar, between(0.3, 0.99)), ([bar, share]) => {
     const bushed = {...bar, bushSpacingMm: share * bar.lengthMm};
-    const rigid = sway({...bushed, bendingArmLengthMm: ''});
-    expect(sway(bushed).rateNPerMm).toBeLessThanOrEqual(rigid.rateBentNPerMm * (1 + 1e-12));
-    expect(rigid.rateBentNPerMm).toBeLessThan(rigid.rateNPerMm);
-    expect(sway(bushed)).not.toHaveProperty('rateBentNPerMm');
+    const rigid = sway({...bushed, construction: 'separate'});
+    expect(sway(bushed).rateNPerMm).toBeLessThan(rigid.rateNPerMm);
+    expect(rigid.rateNPerMm).toBeLessThan(sway(bushed).rateTwistNPerMm);
+  });
+});
+
+test.each(['antiRollBar', 'torsionBar'])('a %s swapped for itself changes nothing', id => {
+  const anyTube = fc.option(between(0.1, 0.4), {nil: undefined});
+  holds(fc.tuple(anyBar, anyTube, fc.constantFrom('', 40)), ([bar, wall, knownRateNPerMm]) => {
+    const wallThicknessMm = wall * bar.outerDiameterMm || '';
+    const tube = wall && {section: 'tubular', boreBy: 'wall', wallThicknessMm};
+    const inputs = {...bar, ...tube, knownRateNPerMm, balance: 'on', loadKg: 300};
+    const same = {newOuterDiameterMm: bar.outerDiameterMm, newWallThicknessMm: wallThicknessMm};
+    const before = Object.entries(resultsOf(id, inputs)).map(([key, value]) => [key, near(value)]);
+    expect(resultsOf(id, {...inputs, ...same})).toMatchObject({
+      ...Object.fromEntries(before),
+      rateChangePct: near(0),
+    });
   });
 });
 
@@ -81,9 +99,11 @@ describe('balance', () => {
     frontSpringRollNmPerDeg: 500,
     rearSpringRollNmPerDeg: 500,
     otherBarNmPerDeg: 100,
-    sprungMassKg: 1000,
+    massKg: 1160,
+    unsprungMassKg: 40,
     cgHeightMm: 500,
-    rollAxisHeightMm: 100,
+    frontRollCenterMm: 100,
+    rearRollCenterMm: 100,
   };
 
   test('the same bars at the other ends give the rest of the share', () => {
@@ -98,9 +118,24 @@ describe('balance', () => {
     expect(totalRollNmPerDeg * roll).toEqual(near(9806.65 * 0.4 * (1 + roll * RADIANS)));
   });
 
+  test('stiffer tires never add roll, and rigid ones give the least', () => {
+    holds(fc.tuple(anyBar, between(80, 400), between(1, 3)), ([bar, tire, stiffer]) => {
+      const roll = tireRateNPerMm => sway({...car, ...bar, tireRateNPerMm}).rollGradientDegPerG;
+      expect(roll(tire * stiffer)).toBeLessThanOrEqual(roll(tire));
+      expect(roll('')).toBeLessThan(roll(tire * stiffer));
+    });
+  });
+
+  test('a car with no bar rolls on its springs', () => {
+    expect(sway({...car, knownRateNPerMm: 0, otherBarNmPerDeg: 0})).toMatchObject({
+      frontRollSharePct: near(50),
+      totalRollNmPerDeg: near(1000),
+    });
+  });
+
   test('a body that would fall over has no roll per g', () => {
     expect(
-      calculatorById('antiRollBar').outcome({...car, sprungMassKg: 30_000}).raw.rollGradientDegPerG,
+      calculatorById('antiRollBar').outcome({...car, massKg: 30_000}).raw.rollGradientDegPerG,
     ).toBeNull();
   });
 });
@@ -126,8 +161,9 @@ test.each([
   ['torsionBar', {outerDiameterMm: 60, lengthMm: 200}, 'lengthMm'],
   ['torsionBar', {armLengthMm: 14}, 'armLengthMm'],
   ['antiRollBar', {lengthMm: 1600}, 'lengthMm'],
-  ['antiRollBar', {bendingArmLengthMm: 500}, 'bendingArmLengthMm'],
-  ['antiRollBar', {balance: 'on', rollAxisHeightMm: 600}, 'rollAxisHeightMm'],
+  ['antiRollBar', {construction: 'bent', bendingArmLengthMm: 500}, 'bendingArmLengthMm'],
+  ['antiRollBar', {balance: 'on', frontRollCenterMm: 600, rearRollCenterMm: 600}, 'cgHeightMm'],
+  ['torsionBar', {loadKg: 1900}, 'stressMpa'],
 ])('%s with %j is an impossible part', (id, inputs, key) => {
   expect(notesOn(id, inputs)).toMatchObject([{key}]);
 });

@@ -14,32 +14,50 @@ import {
 } from '../../drawing/items';
 import {band, bush, circle, ground, tireEdgeOn} from '../../drawing/parts';
 import {mirrored, rectangle} from '../../geometry/plane';
-import type {AntiRollBar, Bar, TorsionBar} from './formula';
-import {boreOf, linkOffsetMm} from './formula';
+import type {AntiRollBar, AntiRollModel, Bar, TorsionBar} from './formula';
+import {asItWillBe, boreOf, linkOffsetMm} from './formula';
 
 const ORIGIN = {x: 0, y: 0};
 /** Where bushes are drawn until their spacing is given, as a share of the bar's length. */
 const NOMINAL_BUSHES = 0.8;
 
+/** Until it is given, the new bar is drawn this much larger. */
+const NOMINAL_GROWTH = 1.15;
+
+/** The bar that is there, and around it the outline of any new one. */
 function section(bar: Bar) {
   const [outer, bore] = [bar.outerDiameterMm, boreOf(bar)];
-  const across = (y: number) => ({x: 0, y});
+  const newOuter = bar.newOuterDiameterMm || NOMINAL_GROWTH * outer;
+  const newBore = bar.newWallThicknessMm === '' ? 0 : boreOf(asItWillBe(bar));
+  const up = (y: number) => ({x: 0, y});
+  const across = (size: number) => [mirrored({x: size / 2, y: 0}), {x: size / 2, y: 0}] as const;
   return view('Section', [
     // Room around it keeps the section smaller than the plan.
-    part('frame', rectangle(ORIGIN, outer, 2.4 * outer)),
+    part('frame', rectangle(ORIGIN, Math.max(outer, newOuter), 2.4 * outer)),
     circle('steel', ORIGIN, outer),
     bore > 0 && circle('hole', ORIGIN, bore),
-    length(
-      'outerDiameterMm',
-      {x: -outer / 2, y: 0},
-      {x: outer / 2, y: 0},
-      {side: 'below', datum: 'across bare metal', name: 'OD'},
-    ),
+    bar.newOuterDiameterMm !== '' && circle('ghost', ORIGIN, newOuter),
+    newBore > 0 && circle('ghost', ORIGIN, newBore),
+    length('outerDiameterMm', ...across(outer), {
+      side: 'below',
+      datum: 'across bare metal',
+      name: 'OD',
+    }),
+    length('newOuterDiameterMm', ...across(newOuter), {
+      side: 'above',
+      datum: 'across the new bar',
+      name: 'New OD',
+    }),
     diameter('innerDiameterMm', ORIGIN, bore, {datum: 'across the bore', name: 'ID'}),
-    length('wallThicknessMm', across(bore / 2), across(outer / 2), {
+    length('wallThicknessMm', up(bore / 2), up(outer / 2), {
       axis: 'y',
       datum: 'on one side',
       name: 'Wall',
+    }),
+    length('newWallThicknessMm', up(-newBore / 2), up(-newOuter / 2), {
+      axis: 'y',
+      datum: 'on one side',
+      name: 'New wall',
     }),
   ]);
 }
@@ -83,30 +101,38 @@ export function drawTorsionBar(bar: TorsionBar) {
 const track = (hub: Point, side: Side) =>
   length('trackMm', mirrored(hub), hub, {side, datum: 'between tire centers'});
 
-function rollView({trackMm, cgHeightMm, rollAxisHeightMm}: AntiRollBar) {
+function rollView(car: AntiRollBar, axisMm: number) {
+  const {trackMm, otherTrackMm} = car;
   const radius = 0.2 * trackMm;
   const hub = {x: trackMm / 2, y: radius};
-  const [gravity, axis] = [
-    {x: 0, y: cgHeightMm},
-    {x: 0, y: rollAxisHeightMm},
-  ];
+  const at = (y: number, x = 0) => ({x, y});
+  const gravity = at(car.cgHeightMm);
+  // Both centers are on the centerline. They are drawn a little apart, to be told apart.
+  const front = at(car.frontRollCenterMm, -0.12 * trackMm);
+  const rear = at(car.rearRollCenterMm, 0.12 * trackMm);
   const datum = 'from the ground';
   return view('From behind', [
     ground(-0.6 * trackMm, 0.6 * trackMm),
-    [hub, mirrored(hub)].map(at => tireEdgeOn(at, 0.6 * radius, 2 * radius)),
-    part('centerline', [axis, gravity]),
+    [hub, mirrored(hub)].map(center => tireEdgeOn(center, 0.6 * radius, 2 * radius)),
+    part('centerline', [at(axisMm), gravity]),
+    part('construction', [front, rear]),
     centerOfGravity(gravity),
-    joint(axis),
+    [front, rear].map(joint),
     coordinate('cgHeightMm', gravity, 'y', {datum, name: 'CG'}),
-    coordinate('rollAxisHeightMm', axis, 'y', {datum, name: 'Roll axis'}),
-    track({x: hub.x, y: 0}, 'below'),
+    coordinate('frontRollCenterMm', front, 'y', {datum, name: 'Front RC'}),
+    coordinate('rearRollCenterMm', rear, 'y', {datum, name: 'Rear RC'}),
+    track(at(0, hub.x), 'below'),
+    length('otherTrackMm', at(2 * radius, -otherTrackMm / 2), at(2 * radius, otherTrackMm / 2), {
+      side: 'above',
+      datum: 'at the other end',
+    }),
   ]);
 }
 
-export function drawAntiRollBar(bar: AntiRollBar) {
+export function drawAntiRollBar(bar: AntiRollBar, {results}: AntiRollModel) {
   const {outerDiameterMm: thickness, lengthMm, armLengthMm, trackMm} = bar;
   const bend = {x: lengthMm / 2, y: 0};
-  const tip = {x: linkOffsetMm(bar, bar.bendingArmLengthMm), y: armLengthMm};
+  const tip = {x: linkOffsetMm(bar), y: armLengthMm};
   const clamp = {x: (bar.bushSpacingMm || NOMINAL_BUSHES * lengthMm) / 2, y: 0};
   const hub = {x: trackMm / 2, y: armLengthMm + 0.06 * trackMm};
   const linkEnd = {x: tip.x, y: hub.y};
@@ -142,6 +168,6 @@ export function drawAntiRollBar(bar: AntiRollBar) {
       ),
     ]),
     section(bar),
-    isBalanced && rollView(bar),
+    isBalanced && rollView(bar, results.rollAxisHeightMm ?? 0),
   ]);
 }

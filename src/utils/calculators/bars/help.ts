@@ -1,6 +1,6 @@
 import {topic} from '../../engine/definition';
-import {elasticModulusHelp, shearModulusHelp, trackHelp} from '../commonFields';
-import {CORNER_MASSES} from '../load/help';
+import {elasticModulusHelp, endHelp, shearModulusHelp, trackHelp} from '../commonFields';
+import {CORNER_MASSES, loadHelp} from '../load/help';
 
 const RATE = 'k = G·J ÷ (L·r²)';
 const POLAR = 'J = π·(Do⁴ − Di⁴) ÷ 32';
@@ -9,8 +9,13 @@ const ROLL = 'Roll stiffness = one-wheel rate × track², per radian, shown per 
 const BUSHES =
   'Bushes add 2·((e − b)³ − (e − h)³ + (e − b)²·b) ÷ (3·E·I) to 1/k. From the middle of the bar, b is the distance to a bush, h to a bend and e to a link.';
 const TORQUE = 'T = load × g × r ÷ motion ratio';
-const TOTAL = 'K = both ends’ springs + both ends’ bars';
-const SHARE = `Front share = (front springs + front bar) ÷ K, with ${TOTAL}.`;
+const TIRES =
+  'Each end’s springs and bar are in series with its tires, whose roll stiffness is tire rate × track² ÷ 2.';
+const TOTAL = `K is the sum of the two ends. ${TIRES}`;
+const SWAP = 'Every rate goes with J = π·(Do⁴ − Di⁴) ÷ 32, whatever the bar’s shape.';
+const AXIS =
+  'The roll axis is the mean of the two roll centers, weighted by each end’s sprung mass.';
+const SHARE = `Front share = the front’s roll stiffness ÷ K. ${TOTAL}`;
 const GRADIENT =
   'Roll per g = M ÷ (K − M·π ÷ 180), with M = sprung mass × g × (center of gravity height − roll axis height), in N·m.';
 const SHARES = '55–70 % on most rear-drive cars, and 45–60 % with front drive.';
@@ -19,6 +24,28 @@ const BAR_ROLL = '150–1,500 N·m/deg (110–1,100 lb·ft/deg).';
 const RATES = '15–120 N/mm (85–685 lb/in) at the arm end.';
 
 const barHelp = {
+  axle: endHelp,
+  knownRateNPerMm: topic(
+    'The maker’s rate, or one from a bench test, at the end of one arm with the other end held. It is for the bar that you have now, and takes the place of the formula’s.',
+    'The moduli are scaled so that the bar has this rate.',
+    RATES,
+  ),
+  newOuterDiameterMm: topic(
+    'The outside diameter of another bar of the same shape. The change of rate needs only the two bars’ sections. Every result is then of the new bar.',
+    SWAP,
+    '2–6 mm (0.08–0.24 in) more than the present bar.',
+  ),
+  newWallThicknessMm: topic(
+    'The new bar’s wall, if it is a tube. Leave it empty for a solid bar.',
+    SWAP,
+    '2.4–6.4 mm (0.095–0.250 in).',
+  ),
+  rateBeforeNPerMm: topic('The rate at the arm end of the bar that you have now.', RATE, RATES),
+  rateChangePct: topic(
+    'How much stiffer the new bar is than the present one.',
+    SWAP,
+    'From 19 to 22 mm is 80 % stiffer.',
+  ),
   section: topic(
     'Whether the bar is solid or a tube. The middle of a bar does little work, so a tube gives most of the rate for much less weight.',
     `${POLAR}, with Di = 0 for a solid bar.`,
@@ -35,12 +62,12 @@ const barHelp = {
     'Common walls are 0.095, 0.120, 0.188 and 0.250 in (2.4–6.4 mm).',
   ),
   innerDiameterMm: topic(
-    'Di, the diameter of the hole. It must be smaller than the outside diameter. If you know the wall instead, choose Wall.',
+    'Di, the diameter of the hole. It must be smaller than the outside diameter. Type this or the wall, and the other follows.',
     POLAR,
     '55–85 % of the outside diameter.',
   ),
   wallThicknessMm: topic(
-    'The thickness of the metal on one side of the tube. Measure at an open end that has not been flattened.',
+    'The thickness of the metal on one side of the tube. Tubular bars are mostly sold by it. Measure at an open end that has not been flattened.',
     'Di = Do − 2 × wall',
     '2.4–6.4 mm (0.095–0.250 in).',
   ),
@@ -55,7 +82,7 @@ const barHelp = {
     '150–450 mm (6–18 in).',
   ),
   motionRatio: topic(
-    'How far the end of the arm moves for each unit that the wheel moves. Jack the wheel a known amount near ride height, and measure both.',
+    'How far the end of the arm moves for each unit that the wheel moves. Jack the wheel a known amount near ride height, and measure both. Type it either way up, in the box that says so.',
     'Wheel rate = k × ratio²',
     '0.4–0.8 for a link on a control arm, and close to 1 for one on a strut or for an arm that carries the wheel.',
   ),
@@ -108,15 +135,45 @@ export const torsionBarHelp = {
 
 const springRollHelp = (end: string) =>
   topic(
-    `The roll stiffness of the ${end} springs alone. Rates and frequency works it out, and this box offers to take it from there.`,
+    `The roll stiffness of the ${end} springs alone. Rates and frequency works it out, and this box can take it from there.`,
     SHARE,
     SPRING_ROLL,
   );
 
+const rollCenterHelp = (end: string) =>
+  topic(
+    `The height of the ${end} roll center above the ground. Strut and Wishbone work it out, and this box can take it from there. On a solid axle it is at the middle of the Panhard bar, or at about the height of the leaf springs’ eyes.`,
+    `${AXIS} ${GRADIENT}`,
+    '0–150 mm (0–6 in) with independent suspension, and up to 500 mm (20 in) on a solid axle.',
+  );
+
 export const antiRollBarHelp = {
   ...barHelp,
+  knownRateNPerMm: {
+    ...barHelp.knownRateNPerMm,
+    meaning: `${barHelp.knownRateNPerMm.meaning} Type 0 if this end has no bar.`,
+  },
+  construction: topic(
+    'Most bars are bent from one piece, and their arms bend as the bar twists. Choose Separate only for a straight bar with stiff arms splined or bolted to its ends.',
+    BENDING,
+    'Against finite elements on six bent bars, rigid arms read 11 to 89 % high.',
+  ),
+  massKg: loadHelp.massKg,
+  frontWeightPct: loadHelp.frontWeightPct,
+  unsprungMassKg: {
+    ...loadHelp.unsprungMassKg,
+    formula: 'Sprung mass = total mass − 4 × unsprung mass',
+  },
+  frontRollCenterMm: rollCenterHelp('front'),
+  rearRollCenterMm: rollCenterHelp('rear'),
+  tireRateNPerMm: topic(
+    'The vertical rate of one tire at its running pressure. The body rolls on its tires too, which matters most on stiff springs. Leave it empty to take them as rigid.',
+    TIRES,
+    '180–350 N/mm (1,000–2,000 lb/in) for car tires.',
+  ),
+  otherTrackMm: trackHelp(TIRES),
   about: topic(
-    'Finds the rate of an anti-roll (sway) bar, and how much it resists body roll. Most bars are bent from one piece, and are much softer than the same bar with rigid arms, so give the length along an arm and the bush spacing. The rubber in bushes and links is left out.',
+    'Finds the rate of an anti-roll (sway) bar, and how much it resists body roll. Most bars are bent from one piece, and are much softer than the same bar with rigid arms, so a new form starts bent. The rubber in bushes and links is left out.',
     `${RATE}, with ${POLAR}. ${BENDING}`,
     RATES,
   ),
@@ -132,7 +189,7 @@ export const antiRollBarHelp = {
   ),
   trackMm: trackHelp(ROLL),
   bendingArmLengthMm: topic(
-    'C, measured along one arm from the bend to the link, where the arms are bent from the bar itself. Leave it empty for stiff, separate arms.',
+    'C, measured along one arm from the bend to the link. An arm that splays outward is longer than its arm length, which is square to the bar.',
     BENDING,
     'One to one and a half times the arm length. Long, splayed arms can take more than half off the rate.',
   ),
@@ -147,10 +204,10 @@ export const antiRollBarHelp = {
     ROLL,
     BAR_ROLL,
   ),
-  rateBentNPerMm: topic(
-    'The most that this bar can have if it is bent from one piece, since its arms then bend too. Arms that splay outward make it softer still. Give the length along the arm for the bar’s own figure.',
-    `${BENDING} This figure takes C = r.`,
-    '5–25 % below the rate with rigid arms.',
+  rateTwistNPerMm: topic(
+    'The rate if the bar only twisted, with rigid arms and no bushes. Many tables and makers quote this figure, and a bent bar is softer.',
+    RATE,
+    '10–90 % above the rate at the arm end.',
   ),
   balance: topic(
     'Adds this bar to the springs and the other bar, to show how the roll stiffness is shared between the ends and how far the body rolls. Solve then finds the bar for a share.',
@@ -165,8 +222,8 @@ export const antiRollBarHelp = {
     BAR_ROLL,
   ),
   sprungMassKg: topic(
-    'All that the springs hold up: the vehicle with its driver, less its wheels, brakes, uprights and any solid axles. It changes the roll per g, and not the share.',
-    GRADIENT,
+    'All that the springs hold up. It changes the roll per g, and not the share.',
+    'Total mass − 4 × unsprung mass',
     '85–90 % of the total mass.',
   ),
   cgHeightMm: topic(
@@ -175,8 +232,8 @@ export const antiRollBarHelp = {
     '400–600 mm (16–24 in) for cars, and 650–850 mm (26–33 in) for pickups.',
   ),
   rollAxisHeightMm: topic(
-    'The height, under the center of gravity, of the line from the front roll center to the rear one. It is negative below the ground. The wishbone and strut calculators find a roll center.',
-    GRADIENT,
+    'The height, under the center of gravity, of the line from the front roll center to the rear one. It is negative below the ground.',
+    AXIS,
     '30–150 mm (1.2–6 in) with independent suspension, and up to 500 mm (20 in) with solid axles.',
   ),
   frontRollSharePct: topic(
@@ -185,7 +242,7 @@ export const antiRollBarHelp = {
     SHARES,
   ),
   rollGradientDegPerG: topic(
-    'How far the body rolls on its suspension for each g of cornering. The give of the tires and the chassis adds to it.',
+    'How far the body rolls for each g of cornering, on its suspension and, with a tire rate, on its tires. The give of the chassis and the bushings adds to it.',
     GRADIENT,
     '4–7 deg/g on road cars, and 1–3 deg/g on track cars.',
   ),

@@ -3,6 +3,7 @@ import type {Part, Point} from '../../../types/diagram';
 import {callout, diagram, diameter, length, part, view} from '../../drawing/items';
 import {circle, roundedBar} from '../../drawing/parts';
 import type {CoilModel, CoilSpring} from './formula';
+import {solidHeightOf} from './formula';
 
 const AXIS = {x: 0, y: 0};
 /** With no free length, the active coils are drawn this many coil diameters apart, clear. */
@@ -18,7 +19,7 @@ function halfTurns(coil: CoilSpring, {results}: CoilModel, lengthMm: number) {
   const {wireDiameterMm: wire, activeCoils, inactiveCoils} = coil;
   const turns = activeCoils + inactiveCoils;
   const count = Math.max(1, Math.round(2 * turns));
-  const slack = lengthMm - results.solidHeightMm;
+  const slack = lengthMm - solidHeightOf(coil);
   return Array.from({length: count + 1}, (_, index) => {
     const share = index / count;
     const opened = (share * turns - inactiveCoils / 2) / activeCoils;
@@ -32,8 +33,8 @@ function halfTurns(coil: CoilSpring, {results}: CoilModel, lengthMm: number) {
 
 export function drawCoil(coil: CoilSpring, model: CoilModel) {
   const {wireDiameterMm: wire, diameterAt, freeLengthMm} = coil;
-  const {meanDiameterMm: mean, solidHeightMm} = model.results;
-  const lengthMm = freeLengthMm || solidHeightMm + NOMINAL_GAP * mean * coil.activeCoils;
+  const {meanDiameterMm: mean, cutLengthMm} = model.results;
+  const lengthMm = freeLengthMm || solidHeightOf(coil) + NOMINAL_GAP * mean * coil.activeCoils;
   const points = halfTurns(coil, model, lengthMm);
   const wires = points
     .slice(1)
@@ -49,6 +50,8 @@ export function drawCoil(coil: CoilSpring, model: CoilModel) {
   const bottom = -mean / 2;
 
   const outside = mean + wire;
+  const cutShare = (coil.cutCoils || 1) / (coil.activeCoils + coil.inactiveCoils);
+  const cutOff = wires.slice(-Math.max(1, Math.round(cutShare * wires.length)));
   /** The diameter that was measured is the box's, and the other two are results. */
   const keyOf = (at: CoilSpring['diameterAt']) =>
     at === diameterAt ? 'coilDiameterMm' : DIAMETERS[at].key;
@@ -83,6 +86,18 @@ export function drawCoil(coil: CoilSpring, model: CoilModel) {
       callout('activeCoils', crest(0.65), {
         datum: 'turns that do not touch',
         outlines: traced(true),
+      }),
+      typeof cutLengthMm === 'number' &&
+        length(
+          'cutLengthMm',
+          {x: 0, y: bottom},
+          {x: cutLengthMm, y: bottom},
+          {name: 'After the cut', side: 'below'},
+        ),
+      callout('cutCoils', cutOff[0] ?? AXIS, {
+        name: 'Cut',
+        datum: 'free turns to cut off',
+        outlines: cutOff.map(({ends}) => ends),
       }),
       callout('inactiveCoils', crest(0), {
         datum: 'turns that touch, both ends',

@@ -6,6 +6,8 @@ export interface CoilSpring {
   readonly inactiveCoils: number;
   readonly shearModulusMpa: number;
   readonly freeLengthMm: number | '';
+  readonly cutCoils: number | '';
+  readonly knownRateNPerMm: number | '';
 }
 
 /** Wire diameters to add to the measured diameter to reach the center of the wire. */
@@ -27,16 +29,27 @@ function atSolid(travelToSolidMm: number, rateNPerMm: number, index: number, wir
   return {travelToSolidMm, loadAtSolidN, stressAtSolidMpa};
 }
 
+/** The dead coils are closed, so the rest of the length is the active ones', a pitch to each. */
+function lengthLeft({freeLengthMm, cutCoils, ...coil}: CoilSpring) {
+  if (freeLengthMm === '') return null;
+  const pitchMm = (freeLengthMm - coil.inactiveCoils * coil.wireDiameterMm) / coil.activeCoils;
+  return freeLengthMm - (cutCoils || 0) * pitchMm;
+}
+
 /**
  * The wire is a torsion bar of length π·D·n on an arm of D/2, so k = G·d⁴ / (8·D³·n). It is round,
- * of one size, and wound at one diameter and pitch.
+ * of one size, and wound at one diameter and pitch. A cut changes only n.
  */
 export function solveCoil(coil: CoilSpring) {
-  const {wireDiameterMm: d, freeLengthMm} = coil;
+  const {wireDiameterMm: d, activeCoils, cutCoils, knownRateNPerMm} = coil;
   const meanDiameterMm = meanDiameterOf(coil);
   const springIndex = meanDiameterMm / d;
-  const rateNPerMm = (coil.shearModulusMpa * d) / (8 * springIndex ** 3 * coil.activeCoils);
-  const solidHeightMm = solidHeightOf(coil);
+  const rateBeforeNPerMm =
+    knownRateNPerMm || (coil.shearModulusMpa * d) / (8 * springIndex ** 3 * activeCoils);
+  const stiffening = activeCoils / (activeCoils - (cutCoils || 0));
+  const rateNPerMm = rateBeforeNPerMm * stiffening;
+  const solidHeightMm = solidHeightOf(coil) - (cutCoils || 0) * d;
+  const lengthMm = lengthLeft(coil);
   return {
     results: {
       rateNPerMm,
@@ -45,7 +58,12 @@ export function solveCoil(coil: CoilSpring) {
       insideDiameterMm: meanDiameterMm - d,
       springIndex,
       solidHeightMm,
-      ...(freeLengthMm !== '' && atSolid(freeLengthMm - solidHeightMm, rateNPerMm, springIndex, d)),
+      ...(lengthMm !== null && atSolid(lengthMm - solidHeightMm, rateNPerMm, springIndex, d)),
+      ...(cutCoils !== '' && {
+        rateBeforeNPerMm,
+        rateChangePct: 100 * (stiffening - 1),
+        cutLengthMm: lengthMm,
+      }),
     },
   };
 }

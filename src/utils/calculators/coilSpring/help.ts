@@ -1,7 +1,8 @@
 import {topic} from '../../engine/definition';
-import {shearModulusHelp} from '../commonFields';
+import {endHelp, shearModulusHelp} from '../commonFields';
 
 const RATE = 'k = G·d⁴ ÷ (8·D³·n)';
+const CUT = 'New rate = rate × active coils ÷ (active coils − coils cut off)';
 const RATES =
   '20–60 N/mm (115–340 lb/in) on road cars, 50–180 N/mm (285–1,030 lb/in) on track cars, and 6–11 N/mm (35–63 lb/in) in motorcycle forks.';
 
@@ -11,6 +12,7 @@ export const help = {
     `${RATE}, where G is the shear modulus, d the wire diameter, D the mean coil diameter and n the active coils.`,
     RATES,
   ),
+  axle: endHelp,
   wireDiameterMm: topic(
     'd, the thickness of the wire. Use calipers on a middle coil, and allow for paint or powder coat, which can add 0.2 mm (0.008 in) or more.',
     `${RATE}. An error of 1 % in the wire is 4 % in the rate.`,
@@ -22,8 +24,8 @@ export const help = {
     'Common inside diameters are 60 mm, 65 mm, 2.25 in and 2.5 in.',
   ),
   coilDiameterMm: topic(
-    'The diameter across one middle coil, taken at the place chosen above. It must leave a hole in the middle of the spring.',
-    `${RATE}. A coil 10 % larger is 25 % softer.`,
+    'The diameter across one middle coil. Type the one that you have, and the other two follow. Calipers give the outside, and coilover springs are sold by the inside. The mean is from wire center to wire center.',
+    `${RATE}, with D = outside − d = inside + d. A coil 10 % larger is 25 % softer.`,
     '70–160 mm (2.75–6.3 in) at the wire center.',
   ),
   activeCoils: topic(
@@ -41,6 +43,23 @@ export const help = {
     'The length of the spring with no load on it. Leave it empty if you need only the rate.',
     'Travel to solid = free length − solid height',
     '150–450 mm (6–18 in).',
+  ),
+  knownRateNPerMm: topic(
+    'The maker’s rate, or one from a bench test, of the spring before any cut. It takes the place of the formula’s.',
+    'The shear modulus is scaled so that the spring has this rate.',
+    RATES,
+  ),
+  cutCoils: topic(
+    'How many of the free turns you mean to cut off. A dead coil that goes with them does not count. Cut only an open end, and without heat. Every result is then of the cut spring.',
+    CUT,
+    '0.5–1.5. The spring must stay captive with the wheel hanging.',
+  ),
+  rateBeforeNPerMm: topic('The rate of the spring as it is, before the cut.', RATE, RATES),
+  rateChangePct: topic('How much stiffer the cut spring is.', CUT, '10–20 % for one coil.'),
+  cutLengthMm: topic(
+    'The free length of the cut spring. The vehicle drops by less than the spring loses, since it is stiffer.',
+    'Each turn takes one pitch with it: (free length − dead coils × d) ÷ active coils.',
+    '25–60 mm (1–2.4 in) shorter for each turn.',
   ),
   rateNPerMm: topic(
     'The spring rate: the extra force needed for each unit of compression. The wheel feels less than this, by the square of the motion ratio.',

@@ -22,6 +22,7 @@ export default [
     activeCoils: 6,
     freeLengthMm: 203,
   }),
+  coil('sedan, cut', {knownRateNPerMm: 28, freeLengthMm: 380, cutCoils: 1}),
   coil('20-ton truck', {
     wireDiameterMm: 32,
     coilDiameterMm: 210,

@@ -1,9 +1,9 @@
-import type {VehicleType} from '../../../types/records';
-import {heldCells} from '../../engine/rows';
-import {loadExamples} from '../load/examples';
+import type {VehicleType} from '../../../types/field';
+import {loadExamples, twoDigits} from '../load/examples';
 import {positiveOr} from '../positiveOr';
 import type {TypedLeaf} from './fields';
-import {hasOverload, leafRows, leavesOf} from './leafRows';
+import {hasLoad, isStraight} from './fields';
+import {leavesOf, rowExamples} from './leafRows';
 
 /** Model-written. A motorcycle's is the short spring of a vintage fork or a sidecar. */
 const STARTS = {
@@ -14,10 +14,10 @@ const STARTS = {
 };
 
 /** A shackle that hangs a little either side of upright, between the arched and the flat spring. */
-function hangers(values: TypedLeaf, lengthMm: number, isStraight: boolean) {
+function hangers(values: TypedLeaf, lengthMm: number) {
   const rise = (Number(values.archMm) || 0) - (Number(values.eyeHeightMm) || 0);
   const shorteningMm = (8 * rise * rise) / (3 * lengthMm);
-  const flatMm = isStraight ? lengthMm + shorteningMm : lengthMm;
+  const flatMm = isStraight(values) ? lengthMm + shorteningMm : lengthMm;
   const shackleLengthMm = Math.round(Math.max(60, 0.09 * flatMm, shorteningMm));
   // A spring is more arched when it is free than it was on the vehicle.
   const looseness = values.archAt === 'loaded' ? 1.2 : 0.6;
@@ -29,36 +29,31 @@ function hangers(values: TypedLeaf, lengthMm: number, isStraight: boolean) {
   };
 }
 
+/** Stress goes as load ÷ (leaves × thickness²), so a heavier vehicle gets more of both. */
+function fitted(start: (typeof STARTS)[VehicleType], burden: number) {
+  const leaves = Math.min(10, Math.max(2, Math.round(start.leaves * Math.cbrt(burden))));
+  const thicknessMm = twoDigits(start.thicknessMm * Math.sqrt((burden * start.leaves) / leaves));
+  return {...start, leaves, thicknessMm};
+}
+
 export function leafExamples(
   values: TypedLeaf,
-  vehicleType: VehicleType | undefined,
+  vehicleType: VehicleType,
   known: Partial<TypedLeaf>,
 ) {
-  const start = STARTS[vehicleType ?? 'car'];
-  const {examples: load, cornerKg} = loadExamples(values, vehicleType ?? 'car', known);
-  const isPack = values.method === 'pack';
-  const isSemi = values.shape === 'semi';
-  const isStraight = !isPack && isSemi && values.lengthBy === 'straight';
-  const lengthMm = positiveOr(
-    isPack ? leavesOf(values)[0]?.lengthMm : values.lengthMm,
-    start.lengthMm,
-  );
-  const needsLoad =
-    (hasOverload(values) && values.overloadBy === 'gap') ||
-    (isSemi && values.archMm !== '' && values.archAt === 'loaded');
+  const {examples: load, burden} = loadExamples(values, vehicleType, known);
+  const start = fitted(STARTS[vehicleType], burden);
+  const lengthMm = positiveOr(leavesOf(values)[0]?.lengthMm ?? values.lengthMm, start.lengthMm);
   return {
     ...start,
     ...load,
-    ...hangers(values, lengthMm, isStraight),
-    ...heldCells(leafRows, values),
-    leaves: isPack ? positiveOr(values.leaves, start.leaves) : start.leaves,
-    tipThicknessMm: Number(
-      (0.6 * positiveOr(values.thicknessMm, start.thicknessMm)).toPrecision(1),
-    ),
-    archMm: isStraight ? Math.round(lengthMm / 8) : '',
+    ...hangers(values, lengthMm),
+    ...rowExamples(values, start),
+    tipThicknessMm: {of: 'thicknessMm', share: 0.625},
+    archMm: isStraight(values) ? Math.round(lengthMm / 8) : '',
     // A trailer is known by its weight. Anything else starts on its mass only if that has been given.
-    massFrom: vehicleType === 'boat' || (vehicleType && known.massKg) ? 'vehicle' : 'corner',
-    loadKg: needsLoad ? cornerKg : '',
-    overloadBy: 'gap',
+    massFrom: vehicleType === 'boat' || known.massKg ? 'vehicle' : 'corner',
+    // A gap means nothing without the load that it was seen under.
+    overloadBy: hasLoad(values) ? 'gap' : 'travel',
   } as const;
 }

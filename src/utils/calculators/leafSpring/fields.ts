@@ -1,23 +1,16 @@
 import type {Shown, Unchecked, Values} from '../../../types/definition';
 import {
+  angle,
   choice,
   coordinate,
   count,
   mass,
-  MORE,
   optional,
-  rate,
   size,
   sizeOrZero,
 } from '../../engine/fields';
-import {elasticModulus} from '../commonFields';
-import {
-  addedLoadFields,
-  loadShown,
-  massFromChoice,
-  presentLoadFields,
-  USUAL_CORNER_KG,
-} from '../load/fields';
+import {elasticModulus, knownRate} from '../commonFields';
+import {loadFields, loadShown, MASS_FROM, USUAL_CORNER_KG} from '../load/fields';
 import {
   DEFAULT_LEAVES,
   hasOverload,
@@ -28,8 +21,6 @@ import {
 
 export const USUAL_RATE = [5, 2500] as const;
 export const USUAL_LENGTH_MM = [300, 2200] as const;
-
-const fold = 'On the vehicle';
 
 export const fields = {
   method: choice('Method', [
@@ -48,17 +39,17 @@ export const fields = {
   tipThicknessMm: size('Thickness at the tip', 5, USUAL_THICKNESS_MM),
   archMm: optional(
     coordinate('Arch', '', USUAL_ARCH_MM, {
-      fold,
       hint: 'From a line through the eye centers, down to the top of the main leaf at the pin',
     }),
   ),
 
-  massFrom: massFromChoice('corner', {heading: 'Load'}),
+  massFrom: choice('Load known for', MASS_FROM, {default: 'corner'}),
   loadKg: optional(
-    mass('Load on this spring', '', USUAL_CORNER_KG, {hint: 'Adds sag, frequency and stress'}),
+    mass('Load on this spring', '', USUAL_CORNER_KG, {
+      hint: 'Its sprung mass, before any added load',
+    }),
   ),
-  ...presentLoadFields('rear'),
-  ...addedLoadFields(),
+  ...loadFields('rear'),
 
   overloadBy: choice(
     'Overload set by',
@@ -75,83 +66,65 @@ export const fields = {
     hint: 'Axle travel from the unloaded spring. It is not the gap that you can see',
   }),
 
-  archAt: choice(
-    'Arch measured',
-    [
-      {value: 'free', label: 'Off the vehicle'},
-      {value: 'loaded', label: 'On the vehicle'},
-    ],
-    {fold},
-  ),
+  archAt: choice('Arch measured', [
+    {value: 'free', label: 'Off the vehicle'},
+    {value: 'loaded', label: 'On the vehicle'},
+  ]),
   eyeHeightMm: coordinate('Eye height', 20, [-60, 60], {
-    fold,
     hint: 'Its center above the top of the leaf. Negative for reversed eyes',
   }),
-  mount: choice(
-    'Free end',
-    [
-      {value: 'slider', label: 'Slider'},
-      {value: 'shackle', label: 'Shackle'},
-    ],
-    {fold},
-  ),
-  shackleType: choice(
-    'Shackle type',
-    [
-      {value: 'compression', label: 'Compression'},
-      {value: 'tension', label: 'Tension'},
-    ],
-    {fold},
-  ),
+  mount: choice('Free end', [
+    {value: 'slider', label: 'Slider'},
+    {value: 'shackle', label: 'Shackle'},
+  ]),
+  shackleType: choice('Shackle type', [
+    {value: 'compression', label: 'Compression'},
+    {value: 'tension', label: 'Tension'},
+  ]),
   hangerSpanMm: size('Hanger spacing', 1130, USUAL_LENGTH_MM, {
-    fold,
     hint: 'Level, from the fixed eye’s bolt to the shackle’s frame bolt',
   }),
   hangerRiseMm: coordinate('Hanger rise', 90, [-300, 400], {
-    fold,
     hint: 'Of that frame bolt, above the fixed eye’s. Negative if it is lower',
   }),
-  shackleLengthMm: size('Shackle length', 100, [40, 300], {fold, hint: 'Between its bolts'}),
-
-  knownRateNPerMm: optional(
-    rate('Known rate', '', USUAL_RATE, {
-      fold: MORE,
-      hint: 'The maker’s or a bench rate of the pack as it is. It corrects every result',
+  shackleLengthMm: size('Shackle length', 100, [40, 300], {hint: 'Between its bolts'}),
+  targetShackleAngleDeg: optional(
+    angle('Target shackle angle', '', [-60, 60], {
+      hint: 'Loaded, from vertical: 10–35° is usual. Gives the hanger spacing',
     }),
   ),
-  shape: choice(
-    'Shape',
-    [
-      {value: 'semi', label: 'Semi-elliptic'},
-      {value: 'quarter', label: 'Quarter-elliptic'},
-    ],
-    {fold: MORE},
-  ),
+
+  knownRateNPerMm: knownRate(USUAL_RATE, 'The maker’s or a bench rate, of the pack as it is'),
+  shape: choice('Shape', [
+    {value: 'semi', label: 'Semi-elliptic'},
+    {value: 'quarter', label: 'Quarter-elliptic'},
+  ]),
   extraFullLengthLeaves: count(0, MAX_LEAVES - 1)('Extra full-length leaves', 0, [0, 10], {
-    fold: MORE,
     standard: true,
     hint: 'Besides the main leaf',
   }),
   clampLengthMm: sizeOrZero('Clamp length', 0, [15, 250], {
-    fold: MORE,
     standard: true,
     hint: 'About half the U-bolt spacing',
   }),
   pinOffsetMm: coordinate('Center pin offset', 0, [-250, 250], {
-    fold: MORE,
     standard: true,
     hint: 'From the middle of the main leaf. Positive is away from the fixed eye',
   }),
-  elasticModulusMpa: elasticModulus({fold: MORE}),
+  elasticModulusMpa: elasticModulus(),
 };
 
 export type LeafValues = Values<typeof fields>;
 export type TypedLeaf = Unchecked<typeof fields>;
 
-const isSemi = ({shape}: TypedLeaf) => shape !== 'quarter';
+export const hasLoad = ({massFrom, loadKg}: TypedLeaf) => massFrom !== 'corner' || loadKg !== '';
+export const isSemi = ({shape}: TypedLeaf) => shape !== 'quarter';
 const notPack = ({method}: TypedLeaf) => method !== 'pack';
-const hasArch = ({archMm}: TypedLeaf) => archMm !== '';
-const onShackle = ({mount}: TypedLeaf) => mount === 'shackle';
+export const hasArch = ({archMm}: TypedLeaf) => archMm !== '';
+export const onShackle = ({mount}: TypedLeaf) => mount === 'shackle';
+
+export const isStraight = (values: TypedLeaf) =>
+  notPack(values) && isSemi(values) && values.lengthBy === 'straight';
 
 export const shown = {
   ...loadShown,
@@ -161,7 +134,7 @@ export const shown = {
   tipThicknessMm: ({method}) => method === 'parabolic',
   archMm: isSemi,
   loadKg: ({massFrom}) => massFrom === 'corner',
-  addedLoadKg: ({massFrom, loadKg}) => massFrom !== 'corner' || loadKg !== '',
+  addedLoadKg: hasLoad,
   overloadBy: hasOverload,
   overloadGapMm: ({overloadBy}) => overloadBy === 'gap',
   overloadTravelMm: values => values.overloadBy === 'travel' && hasOverload(values),
@@ -172,6 +145,7 @@ export const shown = {
   hangerSpanMm: onShackle,
   hangerRiseMm: onShackle,
   shackleLengthMm: onShackle,
+  targetShackleAngleDeg: onShackle,
   extraFullLengthLeaves: ({method}) => method === 'quick',
   pinOffsetMm: isSemi,
 } satisfies Shown<typeof fields>;

@@ -24,12 +24,12 @@ export const help = {
   ...loadHelp,
   ...mountHelp,
   about: topic(
-    'Finds the rate of one leaf spring, and from its load, arch and hangers, how it stands on the vehicle. Quick suits equal leaves in even steps; Leaf by leaf suits a real, mixed pack.\n\nOn four real springs, Quick was from 37 % low to 7 % high, and Leaf by leaf from 30 % low to 32 % high. The last was the only measured one, and its leaves are grooved and tapered. If you have the maker’s rate or a bench test, enter it as the known rate under More: that gets closer than any formula can. Friction, bushings and tapered tips are not modelled.',
+    'Finds the rate of one leaf spring, and from its load, arch and hangers, how it stands on the vehicle. Quick suits equal leaves in even steps; Leaf by leaf suits a real, mixed pack.\n\nOn four real springs, Quick was from 37 % low to 7 % high, and Leaf by leaf from 30 % low to 32 % high. The last was the only measured one, and its leaves are grooved and tapered. If you have the maker’s rate or a bench test, enter it under “I know its rate”: that gets closer than any formula can. Friction, bushings and tapered tips are not modelled.',
     `${QUICK}, where E is the elastic modulus, N the leaves, b their width, t their thickness and L the length.`,
     RATES,
   ),
   method: topic(
-    'Quick takes every leaf to have one thickness and evenly stepped lengths. Leaf by leaf takes each leaf’s own size, so use it for mixed packs, add-a-leafs, pulled leaves and overloads. Until you change a leaf, it starts from the spring that you typed, in even steps. Parabolic is for full-length leaves that thin toward their ends.',
+    'Quick takes every leaf to have one thickness and evenly stepped lengths. Leaf by leaf takes each leaf’s own size, so use it for mixed packs, add-a-leafs, pulled leaves and overloads. Until you type in a row, it starts from the spring that you typed, in even steps. Parabolic is for full-length leaves that thin toward their ends.',
     `${QUICK}. Leaf by leaf: ${CURVE}`,
     'Most real packs are stiffer than Quick says.',
   ),
@@ -44,13 +44,13 @@ export const help = {
     '3–9, or 1–3 for parabolic springs.',
   ),
   lengthMm: topic(
-    'L, from the center of one eye to the center of the other, with the tape following the curve of the main leaf. If you have the straight distance, as trailer springs are sold, choose Straight across: taken for L, it would make the rate read high.',
-    `${QUICK}. A spring 10 % longer is 25 % softer.`,
+    'Type the length that you have. Along the leaf is L, from the center of one eye to the center of the other with the tape following the main leaf’s curve. Straight across is the shorter distance between them, which catalogs give for trailer springs. That needs the arch, measured at the same time.',
+    `${QUICK}. A spring 10 % longer is 25 % softer. From a straight length c, L = 2·(ρ + e)·asin(c ÷ 2ρ), with e the eye height, r = arch − e and ρ = (c² ÷ 4 + r²) ÷ 2r.`,
     LENGTHS,
   ),
   lengthBy: topic(
-    'Along the leaf is the length that the formulas need. Straight across is the shorter distance between the eye centers, which catalogs give for trailer springs. It needs the arch, measured at the same time.',
-    'L = 2·(ρ + e)·asin(c ÷ 2ρ), where c is the straight length, e the eye height, r = arch − e and ρ = (c² ÷ 4 + r²) ÷ 2r',
+    'Says which of the two lengths was typed.',
+    'L is always along the leaf.',
     'On a trailer spring, along the leaf is about 25 mm (1 in) the longer.',
   ),
   widthMm: topic(
@@ -74,7 +74,7 @@ export const help = {
     '45–70 % of the center thickness.',
   ),
   'leaves.lengthMm': topic(
-    'The length of this leaf, with the tape following its curve: eye center to eye center for the main leaf, and tip to tip for the others. Rows can be in any order, but put equal lengths top first.',
+    'The length of this leaf, with the tape following its curve: eye center to eye center for the main leaf, and tip to tip for the others. Start with the top leaf.',
     CURVE,
     LENGTHS,
   ),
@@ -84,7 +84,7 @@ export const help = {
     THICKNESSES,
   ),
   'leaves.stage': topic(
-    'A main leaf works all the time. An overload is the thick, flat leaf that stands clear at its tips until the spring has sagged onto it.\n\nTo try a change, mark a leaf Added if you mean to put it in, or Pulled if you mean to take it out. Measure the arch and the gap on the pack as it is now. Every result is then of the pack as it will be, with the rate before and the change of ride height beside it.',
+    'A main leaf works all the time. An overload is the thick, flat leaf that stands clear at its tips until the spring has sagged onto it.\n\nThe rows are the pack as it is today. To try a change, open “What will an added or pulled leaf do?”. Every result is then of the pack as it will be.',
     'The pack as it is has the main and pulled leaves. As it will be, it has the main and added ones. Both have the overloads.',
     'Pickups often have one or two overloads; trailers seldom have any.',
   ),
@@ -155,9 +155,29 @@ export const help = {
     'A long add-a-leaf adds 20–40 %.',
   ),
   rideHeightChangeMm: topic(
-    'How much higher this corner will stand once the leaves are changed. Negative is lower. Without arches it counts only the change of rate. It leaves out the thickness of the leaf itself, which adds to the lift if the spring sits on top of the axle.',
+    'How much higher this corner will stand once the leaves are changed. Below 0 it drops. Without arches it counts only the change of rate. It leaves out the thickness of the leaf itself, which adds to the lift if the spring sits on top of the axle.',
     'The height of the pack as it will be, less that of the pack as it is, both under the full load',
     '25–60 mm (1–2.5 in) for an add-a-leaf.',
+  ),
+  unloadedLiftMm: topic(
+    'How much higher this corner will stand with the leaves changed, without the added load. Below 0 it drops.',
+    'The height of the pack as it will be, less that of the pack as it is, both under the present load',
+    '25–60 mm (1–2.5 in) for an add-a-leaf.',
+  ),
+  netLiftMm: topic(
+    'Where this corner will stand with the leaves changed and the added load on, against where it stands today without that load. At 0 the change just levels the load, and below 0 the vehicle still sits lower than today.',
+    'The lift without the added load, less the squat of the new pack',
+    'Within 25 mm (1 in) of 0 for a truck that tows level.',
+  ),
+  springRatingKg: topic(
+    'The least capacity to order for each spring. Trailer springs are rated by all that their wheel carries. It has no margin, so go to the next size up, and do not exceed what the axle is rated for.',
+    'Full load on this spring + unsprung mass',
+    '225–1,400 kg (500–3,000 lb) for trailer springs.',
+  ),
+  overloadAddedLoadKg: topic(
+    'How much of the added load, in the place that you gave, brings the overload into contact. For a trailer it is a tongue weight.',
+    '(Load on the spring at contact − present load) ÷ this wheel’s share of the added load',
+    '100–400 kg (220–880 lb) on a pickup’s hitch.',
   ),
   overloadRateNPerMm: topic(
     'The rate of the whole pack once the overload is working. A real overload comes in gradually; here it comes in at once.',
@@ -170,7 +190,7 @@ export const help = {
     SECOND_STAGE,
   ),
   overloadLoadKg: topic(
-    'The load on this one spring at which the overload begins to work.',
+    'The whole sprung mass on this one spring when the overload begins to work, with the vehicle’s own weight in it. It is not a tongue weight or a payload.',
     `${CONTACT}. With an arch, it is the load that the mounted spring carries there.`,
     'Somewhat above the unladen load, so that the empty vehicle rides on the soft stage.',
   ),

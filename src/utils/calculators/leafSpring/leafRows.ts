@@ -1,10 +1,10 @@
 import type {Inputs} from '../../../types/field';
-import type {Cells} from '../../../types/rows';
+import type {Carried, Cells} from '../../../types/rows';
 import {choice, coordinate, optional, size} from '../../engine/fields';
 import {defineRows, rowKey, shownRows} from '../../engine/rows';
 import {positiveOr} from '../positiveOr';
 import type {Leaf, LeafSpring} from './model/spring';
-import {curveLengthOf} from './model/spring';
+import {curveLengthOf, isChange} from './model/spring';
 
 export const MAX_LEAVES = 30;
 export const DEFAULT_LEAVES = 5;
@@ -51,66 +51,82 @@ export const assumedLeaves = (
     archMm: '',
   }));
 
-const sizeOrEmpty = (value: unknown) => positiveOr(value, '' as const);
+const sizeOf = (value: unknown) => positiveOr(value, undefined);
 
-/** The spring that the other methods held. A box that had no number leaves its cells empty. */
-function start(values: Inputs): Cells[] {
+/** The spring that the other methods hold. The lengths that they only assume are examples. */
+function fromBoxes({values, own}: Carried): Carried[] {
   const count = Math.round(Number(values.leaves));
   const leaves = count >= 1 && count <= MAX_LEAVES ? count : DEFAULT_LEAVES;
   const extras = Number(values.extraFullLengthLeaves);
   const typedMm = Number(values.lengthMm);
-  const curveMm =
-    values.lengthBy === 'straight' && typeof values.archMm === 'number'
-      ? curveLengthOf(typedMm, values.archMm, Number(values.eyeHeightMm))
-      : typedMm;
+  const isStraight = values.lengthBy === 'straight';
+  const curveMm = isStraight
+    ? curveLengthOf(typedMm, Number(values.archMm), Number(values.eyeHeightMm))
+    : typedMm;
+  const lengthKeys = isStraight ? ['lengthMm', 'archMm', 'eyeHeightMm'] : ['lengthMm'];
+  const isMeasured = lengthKeys.every(key => own.includes(key));
   const spring = {
     leaves,
     extraFullLengthLeaves: extras >= 0 && extras < leaves ? extras : 0,
     thicknessMm: Number(values.thicknessMm),
   };
   return assumedLeaves(spring, values.method === 'parabolic', curveMm).map(leaf => ({
-    ...leaf,
-    lengthMm: sizeOrEmpty(leaf.lengthMm),
-    thicknessMm: sizeOrEmpty(leaf.thicknessMm),
+    values: {lengthMm: sizeOf(leaf.lengthMm), thicknessMm: sizeOf(leaf.thicknessMm)},
+    own: [
+      ...(isMeasured && leaf.lengthMm === curveMm ? ['lengthMm'] : []),
+      ...own.filter(key => key === 'thicknessMm'),
+    ],
   }));
 }
 
-/** Once the pack has been measured as a whole, a new leaf is not part of what was measured. */
-function next(rows: readonly Cells[], {archMm, knownRateNPerMm}: Inputs): Cells {
-  const isMeasured = typeof archMm === 'number' || typeof knownRateNPerMm === 'number';
-  const like = rows.filter(({stage}) => stage !== 'overload').at(-1);
+const isWorking = ({stage}: Cells) => stage === 'main' || stage === 'pulled';
+
+/** The pack as it is, without its overloads. Leaves that differ have no one thickness. */
+function toBoxes(rows: readonly Carried[]): Carried {
+  const working = rows.filter(({values}) => isWorking(values));
+  const [top] = working;
+  const thicknessMm = sizeOf(top?.values.thicknessMm);
+  const isOwn = {
+    leaves: working.every(({own}) => own.includes('lengthMm')),
+    lengthMm: top?.own.includes('lengthMm'),
+    thicknessMm: working.every(
+      ({values, own}) => own.includes('thicknessMm') && values.thicknessMm === thicknessMm,
+    ),
+  };
   return {
-    lengthMm: sizeOrEmpty(like?.lengthMm),
-    thicknessMm: sizeOrEmpty(like?.thicknessMm),
-    stage: isMeasured ? 'added' : 'main',
-    archMm: '',
+    values: {leaves: sizeOf(working.length), lengthMm: sizeOf(top?.values.lengthMm), thicknessMm},
+    own: Object.entries(isOwn).flatMap(([key, isSo]) => (isSo ? key : [])),
   };
 }
 
 /** Steps the pack as it is down from its first main leaf. Overloads and added leaves stay. */
 function evenSteps(rows: readonly Cells[]): Cells[] {
   const top = rows.findIndex(({stage}) => stage === 'main');
-  const lengthMm = sizeOrEmpty(rows[top]?.lengthMm);
-  const stepped = rows.slice(top).filter(({stage}) => stage === 'main' || stage === 'pulled');
+  const lengthMm = sizeOf(rows[top]?.lengthMm);
+  const stepped = rows.slice(top).filter(isWorking);
   return rows.map(row => {
     const step = stepped.indexOf(row);
     return lengthMm && step > 0 ? {lengthMm: lengthMm * evenShare(step, stepped.length)} : {};
   });
 }
 
+/** The first main leaf has the eyes. */
+const mayPull = (row: Cells, rows: readonly Cells[]) =>
+  isWorking(row) && row !== rows.find(({stage}) => stage === 'main');
+
 export const leafRows = defineRows({
   countKey: 'leaves',
-  defaultCount: DEFAULT_LEAVES,
-  parkedKey: 'parkedLeaves',
   noun: 'Leaf',
-  hint: 'Top leaf first, along its curve: the main leaf eye to eye, the rest tip to tip. Mark a leaf Added or Pulled to see what that would change',
   max: MAX_LEAVES,
   columns: COLUMNS,
+  roleColumn: 'stage',
   fieldsOf: index => {
     const stageKey = leafKey(index, 'stage');
     return {
-      lengthMm: size('Length', DEFAULT_LENGTHS_MM[index] ?? '', [60, 2200]),
-      thicknessMm: size('Thickness', 8, USUAL_THICKNESS_MM),
+      lengthMm: size('Length', DEFAULT_LENGTHS_MM[index] ?? '', [60, 2200], {
+        hint: `Along its curve, ${index === 0 ? 'eye center to eye center' : 'tip to tip'}`,
+      }),
+      thicknessMm: size('Thickness', 8, USUAL_THICKNESS_MM, {hint: 'Beside the clamp'}),
       stage: choice('Role', STAGES),
       archMm: {
         ...optional(
@@ -123,10 +139,40 @@ export const leafRows = defineRows({
     };
   },
   shown: ({method}) => method === 'pack',
-  start,
-  next,
-  refill: {label: 'Even steps', done: 'Lengths set in even steps', of: evenSteps},
+  lists: {
+    part: {
+      roles: ['main', 'overload', 'pulled'],
+      addLabel: 'Another leaf',
+      menu: STAGES.filter(({value}) => value === 'main' || value === 'overload'),
+      refill: {label: 'Even steps', done: 'Lengths set in even steps', of: evenSteps},
+    },
+    change: {
+      roles: ['added'],
+      addLabel: 'Add a leaf',
+      mark: {label: 'Pull a leaf', on: 'pulled', off: 'main', may: mayPull},
+    },
+  },
+  fromBoxes,
+  toBoxes,
 });
+
+/** A row is like the first, and shorter by even steps. An add-a-leaf is nearly as long. */
+export function rowExamples(values: Inputs, start: {lengthMm: number; thicknessMm: number}) {
+  const rows = leavesOf(values);
+  const lengthMm = positiveOr(rows[0]?.lengthMm, start.lengthMm);
+  const thicknessMm = positiveOr(rows[0]?.thicknessMm, start.thicknessMm);
+  const today = rows.filter(({stage}) => stage !== 'added').length;
+  const cells = rows.flatMap(({stage}, index) => {
+    const share = stage === 'added' ? 0.85 : evenShare(Math.min(index, today - 1), today);
+    return [
+      [leafKey(index, 'lengthMm'), share * lengthMm],
+      [leafKey(index, 'thicknessMm'), thicknessMm],
+    ] as const;
+  });
+  return Object.fromEntries(cells);
+}
+
+export const hasChange = (values: Inputs) => leavesOf(values).some(isChange);
 
 const shownKeys = (values: Inputs) => KEYS.slice(0, shownRows(leafRows, values).length);
 

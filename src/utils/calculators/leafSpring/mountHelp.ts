@@ -5,15 +5,14 @@ const TRIANGLE = 'The two bolts on the frame and the spring’s eye make a trian
 const ARCHES =
   '120–250 mm (5–10 in) free on cars and trucks, and 60–90 mm (2.5–3.5 in) on trailers.';
 
-/** For the fields and results under “On the vehicle”. */
 export const mountHelp = {
   archMm: topic(
-    'Stretch a string between the centers of the eyes, and measure from it down to the top of the main leaf at the pin. It is negative if the leaf bows the other way. With a load, it gives the ride height and the installed rate.',
+    'Stretch a string between the centers of the eyes, and measure from it down to the top of the main leaf at the pin. It is negative if the leaf bows the other way. Type the one that you have. On the vehicle is with the wheels on the ground and without the added load, and it needs the load on the spring. Off it is the spring lying loose. A spring that hangs from a jacked-up frame is neither.',
     'The leaves are given the one free curvature that reproduces this arch.',
     ARCHES,
   ),
   archAt: topic(
-    'Off the vehicle is the spring lying free. On the vehicle is with the wheels on the ground, under the load given above and without the added load. A spring that hangs from a jacked-up frame is neither.',
+    'Says which of the two arches was typed.',
     'For an arch taken on the vehicle, the load is worked backward to find the free arch.',
     'Either gives the same spring.',
   ),
@@ -33,7 +32,7 @@ export const mountHelp = {
     'Most cars have compression shackles, and many pickups and trailers tension ones.',
   ),
   hangerSpanMm: topic(
-    'The level distance from the bolt through the fixed eye to the bolt that holds the shackle to the frame. To find where to weld the hanger, use Solve with the shackle angle that you want.',
+    'The level distance from the bolt through the fixed eye to the bolt that holds the shackle to the frame. Type it as it is today. To find where to weld the hanger, give a target shackle angle.',
     TRIANGLE,
     '20–70 mm (0.8–2.8 in) less than the loaded spring measures eye to eye.',
   ),
@@ -46,6 +45,21 @@ export const mountHelp = {
     'From the center of one of the shackle’s bolts to the center of the other. A longer one swings through a smaller angle, and is less likely to flip.',
     TRIANGLE,
     '75–150 mm (3–6 in), and 55–80 mm (2.25–3.1 in) on trailers.',
+  ),
+  targetShackleAngleDeg: topic(
+    'The lean that you want the shackle to have under the full load. It is from vertical, and positive when the spring’s eye is farther from the fixed eye than the frame bolt is.',
+    TRIANGLE,
+    '10–35° for a compression shackle.',
+  ),
+  hangerSpanNeededMm: topic(
+    'Where to put the shackle’s frame bolt for the target angle, measured level from the fixed eye’s bolt. The spring, the shackle and the bolt’s height stay as they are. Tack the hanger, and check it under load before you finish the weld.',
+    TRIANGLE,
+    'About 2 mm (0.08 in) closer for each degree, on a 120 mm (4.7 in) shackle.',
+  ),
+  hangerLiftMm: topic(
+    'How much higher this corner stands on the needed spacing than on today’s. Below 0 it drops.',
+    'The ride height on the new hanger, less that on the present one, both under the full load',
+    'Within 20 mm (0.8 in).',
   ),
   freeArchMm: topic(
     'The arch of the pack as it will be, with no load. It is the figure to give a spring maker.',

@@ -1,12 +1,12 @@
 // What the form says in words: why a spring cannot stand, and what is likely wrong with one that can.
 import type {Message} from '../../../types/field';
-import {note, withFix} from '../../engine/definition';
-import {RADIANS_PER_DEGREE} from '../../geometry/plane';
+import {note, roughly, withFix} from '../../engine/definition';
+import {RADIANS_PER_DEGREE, SAME_POINT_MM} from '../../geometry/plane';
 import {GRAVITY} from '../../units/units';
 import {loadNotes} from '../load/checks';
 import {wheelLoad} from '../load/formula';
 import type {LeafValues} from './fields';
-import {leafKey, leafRows, leavesOf} from './leafRows';
+import {leafKey, leavesOf} from './leafRows';
 import type {LeafModel} from './model/formula';
 import type {Failure} from './model/packs';
 import type {Pose} from './model/pose';
@@ -14,9 +14,9 @@ import {fits} from './model/pose';
 
 const FAILURES: Record<Failure, string> = {
   tooShort:
-    'The spring does not fit its hangers: it is too short to reach the shackle. Bring the hangers closer, or use a longer shackle',
+    'The spring does not fit its hangers: it is too short to reach the shackle. Bring the hangers closer, or give a target angle to find the spacing',
   tooLong:
-    'The spring does not fit its hangers: it is too long for the shackle to reach its eye. Move the hangers apart, or use a longer shackle',
+    'The spring does not fit its hangers: it is too long for the shackle to reach its eye. Move the hangers apart, or give a target angle to find the spacing',
   flips:
     'The shackle would flip or pull straight, so the spring does not fit its hangers under this load. Move the shackle’s hanger, or use a longer shackle',
   bentOver: 'This load would bend the spring far past flat. Check the load and the leaves',
@@ -44,10 +44,27 @@ function thicknessNote<const Key extends string>(
   );
 }
 
-const oneLeafNote = {
-  ...note('leaves', 'Quick takes one leaf to be tapered. A plain one is half again as stiff'),
-  fix: {label: 'Rate it as a plain leaf', sets: {method: 'pack', [leafRows.parkedKey]: ''}},
-} as const;
+const oneLeafNote = withFix(
+  note('leaves', 'Quick takes one leaf to be tapered. A plain one is half again as stiff'),
+  'Use Leaf by leaf',
+  {method: 'pack'},
+);
+
+function rowNotes(values: LeafValues) {
+  const rows = leavesOf(values);
+  const topMm = rows[0]?.lengthMm ?? 0;
+  const longer = 'This is longer than leaf 1, {0}, and so is taken for the main leaf. Check both';
+  const untapered = 'Every leaf is full length, and here none tapers. If they do, choose Parabolic';
+  return [
+    ...rows.flatMap((leaf, index) => [
+      thicknessNote(leafKey(index, 'thicknessMm'), leaf, values.widthMm),
+      leaf.stage === 'main' &&
+        leaf.lengthMm > topMm + SAME_POINT_MM &&
+        note(leafKey(index, 'lengthMm'), longer, topMm),
+    ]),
+    rows.length > 1 && rows.every(({lengthMm}) => lengthMm === topMm) && note('method', untapered),
+  ];
+}
 
 function shackleNote(values: LeafValues, {supports, standing, packs}: LeafModel) {
   const free = supports?.asItWillBe.arched?.free;
@@ -97,9 +114,7 @@ function overloadNote(values: LeafValues, {packs, supports}: LeafModel) {
 
 export const leafNotes = (values: LeafValues, model: LeafModel | undefined) => [
   ...loadNotes(values),
-  ...leavesOf(values).map((leaf, index) =>
-    thicknessNote(leafKey(index, 'thicknessMm'), leaf, values.widthMm),
-  ),
+  ...rowNotes(values),
   values.method !== 'pack' && thicknessNote('thicknessMm', values, values.widthMm),
   values.method === 'quick' && values.leaves === 1 && values.knownRateNPerMm === '' && oneLeafNote,
   model && shackleNote(values, model),
@@ -108,6 +123,6 @@ export const leafNotes = (values: LeafValues, model: LeafModel | undefined) => [
     note(
       'stressMpa',
       'As a rule of thumb, over {0} at rest leaves too little for bumps, and the spring may sag or break',
-      HIGH_STRESS_MPA,
+      roughly(HIGH_STRESS_MPA),
     ),
 ];

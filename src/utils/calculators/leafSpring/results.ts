@@ -1,14 +1,12 @@
 import type {Adaptations} from '../../../types/definition';
 import type {Usual} from '../../../types/field';
-import {USUAL} from '../commonFields';
+import {isKnown, rateChange, rateNames, USUAL} from '../commonFields';
 import {USUAL_CORNER_KG} from '../load/fields';
 import type {fields, TypedLeaf} from './fields';
-import {USUAL_LENGTH_MM, USUAL_RATE} from './fields';
-import {USUAL_ARCH_MM} from './leafRows';
-import {isMeasuredLoaded} from './model/packs';
+import {hasLoad, USUAL_LENGTH_MM, USUAL_RATE} from './fields';
+import {hasChange, USUAL_ARCH_MM} from './leafRows';
 
-const [RATE, CHANGE, LOADED, MOUNTED, OVERLOAD, PIN] = [
-  'Rate',
+const [CHANGE, LOADED, MOUNTED, OVERLOAD, PIN] = [
   'With the leaves changed',
   'Under the load',
   'On the vehicle',
@@ -21,7 +19,7 @@ const SHIFT: Usual = [-200, 250];
 const NO_FIT = 'The free spring does not fit its hangers';
 const NO_STAND = 'The spring cannot stand without the added load';
 
-const rate = (label: string, group: string) =>
+const rate = (label: string, group?: string) =>
   ({label, quantity: 'rate', usual: USUAL_RATE, group}) as const;
 const length = (label: string, group: string, usual: Usual) =>
   ({label, quantity: 'length', usual, group, signed: usual[0] < 0}) as const;
@@ -38,125 +36,138 @@ const shackleAngle = (label: string) =>
     signed: true,
     solveBy: ['hangerSpanMm', 'shackleLengthMm'],
   }) as const;
+const lift = (label: string, group: string, missing: string) =>
+  ({
+    ...length(label, group, SHIFT),
+    missing,
+    word: (liftMm: number) => (liftMm < -0.005 ? 'a drop' : ''),
+  }) as const;
+const low = <const Key extends string>(of: Key) => ({of, name: 'Low end'});
+const NO_CHANGE = 'The spring cannot stand under this load, before or after the change';
+const NO_HANGER = 'No spacing within two shackle lengths of today’s gives that angle';
 
 export const results = {
   rateNPerMm: {
-    ...rate('Spring rate', RATE),
+    ...rate('Spring rate'),
     offers: 'springRate',
     solveBy: ['thicknessMm', 'leaves.0.thicknessMm', 'widthMm'],
   },
   rateHighNPerMm: {
-    ...rate('Rate, upper bound', RATE),
+    ...rate('Rate, upper bound'),
     bound: {of: 'rateNPerMm', name: 'Upper bound'},
   },
-  rateLowNPerMm: {...rate('Rate, low end', RATE), bound: {of: 'rateNPerMm'}},
+  rateLowNPerMm: {...rate('Rate, low end'), bound: low('rateNPerMm')},
 
-  rateBeforeNPerMm: {...rate('Rate before', CHANGE), pinned: true},
-  rateChangePct: {
-    label: 'Rate change',
-    quantity: 'percent',
-    usual: [-70, 200],
-    group: CHANGE,
-    signed: true,
-  },
-  rideHeightChangeMm: {
-    ...length('Ride height change', CHANGE, SHIFT),
-    pinned: true,
-    word: (changeMm: number) =>
-      Math.abs(changeMm) < 0.01 ? 'no change' : changeMm > 0 ? 'higher' : 'lower',
-  },
+  rideHeightChangeMm: lift('Lift', CHANGE, NO_CHANGE),
+  unloadedLiftMm: lift('Lift, without the added load', CHANGE, NO_CHANGE),
+  netLiftMm: lift('Height loaded, against today', CHANGE, NO_CHANGE),
+  rateBeforeNPerMm: rate('Rate before', CHANGE),
+  rateChangePct: {...rateChange, group: CHANGE},
 
+  springRatingKg: mass('Least rating to order', LOADED),
   cornerMassKg: mass('Load on the spring', LOADED),
   sagMm: {...length('Sag', LOADED, SAG), missing: NO_FIT},
-  sagLowMm: {...length('Sag, low end', LOADED, SAG), missing: NO_FIT, bound: {of: 'sagMm'}},
+  sagLowMm: {...length('Sag, low end', LOADED, SAG), missing: NO_FIT, bound: low('sagMm')},
   addedSagMm: {
     ...length('Squat from the added load', LOADED, SHIFT),
     missing: NO_STAND,
-    pinned: true,
     solveBy: ['addedLoadKg'],
   },
   addedSagLowMm: {
     ...length('Squat, low end', LOADED, SHIFT),
     missing: NO_STAND,
-    bound: {of: 'addedSagMm'},
+    bound: low('addedSagMm'),
   },
   frequencyHz: frequency('Natural frequency'),
-  frequencyHighHz: {...frequency('Frequency, high end'), bound: {of: 'frequencyHz'}},
+  frequencyHighHz: {
+    ...frequency('Frequency, high end'),
+    bound: {of: 'frequencyHz', name: 'High end'},
+  },
   stressMpa: {
     label: 'Peak bending stress',
-    quantity: 'modulus',
+    quantity: 'stress',
     usual: USUAL.stressMpa,
     group: LOADED,
   },
 
   installedRateNPerMm: {...rate('Installed rate', MOUNTED), offers: 'springRate'},
   rideHeightMm: {
-    ...length('Ride height, pin below the fixed eye', MOUNTED, [-200, 450]),
+    ...length('Ride height, below the eye', MOUNTED, [-200, 450]),
     solveBy: ['archMm'],
   },
-  shackleAngleDeg: {
-    ...shackleAngle('Shackle angle, loaded'),
-    missing: 'Solve for an angle, to find hangers that fit',
+  shackleAngleDeg: shackleAngle('Shackle angle, loaded'),
+  hangerSpanNeededMm: {
+    ...length('Hanger spacing needed', MOUNTED, USUAL_LENGTH_MM),
+    missing: NO_HANGER,
+    solveBy: ['targetShackleAngleDeg'],
+  },
+  hangerLiftMm: {
+    ...lift('Lift from moving the hanger', MOUNTED, 'The spring must stand on both spacings'),
+    solveBy: ['targetShackleAngleDeg'],
   },
   droopShackleAngleDeg: {...shackleAngle('Shackle angle, hanging'), missing: NO_FIT},
   freeArchMm: length('Free arch', MOUNTED, USUAL_ARCH_MM),
   loadedArchMm: length('Loaded arch', MOUNTED, USUAL_ARCH_MM),
   eyeSpanMm: length('Eye to eye, loaded', MOUNTED, USUAL_LENGTH_MM),
 
+  overloadAddedLoadKg: {
+    ...mass('Added load that reaches the overload', OVERLOAD),
+    usual: [5, 30_000],
+    missing: 'It touches already, or this load never brings it into contact',
+  },
   overloadLoadKg: {
-    ...mass('Overload touches at', OVERLOAD),
+    ...mass('All on this one spring when it touches', OVERLOAD),
     missing: 'The spring never stands where the overload would touch',
   },
   overloadRateNPerMm: rate('Rate on the overload', OVERLOAD),
   overloadRateLowNPerMm: {
     ...rate('Rate on the overload, low end', OVERLOAD),
-    bound: {of: 'overloadRateNPerMm'},
+    bound: low('overloadRateNPerMm'),
   },
 
   longSideMm: length('Pin to the farther eye', PIN, [150, 1300]),
   shortSideMm: length('Pin to the nearer eye', PIN, [100, 1100]),
 } as const;
 
-export const PRESENT_LOAD = {corner: 'loadKg', axle: 'axleMassKg', vehicle: 'massKg'} as const;
+const toEye = (isLonger: boolean) =>
+  (['fixed', 'free'] as const).map(eye => ({
+    when: ({pinOffsetMm}: TypedLeaf) =>
+      Number(pinOffsetMm) > 0 === (isLonger === (eye === 'fixed')),
+    label: `Pin to the ${eye} eye`,
+    help: {
+      meaning: `From the center pin to the ${eye} eye, along the main leaf. Check it against the spring.`,
+    },
+  }));
 
-const STANCE = [
-  ...Object.values(PRESENT_LOAD),
-  'frontWeightPct',
-  'unsprungMassKg',
-  'hangerSpanMm',
-  'hangerRiseMm',
-  'shackleLengthMm',
-] as const;
-
-/** An arch or a gap taken on the vehicle holds only under the load and on the hangers that it had. */
-const measured = (values: TypedLeaf) =>
-  isMeasuredLoaded(values) ? {measuredAt: STANCE} : undefined;
-
-const toEye = (isFixed: boolean) => ({label: `Pin to the ${isFixed ? 'fixed' : 'free'} eye`});
+/** A known rate leaves nothing to guess. */
+const GUESSED = [{when: isKnown, isHidden: true}];
 
 export const resultAdaptations = {
-  rideHeightChangeMm: values => ({
-    ...measured(values),
-    missing:
-      values.massFrom === 'corner' && values.loadKg === ''
-        ? 'Enter the load on this spring'
-        : 'The spring cannot stand under this load, before or after the change',
-  }),
-  sagMm: measured,
-  sagLowMm: measured,
-  addedSagMm: measured,
-  addedSagLowMm: measured,
-  frequencyHz: measured,
-  frequencyHighHz: measured,
-  stressMpa: measured,
-  installedRateNPerMm: measured,
-  rideHeightMm: measured,
-  shackleAngleDeg: measured,
-  droopShackleAngleDeg: measured,
-  freeArchMm: measured,
-  loadedArchMm: measured,
-  eyeSpanMm: measured,
-  overloadLoadKg: measured,
-  longSideMm: ({pinOffsetMm}) => toEye(Number(pinOffsetMm) > 0),
-  shortSideMm: ({pinOffsetMm}) => toEye(Number(pinOffsetMm) < 0),
+  rateNPerMm: rateNames<TypedLeaf>(hasChange),
+  rateHighNPerMm: GUESSED,
+  rateLowNPerMm: GUESSED,
+  overloadRateLowNPerMm: GUESSED,
+  rideHeightChangeMm: [
+    {when: values => !hasLoad(values), missing: 'Needs the load on this spring'},
+    {
+      when: ({addedLoadKg}) => addedLoadKg !== '',
+      label: 'Lift, new pack loaded against old pack loaded',
+      help: {
+        meaning:
+          'How much higher the new pack stands than the old one would, when both carry the added load. For the loaded vehicle against the empty one of today, read “Height loaded, against today”.',
+      },
+    },
+  ],
+  addedSagMm: [
+    {
+      when: hasChange,
+      label: 'Squat of the new pack',
+      help: {
+        meaning:
+          'How much lower the changed pack stands with the added load than without it. It is already counted in “Height loaded, against today”.',
+      },
+    },
+  ],
+  longSideMm: toEye(true),
+  shortSideMm: toEye(false),
 } satisfies Adaptations<typeof fields, keyof typeof results>;

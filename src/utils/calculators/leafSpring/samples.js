@@ -70,6 +70,18 @@ export default [
     frontWeightPct: 35,
     unsprungMassKg: 550,
   }),
+  sample('pickup, hitched, with an add-a-leaf and a new hanger', {
+    ...pickup([[1150, 9, 'added'], OVERLOAD], shackle(1250, 110, 120)),
+    archMm: 200,
+    overloadTravelMm: 110,
+    massFrom: 'axle',
+    axleMassKg: 850,
+    unsprungMassKg: 70,
+    addedLoadKg: 270,
+    addedBehindAxleMm: 1200,
+    wheelbaseMm: 3500,
+    targetShackleAngleDeg: 30,
+  }),
   sample('truck, parabolic front', {
     ...equal(3, 1800, 90, 26),
     ...shackle(1760, 120, 130),

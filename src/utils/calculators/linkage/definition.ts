@@ -7,11 +7,12 @@ import type {Position} from './corner';
 import {strutCorner, wishboneCorner} from './corner';
 import {drawStrut, drawWishbone} from './drawing';
 import {strutExamples, wishboneExamples} from './examples';
-import {adapt, strutFields, wishboneFields, wishboneShown} from './fields';
+import {hasSpring, strutFields, wishboneFields, wishboneShown} from './fields';
 import type {LinkageModel} from './formula';
 import {strutHelp, wishboneHelp} from './help';
 import {strutNotes, wishboneNotes} from './notes';
 import {linkageResults, motionRatio, springResults} from './results';
+import {adapt, describe, sectionsWith} from './sections';
 
 const OUT_OF_REACH = cannotAssemble({
   message: 'The links cannot reach this travel and roll from ride height. Try less of either',
@@ -23,21 +24,24 @@ const solve = (position: Position, modelAt: (position: Position) => LinkageModel
 /** A corner with a narrower track than this cannot move as far as a car's. */
 const CAR_TRACK_MM = 1200;
 
-function graphsOf(trackMm: number, hasSpring: boolean) {
+function graphsOf(trackMm: number, hasRatio: boolean, question: string) {
   const max = trackMm < CAR_TRACK_MM ? 50 : 100;
   const byTravel = {variable: 'travelMm', min: -max, max} as const;
-  return [
+  const cambers = [
     {label: 'By travel', result: 'camberDeg', ...byTravel},
     {label: 'By roll', result: 'camberDeg', variable: 'rollDeg', min: -5, max: 5},
-    ...(hasSpring ? [{label: 'Motion ratio', result: 'motionRatio', ...byTravel} as const] : []),
   ] as const;
+  const ratios = hasRatio
+    ? [{label: 'Motion ratio', result: 'motionRatio', ...byTravel} as const]
+    : [];
+  return question === 'spring' ? [...ratios, ...cambers] : [...cambers, ...ratios];
 }
 
 const shared = {
   group: 'Linkage geometry',
   varying: ['travelMm', 'rollDeg'],
   adapt,
-  end: ({axle}: {axle: 'front' | 'rear'}) => axle,
+  describe,
   graphReadout: ['camberDeg', 'rollCenterHeightMm'],
 } as const;
 
@@ -61,9 +65,11 @@ export const strut = defineCalculator(strutFields, {
   solve,
   results: {...linkageResults, motionRatio},
   ...shared,
+  end: {part: 'struts'},
+  sections: sectionsWith(['strutTopYMm', 'strutTopZMm', 'strutBottomYMm', 'strutBottomZMm']),
   examples: strutExamples,
   notes: strutNotes,
-  graphs: ({trackMm}) => graphsOf(trackMm, true),
+  graphs: ({trackMm}, question) => graphsOf(trackMm, true, question),
   draw: drawStrut,
   geometry: {...movement, draw: (values, model) => drawAxle(strutCorner(values), values, model)},
   help: strutHelp,
@@ -80,9 +86,20 @@ export const wishbone = defineCalculator(wishboneFields, {
   results: {...linkageResults, ...springResults},
   ...shared,
   shown: wishboneShown,
+  end: {part: 'wishbones'},
+  sections: {
+    ...sectionsWith(['upperInnerYMm', 'upperInnerZMm', 'upperOuterYMm', 'upperOuterZMm']),
+    spring: {
+      title: 'What is its motion ratio?',
+      keys: ['springArmYMm', 'springArmZMm', 'springTopYMm', 'springTopZMm'],
+      readout: () => ['motionRatio', 'springLengthMm'],
+      opens: {springMount: 'lower'},
+      isAnswered: hasSpring,
+    },
+  },
   examples: wishboneExamples,
   notes: wishboneNotes,
-  graphs: ({trackMm, springMount}) => graphsOf(trackMm, springMount === 'lower'),
+  graphs: (values, question) => graphsOf(values.trackMm, hasSpring(values), question),
   draw: drawWishbone,
   geometry: {...movement, draw: (values, model) => drawAxle(wishboneCorner(values), values, model)},
   help: wishboneHelp,

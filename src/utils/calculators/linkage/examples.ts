@@ -1,6 +1,6 @@
 // Model-written corners. A motorcycle's is a quad's or a trike's, and a boat's is its trailer's.
 import type {Examples, Unchecked} from '../../../types/definition';
-import type {VehicleType} from '../../../types/records';
+import type {VehicleType} from '../../../types/field';
 import {fitToTrack} from '../fitToTrack';
 import type {strutFields, wishboneFields} from './fields';
 
@@ -113,7 +113,7 @@ function cornerExample({trackMm, camberDeg, joints}: Layout, givenTrack: number 
 
 export function strutExamples(
   values: Unchecked<typeof strutFields>,
-  vehicleType: VehicleType = 'car',
+  vehicleType: VehicleType,
 ): Examples<typeof strutFields> {
   const {lowerArm, onBody, onUpright} = cornerExample(STRUTS[vehicleType], values.trackMm);
   return {
@@ -127,7 +127,7 @@ export function strutExamples(
 
 export function wishboneExamples(
   values: Unchecked<typeof wishboneFields>,
-  vehicleType: VehicleType = 'car',
+  vehicleType: VehicleType,
 ): Examples<typeof wishboneFields> {
   const {lowerArm, onBody, onUpright} = cornerExample(WISHBONES[vehicleType], values.trackMm);
 

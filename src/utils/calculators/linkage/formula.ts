@@ -32,8 +32,6 @@ interface LinkageResults {
 
 export interface LinkageModel {
   readonly results: LinkageResults;
-  /** No result is null. */
-  readonly isComplete: boolean;
   readonly right: Pose;
   /** In its own axes, where x is outward too. */
   readonly left: Pose;
@@ -93,7 +91,6 @@ export function prepareLinkage(corner: Corner) {
       ? (ballX - mountX) / (mountY - ballY)
       : (ballX - mountX - right.upperX) / (mountY + right.upperY - ballY);
     const scrub = ((slide - ballX - (ballY - right.rise) * lean) * secant) / (1 + tilt * lean);
-    let isComplete = isFinite(scrub);
 
     const results: LinkageResults = {
       rollCenterHeightMm: neverMeet ? 'atInfinity' : height - offset * slope,
@@ -108,15 +105,14 @@ export function prepareLinkage(corner: Corner) {
       camberGainDegPerMm: 0 - turnRate * degrees,
       trackChangeMm: patch + leftPatch - trackMm,
       kingpinInclinationDeg: atan(lean) * degrees - rollDeg,
-      scrubRadiusMm: isComplete ? scrub : null,
+      scrubRadiusMm: isFinite(scrub) ? scrub : null,
     };
     if (isStrut) results.motionRatio = strutShortening(upperInner, right) * normal;
     if (springAt) {
       const {lengthMm, shortening} = springAt(right);
       results.springLengthMm = lengthMm;
       results.motionRatio = lengthMm > SAME_POINT_MM ? shortening * normal : null;
-      isComplete &&= results.motionRatio !== null;
     }
-    return {results, isComplete, right, left};
+    return {results, right, left};
   };
 }

@@ -1,5 +1,5 @@
 import {topic} from '../../engine/definition';
-import {trackAxleHelp, trackHelp} from '../commonFields';
+import {endHelp, trackHelp} from '../commonFields';
 
 const CENTER =
   'The instant center is where the lower arm’s line meets the upper arm’s or, for a strut, a line through the top mount at right angles to the strut.';
@@ -17,7 +17,8 @@ const BALL = 'Use the center of the ball, not the stud or the housing.';
 const MOUNT = 'Use the center of the bearing or bushing on which the strut pivots.';
 const BASE =
   'Use any point on the center of the strut tube, as low as you can reach. The strut need not point at the ball joint.';
-const ARM_MOUNT = 'Use the center of the coilover’s lower bolt, or of a separate spring’s seat.';
+const ARM_MOUNT =
+  'Use the center of the coilover’s lower bolt, or of a separate spring’s seat. A spring on the upper arm, or worked by a pushrod, is not covered.';
 const TOP_MOUNT =
   'Use the center of the coilover’s upper bolt, or of a separate spring’s top seat.';
 const RATIO = 'Motion ratio = spring shortening ÷ contact patch rise, at this position';
@@ -58,7 +59,7 @@ const linkageHelp = {
     `${CENTER} ${ROLL_CENTER}`,
     `Roll centers are at ${HEIGHTS}`,
   ),
-  axle: trackAxleHelp,
+  axle: endHelp,
   trackMm: trackHelp(
     'The contact patch is half the track from the centerline, and moves with the upright.',
   ),
@@ -139,7 +140,7 @@ export const wishboneHelp = {
   upperOuterYMm: across('upper ball joint', BALL, '30–90 mm (1–3.5 in) less than the lower one.'),
   upperOuterZMm: above('upper ball joint', BALL, '350–750 mm (14–30 in).'),
   springMount: topic(
-    'Choose On the lower arm to get the motion ratio and length of a spring or coilover from its two mounts. It moves no joint. A spring on the upper arm, or worked by a pushrod, is not covered.',
+    'A spring or coilover on the lower arm gets its motion ratio and length from its two mounts. A spring on the upper arm, or worked by a pushrod, is not covered.',
     RATIO,
     'Most double wishbones carry the spring on the lower arm.',
   ),

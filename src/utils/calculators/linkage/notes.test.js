@@ -1,5 +1,5 @@
 import {calculatorById} from '..';
-import {startEntries} from '../../engine/entries';
+import {formOf} from '../../testing/forms';
 
 const notesOf = (id, inputs) => calculatorById(id).outcome(inputs).notes;
 const SPRING = {springMount: 'lower'};
@@ -41,12 +41,12 @@ test.each([
 describe.each(['wishbone', 'strut', 'steering'])('the example %s', id => {
   test.each(['car', 'truck', 'motorcycle', 'boat'])('of a %s fits any track', vehicleType => {
     for (const system of ['metric', 'english']) {
-      for (const vehicle of [{}, {trackMm: 800}, {trackMm: 1350}, {trackMm: 2100}]) {
-        const resolve = ({examples}) => ({...examples, ...SPRING, ...vehicle});
-        const inputs = resolve(startEntries(calculatorById(id), {system, vehicleType, resolve}));
+      for (const track of [undefined, 800, 1350, 2100]) {
+        const vehicle = {type: vehicleType, trackFrontMm: track, trackRearMm: track};
+        const {inputs, sheet} = formOf(id, {system, vehicle}).open('spring');
         const {status, notes, graphs} = calculatorById(id).outcome(inputs);
         expect({status, notes}).toEqual({status: 'ok', notes: []});
-        for (const {variable, min, max} of graphs()) {
+        for (const {variable, min, max} of graphs(sheet.question.id)) {
           expect([min, max].map(calculatorById(id).vary(inputs, variable))).not.toContain(
             undefined,
           );

@@ -20,6 +20,7 @@ const instantCenter = {infinity: 'IC at infinity'};
 const headline = {
   ...place(ROLL, 'Roll center height', HEIGHTS),
   ...rollCenter,
+  offers: 'rollCenter',
   solveBy: ['lowerInnerZMm', 'lowerOuterZMm'],
 } as const;
 
@@ -54,7 +55,7 @@ export const linkageResults = {
 
 export const motionRatio = {
   label: 'Motion ratio',
-  quantity: 'number',
+  quantity: 'ratio',
   usual: [0.2, 1.3],
   group: 'Spring',
   offers: 'motionRatio',
@@ -63,12 +64,11 @@ export const motionRatio = {
 export const springResults = {
   motionRatio: {
     ...motionRatio,
-    pinned: true,
     missing: 'The spring’s two mounts are at one point',
     solveBy: ['springArmYMm', 'springTopYMm'],
   },
   springLengthMm: {
-    label: 'Spring length, mount to mount',
+    label: 'Spring’s length',
     quantity: 'length',
     usual: [120, 1200],
     group: 'Spring',

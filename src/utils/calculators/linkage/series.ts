@@ -1,11 +1,20 @@
 // The path near one pose, as power series in the patch's rise t: its slide x, and the sine s and
-// cosine 1 + c of its turn. Take a link with its line n, moment m, body joint at p from the patch,
-// and upright joint at b. It keeps its length while
+// cosine 1 + c of its turn. Measured from the patch, a link runs from p on the body to b on the
+// upright, along n = b − p, with the moment m = p × n. The move carries b to
+//
+//   b′ = (x, t) + (1 + c)·b + s·(−by, bx).
+//
+// The link keeps its length while (|b′ − p|² − |n|²)/2 = 0. Multiply that out, and use
+// (1 + c)² + s² = 1, which says that turning leaves |b| alone:
 //
 //   nx·x + ny·t + m·s + (x² + t²)/2 − (p·b)·c + bx·(c·x + s·t) + by·(c·t − s·x) = 0.
 //
-// A strut has n for b, and no squares. Each power of t enters the first three terms linearly, and
-// the rest through lower powers only, so the two links give one order after another.
+// A strut instead keeps its top mount p on its axis, whose unit normal n turns with the upright:
+// n′·(p − (x, t)) stays as it is. That gives the same equation with n for b, and with no squares.
+//
+// Now put in x = x1·t + x2·t² + …, and likewise s and c. The terms in t give the pose's own rates.
+// Each higher power enters the first three terms linearly, and the rest through lower powers only.
+// So the two links are two linear equations for each order's x and s, always with one determinant.
 import type {Joints, Pose} from './upright';
 
 /** The terms in t², t³ and t⁴. Those in t are the pose's own rates. */

@@ -1,19 +1,17 @@
 import {broken, note, withFix} from '../../engine/definition';
 import type {Load} from './formula';
-import {wheelLoad, wheelShareKg} from './formula';
+import {isByEnd, wheelLoad, wheelShareKg} from './formula';
+
+/** `shareKg` is what a scale under the wheel reads. */
+export const checkUnsprung = (unsprungMassKg: number, shareKg: number) =>
+  unsprungMassKg >= shareKg * (1 - 1e-12)
+    ? broken('unsprungMassKg', 'Must be less than a wheel’s share of the mass, {0}', shareKg)
+    : undefined;
 
 /** The rule that the load breaks, if any. `cornerKg` is as for `wheelLoad`. */
 export function checkLoad(load: Load, cornerKg: number | '') {
-  if (load.massFrom !== 'corner') {
-    const shareKg = wheelShareKg(load);
-    if (load.unsprungMassKg >= shareKg * (1 - 1e-12)) {
-      return broken(
-        'unsprungMassKg',
-        'Must be less than this wheel’s share of the mass, {0}',
-        shareKg,
-      );
-    }
-  }
+  const tooHeavy = isByEnd(load) && checkUnsprung(load.unsprungMassKg, wheelShareKg(load));
+  if (tooHeavy) return tooHeavy;
   const loaded = wheelLoad(load, cornerKg);
   return loaded && loaded.fullKg <= loaded.presentKg * 1e-12
     ? broken('addedLoadKg', 'In that place, this load would lift this end off its springs')
@@ -40,10 +38,10 @@ export const loadNotes = (load: Load) => [
     withFix(
       note(
         'addedBehindAxleMm',
-        'A rider sits ahead of the rear axle, which is negative here',
-        -load.addedBehindAxleMm,
+        'This is behind the rear axle, and a rider sits ahead of it',
+        load.addedBehindAxleMm,
       ),
-      'Use {0}',
+      'Put it {0} ahead',
       {addedBehindAxleMm: -load.addedBehindAxleMm},
     ),
 ];

@@ -1,4 +1,4 @@
-import type {VehicleType} from '../../../types/records';
+import type {VehicleType} from '../../../types/field';
 import {arrow, callout, coordinate, joint, length, part, view} from '../../drawing/items';
 import {band, circle, ground, tireFromSide} from '../../drawing/parts';
 import {rectangle} from '../../geometry/plane';
@@ -6,7 +6,7 @@ import {isPlaced} from './fields';
 import type {Load} from './formula';
 
 /** The vehicle from its left side, with the rear axle at x = 0. Undefined with no load to place. */
-export function loadView(load: Load, vehicleType?: VehicleType) {
+export function loadView(load: Load, vehicleType: VehicleType) {
   if (!isPlaced(load)) return undefined;
   const {wheelbaseMm, addedBehindAxleMm: x} = load;
   const isBike = load.wheelsOnAxle === 1;
@@ -39,7 +39,10 @@ export function loadView(load: Load, vehicleType?: VehicleType) {
     isBike ? bike : deck(foremost),
     part('steel', outline),
     !isBike && arrow('Front', at(foremost, 3.7), 180),
-    coordinate('addedBehindAxleMm', crate, 'x', {datum: 'behind the rear axle', name: 'Place'}),
+    coordinate('addedBehindAxleMm', crate, 'x', {
+      datum: `${vehicleType === 'motorcycle' ? 'ahead of' : 'behind'} the rear axle`,
+      name: 'Place',
+    }),
     length('wheelbaseMm', at(front.x, 0), at(0, 0), {
       side: 'below',
       datum: vehicleType === 'boat' ? 'from the hitch' : 'between the axles',

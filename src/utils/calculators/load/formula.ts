@@ -1,7 +1,8 @@
 // The sprung mass on one wheel, from a typed corner mass, a scale reading or the whole vehicle.
 
 export interface Load {
-  readonly massFrom: 'vehicle' | 'axle' | 'corner';
+  /** With `corner` and `sag`, the calculator supplies the sprung mass on this wheel. */
+  readonly massFrom: 'vehicle' | 'axle' | 'corner' | 'sag';
   readonly axleMassKg: number;
   readonly massKg: number;
   readonly frontWeightPct: number;
@@ -23,6 +24,9 @@ export interface WheelLoad {
   readonly hasAdded: boolean;
 }
 
+export const isByEnd = ({massFrom}: Pick<Load, 'massFrom'>) =>
+  massFrom === 'vehicle' || massFrom === 'axle';
+
 /** What a scale under this wheel would read, before the added load. Not for `corner`. */
 export function wheelShareKg(load: Load): number {
   const endPct = load.axle === 'front' ? load.frontWeightPct : 100 - load.frontWeightPct;
@@ -31,7 +35,13 @@ export function wheelShareKg(load: Load): number {
 }
 
 /** Moments about the other axle: the rear takes 1 + x/wheelbase, and the front −x/wheelbase. */
-function addedShare({massFrom, axle, addedBehindAxleMm, wheelbaseMm, wheelsOnAxle}: Load): number {
+export function addedShare({
+  massFrom,
+  axle,
+  addedBehindAxleMm,
+  wheelbaseMm,
+  wheelsOnAxle,
+}: Load): number {
   if (massFrom === 'corner') return 1;
   const overhang = addedBehindAxleMm / wheelbaseMm;
   return (axle === 'rear' ? 1 + overhang : -overhang) / wheelsOnAxle;

@@ -10,7 +10,7 @@ export const CORNER_MASSES =
 
 export const loadHelp = {
   massFrom: topic(
-    'Choose Whole vehicle to work from total mass and weight split, This axle if you have put one end on a scale, or This corner if you already know the sprung mass on this wheel.',
+    'Choose Vehicle to work from total mass and weight split, Axle if you have put one end on a scale, or Corner if you already know the sprung mass on this wheel.',
     PRESENT,
     CORNER_MASSES,
   ),
@@ -45,19 +45,19 @@ export const loadHelp = {
     '30–55 kg (65–120 lb) with independent suspension, 60–120 kg with a driven solid axle, 25–50 kg on a trailer, and 12–25 kg on a motorcycle.',
   ),
   addedLoadKg: topic(
-    'A rider, cargo or a trailer’s tongue that is not yet in the mass above. Results are then with it on board. With This corner, type only the part that rests on this wheel.',
+    'A rider, cargo or a trailer’s tongue that is not yet in the mass above. Results are then with it on board.',
     SHARES,
     '60–120 kg (130–265 lb) for a rider in gear, and 100–500 kg (220–1,100 lb) for a trailer’s tongue.',
   ),
   addedBehindAxleMm: topic(
     'x, the level distance from the rear axle back to the middle of the added load, or to the hitch ball. It is negative for a load ahead of that axle, and is from the rear axle even for a front spring.',
     SHARES,
-    '1,000–1,500 mm (40–60 in) for a pickup’s hitch, and −350 to −600 mm (−14 to −24 in) for a rider.',
+    '1,000–1,500 mm (40–60 in) for a pickup’s hitch.',
   ),
   wheelbaseMm: topic(
-    'The distance between the front and rear wheel centers. A trailer’s runs from the hitch ball to its axle, or to the middle of its axles.',
+    'The distance between the front and rear wheel centers.',
     SHARES,
-    '2,300–3,000 mm (90–118 in) for cars, up to 4,000 mm (157 in) for pickups, 1,350–1,700 mm (53–67 in) for motorcycles, and 3,000–6,000 mm (118–236 in) for boat trailers.',
+    '2,300–3,000 mm (90–118 in) for cars, up to 4,000 mm (157 in) for pickups, and 1,350–1,700 mm (53–67 in) for motorcycles.',
   ),
   cornerMassKg: topic(
     'The mass that this wheel’s springs hold up, with its share of any added load.',

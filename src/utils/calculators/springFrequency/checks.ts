@@ -1,10 +1,12 @@
 import type {Values} from '../../../types/definition';
 import {allBroken, broken, note, withFix} from '../../engine/definition';
 import {SAME_POINT_MM} from '../../geometry/plane';
+import {GRAVITY} from '../../units/units';
 import {motionRatioNote} from '../commonFields';
 import {checkLoad, loadNotes} from '../load/checks';
+import {isByEnd} from '../load/formula';
 import type {fields} from './fields';
-import {isFork} from './fields';
+import {isFork, USUAL_SAG_MM} from './fields';
 import type {CornerModel} from './formula';
 
 type Corner = Values<typeof fields>;
@@ -14,8 +16,16 @@ const checkTargets = ({targetSagMm, targetFreeSagMm}: Corner) =>
     ? broken('targetFreeSagMm', 'Must be less than the target sag, {0}', targetSagMm)
     : undefined;
 
+const checkSags = ({measuredSagMm, measuredFreeSagMm}: Corner) =>
+  measuredFreeSagMm !== '' && measuredFreeSagMm >= measuredSagMm - SAME_POINT_MM
+    ? broken('measuredFreeSagMm', 'Must be less than the measured sag, {0}', measuredSagMm)
+    : undefined;
+
 export const check = (corner: Corner) =>
-  allBroken([checkLoad(corner, corner.sprungCornerMassKg), checkTargets(corner)]);
+  allBroken([
+    corner.massFrom === 'sag' ? checkSags(corner) : checkLoad(corner, corner.sprungCornerMassKg),
+    checkTargets(corner),
+  ]);
 
 /** No spring or fork leans farther than this, so a larger angle was taken from level. */
 const MOST_LEAN_DEG = 60;
@@ -28,10 +38,10 @@ const fromLevel = <Key extends 'rakeDeg' | 'springAngleDeg'>(key: Key, degrees: 
 const forkNotes = ({massFrom, axle, wheelsOnAxle, rakeDeg}: Corner) => [
   rakeDeg > MOST_LEAN_DEG &&
     withFix(fromLevel('rakeDeg', rakeDeg), 'Use {0}', {rakeDeg: 90 - rakeDeg}),
-  massFrom !== 'corner' &&
+  isByEnd({massFrom}) &&
     axle === 'rear' &&
     withFix(note('axle', 'A fork is at the front'), 'Use Front', {axle: 'front'}),
-  massFrom !== 'corner' &&
+  isByEnd({massFrom}) &&
     wheelsOnAxle !== 1 &&
     withFix(note('wheelsOnAxle', 'A fork holds one wheel'), 'Use One', {wheelsOnAxle: 1}),
 ];
@@ -50,22 +60,52 @@ const leverNotes = ({motionRatio, springArmMm, wheelArmMm, springAngleDeg}: Corn
     }),
 ];
 
-function resultNotes({sagMm, preloadNeededMm = 0, springNeededNPerMm}: CornerModel['results']) {
+/** Springs are sold in kg/mm too, and that number in a N/mm box sags ten times too far. */
+function sagNote({springRateNPerMm}: Corner, sagMm: number) {
+  const message =
+    'The suspension would sag {0}, which is more than any travels. Check the rate and its unit';
+  const plain = note(
+    'springRateNPerMm',
+    message,
+    {value: sagMm, quantity: 'length', isRough: true},
+    springRateNPerMm * GRAVITY,
+  );
+  return (
+    sagMm > USUAL_SAG_MM[1] &&
+    withFix(plain, 'Read it as kg/mm: {1}', {springRateNPerMm: springRateNPerMm * GRAVITY})
+  );
+}
+
+function resultNotes(corner: Corner, results: CornerModel['results']) {
+  const {sagMm, preloadNeededMm = 0, springNeededNPerMm, freeSagAfterMm} = results;
   const tooStiff = springNeededNPerMm
     ? 'The spring for these two sags is too stiff for them, even with no preload. Ask for less free sag'
     : 'The spring is too stiff for that sag, even with no preload. Fit a softer one';
+  const tooSoft =
+    'The spring is too soft: that preload tops it out without the load. Add a target free sag, to find the spring';
+  const advice =
+    preloadNeededMm < -SAME_POINT_MM
+      ? tooStiff
+      : freeSagAfterMm === 0 && corner.targetFreeSagMm !== 0 && tooSoft;
   return [
     sagMm === 0 &&
       note('preloadMm', 'This much preload holds the suspension topped out, so it does not sag'),
-    // The result is pinned without its note, so the box says it too.
-    ...(preloadNeededMm < 0
-      ? [note('targetSagMm', tooStiff), note('preloadNeededMm', tooStiff)]
-      : []),
+    advice && note('preloadNeededMm', advice),
+    advice && note('targetSagMm', advice),
   ];
 }
 
-export const notes = (corner: Corner, model: CornerModel | undefined) => [
-  ...(isFork(corner) ? forkNotes(corner) : leverNotes(corner)),
-  ...loadNotes(corner),
-  ...(model ? resultNotes(model.results) : []),
-];
+export function notes(corner: Corner, model: CornerModel | undefined) {
+  const slips = [
+    ...(isFork(corner) ? forkNotes(corner) : leverNotes(corner)),
+    ...loadNotes(corner),
+  ];
+  if (!model) return slips;
+  // Any of those slips would explain a sag that is far too great.
+  const isUnexplained = corner.massFrom !== 'sag' && !slips.some(Boolean);
+  return [
+    ...slips,
+    isUnexplained && sagNote(corner, model.results.sagMm),
+    ...resultNotes(corner, model.results),
+  ];
+}

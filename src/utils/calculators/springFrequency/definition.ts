@@ -1,15 +1,14 @@
-import type {Adaptations} from '../../../types/definition';
-import type {VehicleType} from '../../../types/records';
 import {defineCalculator} from '../../engine/defineCalculator';
-import {MORE} from '../../engine/fields';
+import {on} from '../../engine/definition';
 import {USUAL} from '../commonFields';
-import {loadAdaptations, loadEnd, USUAL_CORNER_KG} from '../load/fields';
+import {ADDED_LOAD_KEYS, PRESENT_LOAD_KEYS, USUAL_CORNER_KG} from '../load/fields';
 import {check, notes} from './checks';
 import {drawCorner} from './drawing';
-import type {Typed} from './fields';
-import {examples, fields, isFork, shown, USUAL_SAG_MM} from './fields';
+import {examples, fields, hasAdded, isFork, isWeighedBySag, shown, USUAL_SAG_MM} from './fields';
 import {solveCorner} from './formula';
+import {graphs} from './graphs';
 import {help} from './help';
+import {adapt, hasTarget} from './wording';
 
 const rate = (label: string, group: string) =>
   ({label, quantity: 'rate', usual: USUAL.rateNPerMm, group}) as const;
@@ -25,51 +24,24 @@ const sag = (label: string) =>
 
 const bySpring = ['springRateNPerMm'] as const;
 
-/** A motorcycle is set up by its rider's sag, so those fields leave the fold. */
-const inSightOnABike = (_: Typed, vehicleType: VehicleType | undefined) =>
-  vehicleType === 'motorcycle' ? {fold: undefined} : undefined;
+const ADVICE = 'For your targets';
+const TOO_STIFF = 'The spring is too stiff for that sag';
 
-const alsoInSight =
-  (key: 'addedLoadKg' | 'addedBehindAxleMm' | 'wheelbaseMm') =>
-  (corner: Typed, vehicleType: VehicleType | undefined) => ({
-    ...loadAdaptations[key](corner, vehicleType),
-    ...inSightOnABike(corner, vehicleType),
-  });
-
-const adapt: Adaptations<
-  typeof fields,
-  'sagMm' | 'springNeededNPerMm' | 'preloadNeededMm' | 'springRollNmPerDeg'
-> = {
-  ...loadAdaptations,
-  addedLoadKg: alsoInSight('addedLoadKg'),
-  addedBehindAxleMm: alsoInSight('addedBehindAxleMm'),
-  wheelbaseMm: alsoInSight('wheelbaseMm'),
-  targetSagMm: inSightOnABike,
-  targetFreeSagMm: inSightOnABike,
-  springsPerWheel: (corner, vehicleType) =>
-    isFork(corner) ? {fold: undefined} : inSightOnABike(corner, vehicleType),
-  springAngleDeg: ({ratioFrom}) =>
-    ({
-      measured: {fold: MORE, hint: 'Leave 0 if you measured the ratio'},
-      solidAxle: {fold: MORE},
-      arm: undefined,
-      fork: undefined,
-    })[ratioFrom],
-  motionRatio: () => ({includes: ['springAngleDeg']}),
-  springRollNmPerDeg: (_, vehicleType) =>
-    vehicleType === 'motorcycle' ? {missing: 'A motorcycle has none'} : undefined,
-  sagMm: corner => (isFork(corner) ? {label: 'Sag along the fork'} : undefined),
-  springNeededNPerMm: ({secondSpringNPerMm}) =>
-    secondSpringNPerMm === '' ? undefined : {label: 'Combined rate needed'},
-  preloadNeededMm: ({targetFreeSagMm}) =>
-    targetFreeSagMm === '' ? undefined : {label: 'Preload on that spring'},
-};
+const LEVERS = [
+  'motionRatio',
+  'springArmMm',
+  'wheelArmMm',
+  'springSpacingMm',
+  'rakeDeg',
+  'springAngleDeg',
+] as const;
 
 export const springFrequency = defineCalculator(fields, {
   id: 'springFrequency',
   title: 'Rates and frequency',
   summary: 'Wheel rate, natural frequency, sag and preload',
   group: 'Frequencies',
+  end: {part: 'springs'},
   prepare: check,
   solve: solveCorner,
   results: {
@@ -80,8 +52,7 @@ export const springFrequency = defineCalculator(fields, {
       solveBy: bySpring,
     },
     springNeededNPerMm: {
-      ...rate('Spring needed', 'For your targets'),
-      pinned: true,
+      ...rate('Spring needed', ADVICE),
       missing: 'The added load puts no weight on this wheel. Check its place',
       solveBy: ['targetFreeSagMm'],
     },
@@ -89,15 +60,26 @@ export const springFrequency = defineCalculator(fields, {
       label: 'Preload needed',
       quantity: 'length',
       usual: [-100, 250],
-      group: 'For your targets',
+      group: ADVICE,
       signed: true,
-      pinned: true,
       solveBy: bySpring,
+    },
+    freeSagAfterMm: {
+      ...sag('Free sag with that preload'),
+      usual: [0, 400],
+      group: ADVICE,
+      missing: TOO_STIFF,
+    },
+    springTravelNeededMm: {
+      ...sag('Spring travel to order'),
+      usual: [15, 600],
+      group: ADVICE,
+      missing: TOO_STIFF,
     },
     wheelRateNPerMm: {...rate('Wheel rate', 'Rates'), solveBy: bySpring},
     effectiveRatio: {
       label: 'Effective motion ratio',
-      quantity: 'number',
+      quantity: 'ratio',
       usual: [0.2, 1.6],
       group: 'Rates',
     },
@@ -138,40 +120,61 @@ export const springFrequency = defineCalculator(fields, {
   },
   shown,
   adapt,
-  end: loadEnd,
+  sections: {
+    part: {
+      title: 'The spring and what it carries',
+      keys: (corner, vehicleType) => [
+        'axle',
+        'springRateNPerMm',
+        'ratioFrom',
+        ...LEVERS,
+        (vehicleType === 'motorcycle' || isFork(corner)) && 'springsPerWheel',
+        'massFrom',
+        'sprungCornerMassKg',
+        ...PRESENT_LOAD_KEYS,
+        isWeighedBySag(corner) && 'preloadMm',
+        'measuredSagMm',
+        'measuredFreeSagMm',
+      ],
+      readout: () => ['frequencyHz', 'wheelRateNPerMm'],
+    },
+    sag: {
+      title: 'Which spring and preload give a sag?',
+      keys: ['preloadMm', ...ADDED_LOAD_KEYS, 'targetSagMm', 'targetFreeSagMm', 'bumpTravelMm'],
+      readout(corner) {
+        if (!hasTarget(corner)) return ['sagMm', hasAdded(corner) && 'freeSagMm'];
+        return corner.targetFreeSagMm === ''
+          ? ['preloadNeededMm', hasAdded(corner) && 'freeSagAfterMm']
+          : ['springNeededNPerMm', 'preloadNeededMm'];
+      },
+      isAnswered: corner => hasTarget(corner) || hasAdded(corner),
+    },
+  },
+  implies: [
+    {tap: {ratioFrom: 'fork'}, sets: {axle: 'front', wheelsOnAxle: 1}},
+    {tap: {axle: 'front'}, when: on('motorcycle'), sets: {ratioFrom: 'fork'}},
+    {tap: {axle: 'rear'}, when: isFork, sets: {ratioFrom: 'measured'}},
+  ],
+  // The sags were read on this spring, preload and leverage.
+  held: corner =>
+    isWeighedBySag(corner)
+      ? ['springRateNPerMm', 'secondSpringNPerMm', 'springsPerWheel', 'preloadMm', ...LEVERS]
+      : [],
+  describe: (corner, say) =>
+    [
+      corner.springsPerWheel !== 1 && `${say('springsPerWheel')} ×`,
+      say('springRateNPerMm'),
+      corner.secondSpringNPerMm !== '' && `under ${say('secondSpringNPerMm')}`,
+    ]
+      .filter(Boolean)
+      .join(' '),
   examples,
   notes,
   cautions: ({secondSpringNPerMm}) => [
     secondSpringNPerMm !== '' &&
       'The combined rate holds until one spring closes up or meets its stop. Leave out a helper that is flat at ride height.',
   ],
-  graphs: ({springRateNPerMm, preloadMm, addedLoadKg}) => [
-    {
-      label: 'By spring rate',
-      result: 'frequencyHz',
-      variable: 'springRateNPerMm',
-      min: springRateNPerMm / 2,
-      max: springRateNPerMm * 2,
-    },
-    {
-      label: 'Sag by preload',
-      result: 'sagMm',
-      variable: 'preloadMm',
-      min: 0,
-      max: Math.max(30, 2 * preloadMm),
-    },
-    ...(addedLoadKg === ''
-      ? []
-      : [
-          {
-            label: 'Sag by added load',
-            result: 'sagMm',
-            variable: 'addedLoadKg',
-            min: addedLoadKg / 10,
-            max: 1.5 * addedLoadKg,
-          } as const,
-        ]),
-  ],
+  graphs,
   draw: drawCorner,
   help,
 });

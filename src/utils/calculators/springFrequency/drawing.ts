@@ -1,9 +1,10 @@
 import type {Point} from '../../../types/diagram';
-import type {VehicleType} from '../../../types/records';
+import type {VehicleType} from '../../../types/field';
 import {angle, callout, closeUp, diagram, joint, length, part, view} from '../../drawing/items';
 import {band, ground, tireEdgeOn, tireFromSide} from '../../drawing/parts';
 import {mirrored, polar} from '../../geometry/plane';
 import {loadView} from '../load/drawing';
+import {isByEnd} from '../load/formula';
 import {
   lean,
   mirroredSpring,
@@ -57,8 +58,8 @@ function pairOfTires(trackMm: number) {
 function independent(corner: SprungCorner) {
   const givenMm = corner.trackMm || NOMINAL.trackMm;
   const armMm = corner.ratioFrom === 'arm' ? corner.wheelArmMm : 0.33 * givenMm;
-  // A long trailing arm is drawn as if it ran across, so the wheels make room for it.
-  const {radius, hub, parts} = pairOfTires(Math.max(givenMm, 2.6 * armMm));
+  // A long trailing arm is drawn as if it ran across, so wheels that have no track make room for it.
+  const {radius, hub, parts} = pairOfTires(corner.trackMm || Math.max(givenMm, 2.6 * armMm));
   const ball = {x: hub.x - 0.45 * radius, y: 0.6 * radius};
   const pivot = {x: ball.x - armMm, y: ball.y};
   const arm = sprungArm(corner, pivot, armMm, 1.35 * radius);
@@ -156,16 +157,16 @@ function fork(corner: SprungCorner) {
   ]);
 }
 
-function suspension(corner: SprungCorner, vehicleType: VehicleType | undefined) {
+function suspension(corner: SprungCorner, vehicleType: VehicleType) {
   if (corner.ratioFrom === 'fork') return {name: 'A fork', shown: fork(corner)};
   if (corner.ratioFrom === 'solidAxle') return {name: 'A solid axle', shown: solidAxle(corner)};
   // A typed corner mass does not say how many wheels there are.
-  return corner.wheelsOnAxle === 1 || (vehicleType === 'motorcycle' && corner.massFrom === 'corner')
+  return corner.wheelsOnAxle === 1 || (vehicleType === 'motorcycle' && !isByEnd(corner))
     ? {name: 'A swingarm', shown: swingarm(corner)}
     : {name: 'An arm', shown: independent(corner)};
 }
 
-export function drawCorner(corner: SprungCorner, _: CornerModel, vehicleType?: VehicleType) {
+export function drawCorner(corner: SprungCorner, _: CornerModel, vehicleType: VehicleType) {
   const {name, shown} = suspension(corner, vehicleType);
   return diagram(`${name} with its spring and wheel`, [shown, loadView(corner, vehicleType)]);
 }

@@ -66,18 +66,33 @@ export function sagDimensions(
   radiusMm: number,
   droopDeg = -UP_DEG,
 ) {
-  const loadedMm = corner.targetSagMm || NOMINAL_SAG_MM;
+  const measuredMm = corner.massFrom === 'sag' ? corner.measuredSagMm : undefined;
+  const loadedMm = measuredMm ?? (corner.targetSagMm || NOMINAL_SAG_MM);
   const hanging = polar(hub, loadedMm, droopDeg);
-  const free = polar(hanging, -(corner.targetFreeSagMm || loadedMm / 3), droopDeg);
-  const datum = 'up from full droop';
+  const sag = <const Key extends string>(key: Key, name: string, sagMm: number) =>
+    length(key, hanging, polar(hanging, -sagMm, droopDeg), {
+      name,
+      datum: 'up from full droop',
+      axis: sagMm > 0 ? undefined : 'y',
+    });
+  const free = (sagMm: number | '') => (sagMm === '' ? loadedMm / 3 : sagMm);
+  const bumpMm = corner.bumpTravelMm || NOMINAL_SAG_MM;
+  const dimensions = [
+    sag('measuredSagMm', 'Sag', loadedMm),
+    sag('measuredFreeSagMm', 'Free sag', free(corner.measuredFreeSagMm)),
+    sag('targetSagMm', 'Target sag', corner.targetSagMm || loadedMm),
+    sag('targetFreeSagMm', 'Target free sag', free(corner.targetFreeSagMm)),
+    length('bumpTravelMm', hub, polar(hub, -bumpMm, droopDeg), {
+      name: 'Bump',
+      datum: 'up to the bump stop',
+    }),
+  ];
   return [
     joint(hub),
-
-    length('targetSagMm', hanging, hub, {datum, name: 'Sag'}),
-    length('targetFreeSagMm', hanging, free, {datum, name: 'Free sag'}),
+    dimensions,
     closeUp(
-      ['targetSagMm', 'targetFreeSagMm'],
-      rectangle(between(hub, hanging), radiusMm, radiusMm + loadedMm),
+      dimensions.map(({key}) => key),
+      rectangle(hub, radiusMm, radiusMm + 2 * Math.max(loadedMm, bumpMm)),
     ),
   ];
 }

@@ -1,25 +1,9 @@
 import type {Shown, Unchecked} from '../../../types/definition';
-import type {VehicleType} from '../../../types/records';
-import {
-  angle,
-  choice,
-  count,
-  mass,
-  MORE,
-  optional,
-  rate,
-  size,
-  sizeOrZero,
-} from '../../engine/fields';
+import type {VehicleType} from '../../../types/field';
+import {angle, choice, count, mass, optional, rate, size, sizeOrZero} from '../../engine/fields';
 import {motionRatio, track, USUAL} from '../commonFields';
-import {loadExamples} from '../load/examples';
-import {
-  addedLoadFields,
-  loadShown,
-  massFromChoice,
-  presentLoadFields,
-  USUAL_CORNER_KG,
-} from '../load/fields';
+import {loadExamples, twoDigits} from '../load/examples';
+import {loadFields, loadShown, MASS_FROM, USUAL_CORNER_KG} from '../load/fields';
 
 export const USUAL_SAG_MM = [3, 400] as const;
 
@@ -30,11 +14,11 @@ export const fields = {
   }),
   ratioFrom: choice('Motion ratio from', [
     {value: 'measured', label: 'Known'},
-    {value: 'arm', label: 'Arm lengths'},
-    {value: 'solidAxle', label: 'Solid axle'},
-    {value: 'fork', label: 'Fork'},
+    {value: 'arm', label: 'Arms'},
+    {value: 'solidAxle', label: 'Solid axle', fits: ['car', 'truck', 'boat']},
+    {value: 'fork', label: 'Fork', fits: ['motorcycle']},
   ]),
-  motionRatio: motionRatio('Spring', 0.8, {accepts: 'motionRatio'}),
+  motionRatio: motionRatio('Spring', 0.8, {accepts: 'motionRatio', includes: ['springAngleDeg']}),
   springArmMm: size('Pivot to spring', 280, [50, 1200], {
     hint: 'Along the arm, to the spring’s mount',
   }),
@@ -50,7 +34,6 @@ export const fields = {
     hint: 'From the way that its mount travels',
   }),
   springsPerWheel: count(1, 4)('Springs per wheel', 1, [1, 4], {
-    fold: MORE,
     standard: true,
     hint: 'Twin shocks and most forks have 2',
   }),
@@ -58,34 +41,41 @@ export const fields = {
     standard: true,
     hint: 'Spring compression with the wheel hanging',
   }),
-  massFrom: massFromChoice('vehicle'),
+  massFrom: choice('Mass known from', [...MASS_FROM, {value: 'sag', label: 'Sag'}]),
   sprungCornerMassKg: mass('Sprung corner mass', 300, USUAL_CORNER_KG, {
     hint: 'The scale reading, less the unsprung mass',
   }),
-  ...presentLoadFields('front'),
-  ...addedLoadFields({fold: MORE}),
+  ...loadFields('front'),
+  measuredSagMm: size('Measured sag', 80, USUAL_SAG_MM, {
+    hint: 'From the wheel hanging to fully loaded, on the spring and preload above',
+  }),
+  measuredFreeSagMm: optional(
+    size('Measured free sag', '', [1, 300], {hint: 'The same without the rider or the load'}),
+  ),
+  bumpTravelMm: optional(
+    size('Bump travel', '', [15, 400], {
+      hint: 'From ride height to the bump stop. Gives the travel to order',
+    }),
+  ),
   targetSagMm: optional(
     size('Target sag', '', USUAL_SAG_MM, {
-      fold: MORE,
-      hint: 'Fully loaded. Gives the preload for it',
+      hint: 'Fully loaded: usually a quarter to a third of the wheel’s travel',
     }),
   ),
   targetFreeSagMm: optional(
     sizeOrZero('Target free sag', '', [0, 300], {
-      fold: MORE,
-      hint: 'Without the added load. Gives the spring for both',
+      hint: 'Without the added load: usually a tenth to a fifth of the wheel’s travel',
     }),
   ),
-  trackMm: optional({...track, fold: MORE, hint: 'Between tire centers. Adds the roll stiffness'}),
+  trackMm: optional({...track, hint: 'Between tire centers. Adds the roll stiffness'}),
   secondSpringNPerMm: optional(
     rate('Second spring', '', USUAL.rateNPerMm, {
-      fold: MORE,
       hint: 'Stacked on the first, end to end',
       accepts: 'springRate',
     }),
   ),
   tireRateNPerMm: optional(
-    rate('Tire rate', '', [40, 3000], {fold: MORE, hint: 'Adds the ride rate and ride frequency'}),
+    rate('Tire rate', '', USUAL.tireNPerMm, {hint: 'Adds the ride rate and ride frequency'}),
   ),
 };
 
@@ -94,6 +84,10 @@ export type Typed = Unchecked<typeof fields>;
 const isArm = ({ratioFrom}: Typed) => ratioFrom === 'arm';
 const isMeasured = ({ratioFrom}: Typed) => ratioFrom === 'measured';
 export const isFork = ({ratioFrom}: Pick<Typed, 'ratioFrom'>) => ratioFrom === 'fork';
+
+export const isWeighedBySag = ({massFrom}: Typed) => massFrom === 'sag';
+export const hasAdded = (corner: Typed) =>
+  corner.addedLoadKg !== '' || corner.measuredFreeSagMm !== '';
 
 export const shown: Shown<typeof fields> = {
   ...loadShown,
@@ -104,41 +98,38 @@ export const shown: Shown<typeof fields> = {
   rakeDeg: isFork,
   springAngleDeg: corner => !isFork(corner),
   sprungCornerMassKg: ({massFrom}) => massFrom === 'corner',
-  targetFreeSagMm: ({targetSagMm, addedLoadKg}) => targetSagMm !== '' && addedLoadKg !== '',
+  addedLoadKg: corner => !isWeighedBySag(corner),
+  measuredSagMm: isWeighedBySag,
+  measuredFreeSagMm: isWeighedBySag,
+  targetFreeSagMm: corner => corner.targetSagMm !== '' && hasAdded(corner),
   trackMm: corner => (isArm(corner) || isMeasured(corner)) && corner.wheelsOnAxle !== 1,
 };
 
-const HEAVIEST_BIKE_KG = 600;
-
 // Model-written.
-const FORK = {springRateNPerMm: 9, springsPerWheel: 2, preloadMm: 15};
-const SHOCK = {springRateNPerMm: 90, motionRatio: 0.5, preloadMm: 10, wheelArmMm: 580};
+const FORK = {springRateNPerMm: 9, springsPerWheel: 2, preloadMm: 15, measuredSagMm: 40};
 const SPRINGS = {
-  car: {},
+  car: {springRateNPerMm: 50},
   truck: {springRateNPerMm: 110, motionRatio: 0.65, wheelArmMm: 430, springSpacingMm: 1100},
-  motorcycle: SHOCK,
+  motorcycle: {
+    springRateNPerMm: 90,
+    motionRatio: 0.5,
+    preloadMm: 10,
+    wheelArmMm: 580,
+    measuredSagMm: 35,
+  },
   boat: {springRateNPerMm: 110, springSpacingMm: 1300},
 };
 
-/** A Quick calc is a motorcycle's while it has a fork, and stays so once its one wheel has been weighed. */
-function typeOf(corner: Typed, known: Partial<Typed>): VehicleType {
-  const isWeighed = Number(known.massKg ?? known.axleMassKg) <= HEAVIEST_BIKE_KG;
-  return isFork(corner) || (corner.wheelsOnAxle === 1 && isWeighed) ? 'motorcycle' : 'car';
-}
-
-/** The track starts empty, so no sample is in the roll stiffness. */
-export function examples(
-  corner: Typed,
-  vehicleType: VehicleType | undefined,
-  known: Partial<Typed>,
-) {
-  const type = vehicleType ?? typeOf(corner, known);
-  const load = loadExamples(corner, type, known);
+/** The spring suits the wheel's load. The track starts empty, so no sample is in the roll stiffness. */
+export function examples(corner: Typed, vehicleType: VehicleType, known: Partial<Typed>) {
+  const load = loadExamples(corner, vehicleType, known);
+  const spring = isFork(corner) ? FORK : SPRINGS[vehicleType];
   const isBikeFront = vehicleType === 'motorcycle' && corner.axle === 'front';
   return {
     ...load.examples,
-    ...(isFork(corner) ? FORK : SPRINGS[type]),
-    ratioFrom: isBikeFront ? 'fork' : type === 'boat' ? 'solidAxle' : 'measured',
+    ...spring,
+    springRateNPerMm: twoDigits(load.burden * spring.springRateNPerMm),
+    ratioFrom: isBikeFront ? 'fork' : vehicleType === 'boat' ? 'solidAxle' : 'measured',
     sprungCornerMassKg: load.cornerKg,
     trackMm: '',
   } as const;

@@ -1,8 +1,8 @@
 // One undamped mass on linear springs, through a constant motion ratio.
-import {RADIANS_PER_DEGREE} from '../../geometry/plane';
+import {RADIANS_PER_DEGREE, SAME_POINT_MM} from '../../geometry/plane';
 import {GRAVITY} from '../../units/units';
 import type {Load} from '../load/formula';
-import {wheelLoad} from '../load/formula';
+import {isByEnd, wheelLoad} from '../load/formula';
 import {inSeries, naturalFrequencyHz, TO_NM_PER_DEG} from '../oscillation';
 
 export interface SprungCorner extends Load {
@@ -18,6 +18,9 @@ export interface SprungCorner extends Load {
   readonly rakeDeg: number;
   readonly springAngleDeg: number;
   readonly sprungCornerMassKg: number;
+  readonly measuredSagMm: number;
+  readonly measuredFreeSagMm: number | '';
+  readonly bumpTravelMm: number | '';
   readonly targetSagMm: number | '';
   readonly targetFreeSagMm: number | '';
   readonly tireRateNPerMm: number | '';
@@ -39,34 +42,80 @@ function effectiveRatio(corner: SprungCorner): number {
 
 /** In a roll φ each wheel, s/2 from the middle, moves φ·s/2, and pushes back on that same lever. */
 function rollStiffness(corner: SprungCorner, wheelRateNPerMm: number) {
-  const wheels = corner.massFrom === 'corner' ? 2 : corner.wheelsOnAxle;
+  const wheels = isByEnd(corner) ? corner.wheelsOnAxle : 2;
   if (corner.ratioFrom === 'fork' || wheels === 1) return undefined;
   const spanMm = corner.ratioFrom === 'solidAxle' ? corner.springSpacingMm : corner.trackMm;
   return spanMm === '' ? null : wheels * wheelRateNPerMm * (spanMm / 2) ** 2 * TO_NM_PER_DEG;
 }
 
-/** One spring: its rate, its force with and without the added load, and its travel per mm of sag. */
+/** One spring: its rate and preload, and its travel per mm of sag. */
 interface Spring {
   readonly rate: number;
-  readonly fullN: number;
-  readonly presentN: number;
+  readonly preloadMm: number;
   readonly perSag: number;
 }
 
-/** Each target gives force = rate × (preload + sag × S). Two of them fix both unknowns. */
-function forTargets({targetSagMm, targetFreeSagMm}: SprungCorner, spring: Spring) {
+/** The force in one spring, with and without the added load. */
+interface Forces {
+  readonly fullN: number;
+  readonly presentN: number;
+  readonly hasAdded: boolean;
+}
+
+/** Hooke's law: force = rate × (preload + sag × S). */
+const forceAt = ({rate, preloadMm, perSag}: Spring, sagMm: number) =>
+  rate * (preloadMm + sagMm * perSag);
+
+/** Nothing moves until the load is more than the preload's force. */
+const sagUnder = ({rate, preloadMm, perSag}: Spring, forceN: number) =>
+  Math.max(0, forceN / rate - preloadMm) / perSag;
+
+const compressionUnder = ({rate, preloadMm}: Spring, forceN: number) =>
+  Math.max(forceN / rate, preloadMm);
+
+/** A spring of known rate is a scale, so a measured sag weighs the corner. */
+function forcesOn(corner: SprungCorner, spring: Spring, newtonsPerKg: number): Forces {
+  if (corner.massFrom === 'sag') {
+    const {measuredSagMm, measuredFreeSagMm} = corner;
+    return {
+      fullN: forceAt(spring, measuredSagMm),
+      presentN: forceAt(spring, measuredFreeSagMm || measuredSagMm),
+      hasAdded: measuredFreeSagMm !== '',
+    };
+  }
+  const {presentKg, fullKg, hasAdded} = wheelLoad(corner, corner.sprungCornerMassKg);
+  return {fullN: fullKg * newtonsPerKg, presentN: presentKg * newtonsPerKg, hasAdded};
+}
+
+/** Each target is one case of Hooke's law. One fixes the preload, and two fix the rate as well. */
+function forTargets({targetSagMm, targetFreeSagMm}: SprungCorner, spring: Spring, forces: Forces) {
   if (targetSagMm === '') return undefined;
-  const {fullN, presentN, perSag} = spring;
-  const addedN = fullN - presentN;
+  const addedN = forces.fullN - forces.presentN;
   const needed =
     targetFreeSagMm === ''
       ? undefined
       : addedN > 0
-        ? addedN / ((targetSagMm - targetFreeSagMm) * perSag)
+        ? addedN / ((targetSagMm - targetFreeSagMm) * spring.perSag)
         : null;
+  const rate = needed ?? spring.rate;
+  return {needed, ...spring, rate, preloadMm: forces.fullN / rate - targetSagMm * spring.perSag};
+}
+
+/** Of the spring and preload that the targets ask for, or else of the present ones. */
+function adviceOf(corner: SprungCorner, present: Spring, forces: Forces) {
+  const targeted = forTargets(corner, present, forces);
+  const advised = targeted ?? present;
+  const ifPossible = (mm: number) => (advised.preloadMm < -SAME_POINT_MM ? null : mm);
+  const {bumpTravelMm} = corner;
   return {
-    springNeededNPerMm: needed,
-    preloadNeededMm: fullN / (needed ?? spring.rate) - targetSagMm * perSag,
+    springNeededNPerMm: targeted?.needed,
+    preloadNeededMm: targeted?.preloadMm,
+    freeSagAfterMm:
+      targeted && forces.hasAdded ? ifPossible(sagUnder(advised, forces.presentN)) : undefined,
+    springTravelNeededMm:
+      bumpTravelMm === ''
+        ? undefined
+        : ifPossible(compressionUnder(advised, forces.fullN) + bumpTravelMm * advised.perSag),
   };
 }
 
@@ -76,38 +125,39 @@ function withTire({tireRateNPerMm}: SprungCorner, wheelRateNPerMm: number, massK
   return {rideRateNPerMm, rideFrequencyHz: naturalFrequencyHz(rideRateNPerMm, massKg)};
 }
 
+/** By virtual work a spring's force is the wheel's ÷ R, so the wheel's rate is the spring's × R². */
 export function solveCorner(corner: SprungCorner) {
   const {springRateNPerMm, secondSpringNPerMm, springsPerWheel, preloadMm} = corner;
-  const {presentKg, fullKg, hasAdded} = wheelLoad(corner, corner.sprungCornerMassKg);
   const ratio = effectiveRatio(corner);
   const combined =
     secondSpringNPerMm === '' ? undefined : inSeries(springRateNPerMm, secondSpringNPerMm);
   const rate = combined ?? springRateNPerMm;
   const wheelRateNPerMm = springsPerWheel * rate * ratio ** 2;
-
-  const forceOf = (massKg: number) => (massKg * GRAVITY) / (springsPerWheel * ratio);
-  const [fullN, presentN] = [forceOf(fullKg), forceOf(presentKg)];
   // A fork's sag is measured along its legs, where the springs are.
-  const perSag = corner.ratioFrom === 'fork' ? 1 : ratio;
-  // Nothing moves until the load is more than the preload's force.
-  const sagUnder = (forceN: number) => Math.max(0, forceN / rate - preloadMm) / perSag;
-  const springLoadN = Math.max(fullN, rate * preloadMm);
+  const spring = {rate, preloadMm, perSag: corner.ratioFrom === 'fork' ? 1 : ratio};
+
+  const newtonsPerKg = GRAVITY / (springsPerWheel * ratio);
+  const forces = forcesOn(corner, spring, newtonsPerKg);
+  const cornerMassKg = forces.fullN / newtonsPerKg;
+  const sagMm = sagUnder(spring, forces.fullN);
+  const freeSagMm = forces.hasAdded ? sagUnder(spring, forces.presentN) : undefined;
+  const springCompressionMm = compressionUnder(spring, forces.fullN);
 
   return {
     results: {
-      frequencyHz: naturalFrequencyHz(wheelRateNPerMm, fullKg),
+      frequencyHz: naturalFrequencyHz(wheelRateNPerMm, cornerMassKg),
       wheelRateNPerMm,
       effectiveRatio: ratio,
       combinedRateNPerMm: combined,
       springRollNmPerDeg: rollStiffness(corner, wheelRateNPerMm),
-      sagMm: sagUnder(fullN),
-      freeSagMm: hasAdded ? sagUnder(presentN) : undefined,
-      addedSagMm: hasAdded ? sagUnder(fullN) - sagUnder(presentN) : undefined,
-      cornerMassKg: fullKg,
-      springLoadN,
-      springCompressionMm: springLoadN / rate,
-      ...forTargets(corner, {rate, fullN, presentN, perSag}),
-      ...withTire(corner, wheelRateNPerMm, fullKg),
+      sagMm,
+      freeSagMm,
+      addedSagMm: freeSagMm === undefined ? undefined : sagMm - freeSagMm,
+      cornerMassKg,
+      springLoadN: rate * springCompressionMm,
+      springCompressionMm,
+      ...adviceOf(corner, spring, forces),
+      ...withTire(corner, wheelRateNPerMm, cornerMassKg),
     },
   };
 }

@@ -11,6 +11,8 @@ const NEEDED =
   'Rate = the force that the added load adds to one spring ÷ ((target sag − target free sag) × R). For a fork, leave out R.';
 const PRELOAD =
   'Preload = load on one spring ÷ its rate − target sag × R. For a fork, leave out R.';
+const WEIGHED = 'Load on one spring = its rate × (preload + sag × R). For a fork, leave out R.';
+const TRAVEL = 'Travel = compression at ride height + bump travel × R. For a fork, leave out R.';
 const STACKED = '1 ÷ combined rate = 1 ÷ first + 1 ÷ second';
 const ROLL =
   'Roll stiffness = wheels × wheel rate × (track ÷ 2)², per radian, shown per degree. On a solid axle the spring spacing takes the place of the track.';
@@ -27,6 +29,35 @@ const FREQUENCIES =
 
 export const help = {
   ...loadHelp,
+  massFrom: {
+    ...loadHelp.massFrom,
+    meaning: `${loadHelp.massFrom.meaning} With a tape and no scale, choose Sag: a spring of known rate weighs what it carries.`,
+  },
+  measuredSagMm: topic(
+    'The sag that you read with everything on board, on the spring and preload that you typed. Measure from the axle to a point above it with the wheel hanging, then loaded, and take the difference. On a fork, measure along a leg.',
+    WEIGHED,
+    SAGS,
+  ),
+  measuredFreeSagMm: topic(
+    'The sag that you read without the rider or the load. It must be above 0, since a topped-out spring weighs nothing: back off the preload until it sags.',
+    WEIGHED,
+    FREE_SAGS,
+  ),
+  bumpTravelMm: topic(
+    'How far the wheel can rise from ride height before the bump stop ends its travel, measured as the sag is.',
+    TRAVEL,
+    '60–100 mm (2.4–4 in) on the road, and up to 200 mm (8 in) off it.',
+  ),
+  freeSagAfterMm: topic(
+    'The sag without the added load, once the needed preload is set. At 0 the suspension is topped out, and the spring is too soft for that load.',
+    SAG,
+    FREE_SAGS,
+  ),
+  springTravelNeededMm: topic(
+    'How far the spring must be able to compress before it binds: the needed spring where there is one, and else the one that you typed. Order one whose usable travel is more than this.',
+    TRAVEL,
+    '100–180 mm (4–7 in) on a coilover, and 55–90 mm (2.2–3.5 in) on a motorcycle’s shock.',
+  ),
   about: topic(
     'Turns a spring rate into what the body feels: a wheel rate, a natural frequency and a sag. To choose a spring for a frequency, use Solve. To choose one for a rider or cargo, give that load and both target sags. Dampers, bushings and bump stops are left out.',
     `${WHEEL_RATE}. ${FREQUENCY}.`,
@@ -38,12 +69,12 @@ export const help = {
     '20–60 N/mm (115–340 lb/in) on road cars, and 50–180 N/mm (285–1,030 lb/in) on track cars.',
   ),
   motionRatio: topic(
-    'How far the spring compresses for each unit that the wheel rises. Take the spring out, jack the wheel near ride height and measure both. Bike makers quote the reverse, so their “2:1” is 0.5 here. You can type the two travels, as in 18/25.',
+    'How far the spring compresses for each unit that the wheel rises. Take the spring out, jack the wheel near ride height and measure both. Bike makers quote the reverse, as in 2:1, which is 2 in the second box. You can type the two travels, as in 18/25.',
     WHEEL_RATE,
     RATIOS,
   ),
   ratioFrom: topic(
-    'Choose Known if you have measured the ratio or have it from elsewhere, Arm lengths to work it out from a tape, Solid axle where the springs sit on a beam, or Fork for a telescopic fork. A shock that works through a rocker or a linkage needs a known ratio.',
+    'Choose Known if you have measured the ratio or have it from elsewhere, Arms to work it out from a tape, Solid axle where the springs sit on a beam, or Fork for a telescopic fork. A shock that works through a rocker or a linkage needs a known ratio.',
     `${LEVERS}. On a solid axle R = cos(lean), and on a fork R = 1 ÷ cos(rake).`,
     RATIOS,
   ),

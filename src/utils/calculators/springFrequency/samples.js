@@ -76,6 +76,16 @@ export default [
     springRateNPerMm: 90,
     preloadMm: 12,
   }),
+  sample('motorcycle with only a tape', targets(35, 10), {
+    massFrom: 'sag',
+    axle: 'rear',
+    motionRatio: 0.5,
+    springRateNPerMm: 85,
+    preloadMm: 10,
+    measuredSagMm: 42,
+    measuredFreeSagMm: 12,
+    bumpTravelMm: 85,
+  }),
   sample('motorcycle twin shocks', BIKE, arm(450, 520, 25), {
     axle: 'rear',
     springsPerWheel: 2,

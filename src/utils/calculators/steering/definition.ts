@@ -1,11 +1,10 @@
-import type {Unchecked} from '../../../types/definition';
 import {defineCalculator} from '../../engine/defineCalculator';
-import {cannotAssemble} from '../../engine/definition';
-import {MORE} from '../../engine/fields';
+import {cannotAssemble, needs, on} from '../../engine/definition';
 import {USUAL} from '../commonFields';
 import {check, notes} from './checks';
 import {drawSteering, drawTurn} from './drawing';
-import {examples, fields, shown} from './fields';
+import type {Typed} from './fields';
+import {examples, fields, hasArms, shown} from './fields';
 import type {InnerWheel, SteeredAxle, Steering} from './formula';
 import {innerWheelOf, solveSteering} from './formula';
 import {help} from './help';
@@ -29,8 +28,12 @@ function solve(car: Steering, innerWheel: InnerWheel) {
 }
 
 /** A measured inner angle says nothing of any other outer angle. */
-const whereMeasured = ({linkage}: Unchecked<typeof fields>) =>
-  linkage === 'measured' ? ({measuredAt: ['outerAngleDeg']} as const) : undefined;
+const whereMeasured = [
+  {when: (car: Typed) => !hasArms(car), measuredAt: ['outerAngleDeg']},
+] as const;
+
+const armsAre = (position: Typed['armPosition']) => (car: Typed) => car.armPosition === position;
+const BOTH_ACKERMANNS = ['ackermannToeOutPct', 'ackermannPct'] as const;
 
 const ackermann = {
   quantity: 'percent',
@@ -47,13 +50,6 @@ const circle = {
 } as const;
 const linkageLength = {quantity: 'length', group: 'Linkage'} as const;
 
-const TRACK_HINTS = {
-  car: undefined,
-  truck: undefined,
-  motorcycle: {hint: 'Between the steered tires of a trike or a quad'},
-  boat: {hint: 'Only for a trailer with a steered axle'},
-};
-
 export const steering = defineCalculator(fields, {
   id: 'steering',
   title: 'Steering',
@@ -63,13 +59,18 @@ export const steering = defineCalculator(fields, {
   prepare: (car: SteeredAxle) => check(car) ?? innerWheelOf(car),
   solve,
   results: {
-    ackermannPct: {...ackermann, label: 'Ackermann, inner ÷ ideal angle', usual: [50, 130]},
+    ackermannPct: {
+      ...ackermann,
+      label: 'Ackermann, inner ÷ ideal',
+      usual: [50, 130],
+      plotWith: 'ackermannToeOutPct',
+    },
     ackermannToeOutPct: {
       ...ackermann,
       label: 'Ackermann by toe-out',
       usual: [-100, 200],
       signed: true,
-      pinned: true,
+      plotWith: 'ackermannPct',
       word: ackermannWord,
     },
     idealInnerAngleDeg: {...wheelAngle, label: 'Ideal inner angle', solveBy: ['outerAngleDeg']},
@@ -106,40 +107,89 @@ export const steering = defineCalculator(fields, {
     },
   },
   shown,
+  sections: {
+    part: {
+      title: 'The steering',
+      keys: [
+        'wheelbaseMm',
+        'trackMm',
+        'outerAngleDeg',
+        'linkage',
+        'innerAngleDeg',
+        'armPosition',
+        'armLengthMm',
+        'armAngleDeg',
+        'rackLengthMm',
+        'rackOffsetMm',
+        'scrubRadiusMm',
+      ],
+      readout: () => BOTH_ACKERMANNS,
+    },
+    tieRod: {
+      title: 'How long is the tie rod?',
+      keys: ['armPivotSpacingMm'],
+      readout: () => ['tieRodLengthMm'],
+      needs: car =>
+        (!hasArms(car) && needs('linkage', 'a rack or one tie rod')) ||
+        (car.armPivotSpacingMm === '' &&
+          needs('armPivotSpacingMm', 'the kingpin spacing at the arms')),
+    },
+  },
+  describe: (_, say) => `${say('linkage')}, with the outer wheel at ${say('outerAngleDeg')}`,
   adapt: {
-    trackMm: (_, vehicleType = 'car') => TRACK_HINTS[vehicleType],
-    armAngleDeg: ({armPosition}) => ({
-      hint: `From fore-aft. Positive turns the tips ${armPosition === 'behind' ? 'inboard' : 'outboard'}, toward Ackermann`,
-    }),
-    tieRodLengthMm: ({armPivotSpacingMm}) =>
-      armPivotSpacingMm === ''
-        ? {withheld: `Needs the kingpin spacing at the arms, under ${MORE}`}
-        : undefined,
+    trackMm: [
+      {when: on('motorcycle'), hint: 'Between the steered tires of a trike or a quad'},
+      {when: on('boat'), hint: 'Only for a trailer with a steered axle'},
+    ],
+    armAngleDeg: [
+      {
+        when: armsAre('behind'),
+        meaning: 'inboard',
+        hint: 'From fore-aft. Positive turns the tips inboard, toward Ackermann',
+      },
+      {
+        when: armsAre('ahead'),
+        meaning: 'outboard',
+        hint: 'From fore-aft. Positive turns the tips outboard, toward Ackermann',
+      },
+    ],
+    rackOffsetMm: [
+      {when: armsAre('behind'), meaning: 'behind', hint: 'Positive behind the axle'},
+      {when: armsAre('ahead'), meaning: 'ahead', hint: 'Positive ahead of the axle'},
+    ],
+    tieRodLengthMm: [
+      {
+        when: car => car.armPivotSpacingMm === '',
+        withheld: 'Needs the kingpin spacing at the arms',
+      },
+    ],
     ackermannPct: whereMeasured,
     ackermannToeOutPct: whereMeasured,
     actualInnerAngleDeg: whereMeasured,
     toeOutOnTurnsDeg: whereMeasured,
     turningCircleBothMm: whereMeasured,
   },
-  end: () => 'front',
+  end: 'front',
   examples,
   notes,
-  graphs: ({outerAngleDeg}) => [
-    {
-      label: 'By outer angle',
-      result: 'actualInnerAngleDeg',
-      variable: 'outerAngleDeg',
-      min: 1,
-      max: Math.max(35, 5 * Math.ceil(Math.abs(outerAngleDeg) / 5)),
-    },
-  ],
+  graphs: ({outerAngleDeg}) => {
+    const lockDeg = Math.max(35, 5 * Math.ceil(Math.abs(outerAngleDeg) / 5));
+    // The range lies on the side that was typed, so that it holds a measured point.
+    const range = outerAngleDeg < 0 ? {min: -lockDeg, max: -1} : {min: 1, max: lockDeg};
+    const byAngle = {variable: 'outerAngleDeg', ...range} as const;
+    return [
+      {label: 'Inner angle', result: 'actualInnerAngleDeg', ...byAngle},
+      {label: 'Ackermann', result: 'ackermannToeOutPct', ...byAngle},
+    ];
+  },
+  graphReadout: BOTH_ACKERMANNS,
   draw: drawSteering,
   geometry: {
     controls: [
       {key: 'outerAngleDeg', step: 2.5},
       {key: 'innerAngleDeg', step: 2.5},
     ],
-    readout: ['actualInnerAngleDeg', 'idealInnerAngleDeg', 'ackermannToeOutPct', 'turningCircleMm'],
+    readout: ['actualInnerAngleDeg', 'idealInnerAngleDeg', ...BOTH_ACKERMANNS, 'turningCircleMm'],
     draw: drawTurn,
   },
   help,

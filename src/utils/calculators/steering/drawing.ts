@@ -114,7 +114,9 @@ export function drawTurn(car: Steering, model: SteeringModel) {
   const acrossMm = wheelbaseMm / Math.tan(outer.turnDeg * RADIANS_PER_DEGREE);
   const turnCenter = {x: outer.pivot.x - acrossMm, y: -wheelbaseMm};
   const measured =
-    car.linkage === 'measured' ? ' Both angles are as measured: neither follows the other.' : '';
+    car.linkage === 'measured'
+      ? ' Each angle is as it was entered: neither follows the other.'
+      : '';
   return diagram(
     `Top view, turning left, front at the top. The bold dashed line is the ideal inner angle. Tire size is nominal.${measured}`,
     [

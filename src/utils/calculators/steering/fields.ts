@@ -1,6 +1,6 @@
 import type {Examples, Shown, Unchecked} from '../../../types/definition';
-import type {VehicleType} from '../../../types/records';
-import {angle, choice, coordinate, MORE, optional, size} from '../../engine/fields';
+import type {VehicleType} from '../../../types/field';
+import {angle, choice, coordinate, optional, size} from '../../engine/fields';
 import {track, wheelbase} from '../commonFields';
 import {fitToTrack} from '../fitToTrack';
 
@@ -8,7 +8,6 @@ export const fields = {
   wheelbaseMm: wheelbase,
   trackMm: track,
   scrubRadiusMm: coordinate('Scrub radius', 0, [-50, 200], {
-    fold: MORE,
     standard: true,
     accepts: 'scrubRadius',
     hint: 'Steering axis to tire center, at the ground',
@@ -34,15 +33,14 @@ export const fields = {
   }),
   armPivotSpacingMm: optional(
     size('Kingpin spacing at the arms', '', [450, 2400], {
-      fold: MORE,
-      hint: 'Between the steering axes, level with the tie rod ends. Adds the tie rod’s length',
+      hint: 'Between the steering axes, level with the tie rod ends',
     }),
   ),
 };
 
-type Typed = Unchecked<typeof fields>;
+export type Typed = Unchecked<typeof fields>;
 
-const hasArms = ({linkage}: Typed) => linkage !== 'measured';
+export const hasArms = ({linkage}: Typed) => linkage !== 'measured';
 const hasRack = ({linkage}: Typed) => linkage === 'rack';
 
 export const shown: Shown<typeof fields> = {
@@ -63,7 +61,7 @@ const AXLES = {
   boat: {wheelbaseMm: 4500, trackMm: 1800, armMm: 180, armDeg: 10, rackMm: 800, offsetMm: 180},
 };
 
-export function examples(values: Typed, vehicleType: VehicleType = 'car'): Examples<typeof fields> {
+export function examples(values: Typed, vehicleType: VehicleType): Examples<typeof fields> {
   const {wheelbaseMm, trackMm, armMm, armDeg, rackMm, offsetMm} = AXLES[vehicleType];
   const fit = fitToTrack(trackMm, values.trackMm);
   return {

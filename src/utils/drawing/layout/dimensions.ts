@@ -1,5 +1,5 @@
 // The dimensions that are not highlighted. Each is drawn only if it fits cleanly.
-import type {Describe, Dimension, Reading} from '../../../types/diagram';
+import type {Describe, Dimension, KeyText} from '../../../types/diagram';
 import type {Target, TextLine} from '../../../types/layout';
 import {contains, nearestIn} from '../../geometry/box';
 import {lengthOf} from '../../geometry/polyline';
@@ -22,7 +22,7 @@ const LONGEST_NAME = 18;
 interface Entry {
   readonly pane: Pane;
   readonly dimension: Dimension;
-  readonly reading: Reading;
+  readonly reading: KeyText;
 }
 
 /** The fullest wording first. A value with no arrows to explain it keeps its name. */

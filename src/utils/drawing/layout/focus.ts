@@ -1,5 +1,5 @@
 // The highlighted dimension. It is drawn before any other, and always.
-import type {Dimension, Measure, Point, Reading} from '../../../types/diagram';
+import type {Dimension, Measure, Point, KeyText} from '../../../types/diagram';
 import type {Focus, Outline, Target, TextLine} from '../../../types/layout';
 import {arc, distance} from '../../geometry/plane';
 import {pointAlong} from '../../geometry/polyline';
@@ -68,7 +68,7 @@ export function drawFocused(
   sheet: Sheet,
   pane: Pane,
   {key, measure, name, datum}: Dimension,
-  {label, text, isExample}: Reading,
+  {label, text, isExample}: KeyText,
 ): {focus: Focus; target: Target} | undefined {
   const words = name ?? label;
   const value = text && isExample ? `e.g. ${text}` : text;

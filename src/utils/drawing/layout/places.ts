@@ -60,7 +60,7 @@ const WAYS = [
 ].map(([x = 0, y = 0]) => ({way: {x, y}, heading: unit({x, y})}));
 
 /** What a label belongs to. */
-export interface Subject {
+export interface Labelled {
   /** A dimension line, or one point. */
   readonly line: Outline;
   /** They are not on the sheet yet. */
@@ -92,7 +92,7 @@ function canLead(sheet: Sheet, leader: Outline, {overParts = 0}: Reach) {
 /** The nearest free place within reach, if there is one. */
 export function placeNear(
   sheet: Sheet,
-  subject: Subject,
+  subject: Labelled,
   size: Size,
   reach: Reach,
 ): Place | undefined {

@@ -6,7 +6,7 @@ import {leafKey} from '../leafRows';
 import {curvatureOf} from '../model/pack';
 import {isOverload} from '../model/spring';
 import type {Outline} from './outline';
-import {roundOutline, shareOut, tipsOf} from './outline';
+import {reachOf, roundOutline, shareOut, tipsOf} from './outline';
 import {measuredGap, overloadsAt} from './overloads';
 import type {Placed} from './stack';
 import {depthOf, ROLES} from './stack';
@@ -54,7 +54,7 @@ export function leavesFromSide(
       : 1;
 
   const leaves = stack.map(leaf => {
-    const [from, to] = tipsOf(outline, leaf.lengthMm);
+    const [from, to] = tipsOf(outline, reachOf(outline, leaf.lengthMm, leaf.top));
     const top = (along: number) =>
       leaf.top + (isOverload(leaf) ? (overloads?.drop(along) ?? 0) : 0);
     const upper = outline.run(from, to, top);

@@ -8,6 +8,9 @@ import type {LeafModel} from '../model/formula';
 import {fits} from '../model/pose';
 import type {Outline} from './outline';
 
+/** Where a target is drawn until it is given. */
+const NOMINAL_LEAN_DEG = 20;
+
 /** The pin and the clamp. `gripMm` is the depth of the pack. */
 export function clampOf(values: LeafValues, outline: Outline, gripMm: number) {
   const {shape, clampLengthMm, pinOffsetMm} = values;
@@ -26,7 +29,7 @@ export function clampOf(values: LeafValues, outline: Outline, gripMm: number) {
       part('upright', [at(pin, -2 * lip), at(pin, gripMm + 2 * lip)]),
     ],
     dimensions: [
-      length('clampLengthMm', at(from, gripMm), at(to, gripMm), {
+      length('clampLengthMm', at(from), at(to), {
         axis: 'x',
         side: 'below',
         name: 'Clamp',
@@ -94,6 +97,13 @@ export function hangersOf(values: LeafValues, model: LeafModel, now: Outline, ha
       : plus(bolt, {x: 0, y: (isBelow ? -1 : 1) * values.shackleLengthMm});
   const lean = model.results.shackleAngleDeg;
   const isUnder = end.y < bolt.y;
+  const leaning = <const Key extends string>(key: Key, name: string, degrees: number) =>
+    angle(key, bolt, isUnder ? -90 : 90, isUnder ? degrees : -degrees, {
+      name,
+      datum: 'from vertical',
+    });
+  const neededMm = model.results.hangerSpanNeededMm;
+  const moved = typeof neededMm === 'number' && {x: neededMm, y: bolt.y};
   return {
     parts: [
       fixedHanger,
@@ -105,13 +115,17 @@ export function hangersOf(values: LeafValues, model: LeafModel, now: Outline, ha
       model.standing && freeFits && part('ghost', [bolt, hanging.eyes[1]]),
       part('link', [bolt, end]),
       joint(end),
+      moved && circle('ghost', moved, 0.8 * sizeMm),
     ],
     dimensions: [
-      typeof lean === 'number' &&
-        angle('shackleAngleDeg', bolt, isUnder ? -90 : 90, isUnder ? lean : -lean, {
-          name: 'Lean',
-          datum: 'from vertical',
-        }),
+      lean !== undefined && leaning('shackleAngleDeg', 'Lean', lean),
+      leaning(
+        'targetShackleAngleDeg',
+        'Target',
+        values.targetShackleAngleDeg === '' ? NOMINAL_LEAN_DEG : values.targetShackleAngleDeg,
+      ),
+      moved &&
+        length('hangerSpanNeededMm', fixed, moved, {axis: 'x', side: 'above', name: 'Needed'}),
       length('hangerSpanMm', fixed, bolt, {
         axis: 'x',
         side: 'above',
@@ -125,7 +139,7 @@ export function hangersOf(values: LeafValues, model: LeafModel, now: Outline, ha
         datum: 'above the fixed eye',
       }),
       length('shackleLengthMm', bolt, end, {name: 'Shackle', datum: 'between its bolts'}),
-      closeUp(['shackleLengthMm'], [bolt, end, now.at(0.6 * now.ends[1])]),
+      closeUp(['shackleLengthMm', 'targetShackleAngleDeg'], [bolt, end, now.at(0.6 * now.ends[1])]),
     ],
   };
 }

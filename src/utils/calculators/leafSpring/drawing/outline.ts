@@ -1,6 +1,7 @@
 // The top of the main leaf as a curve, from which every other line of the side view is measured.
 import type {Point} from '../../../../types/diagram';
 import {between, minus, normalTo, plus, rotated, scaled} from '../../../geometry/plane';
+import {lengthOf} from '../../../geometry/polyline';
 import type {Hung, Pose} from '../model/pose';
 import {fits, linkAngle} from '../model/pose';
 
@@ -106,6 +107,10 @@ export function tipsOf({ends: [from, to]}: Outline, lengthMm: number) {
   const share = lengthMm / (to - from);
   return [from * share, to * share] as const;
 }
+
+/** How much of the main leaf's top a leaf covers. Lower down, it lies on a wider curve. */
+export const reachOf = (outline: Outline, lengthMm: number, depth: number) =>
+  lengthMm ** 2 / lengthOf(outline.run(...tipsOf(outline, lengthMm), () => depth));
 
 /** How far along its own side a place is: 0 at the pin, and 1 at the tip of a leaf of this length. */
 export function shareOut(outline: Outline, lengthMm: number, along: number) {

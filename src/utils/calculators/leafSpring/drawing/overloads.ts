@@ -1,7 +1,7 @@
 import {closeUp, length, part} from '../../../drawing/items';
 import {isOverload} from '../model/spring';
 import type {Outline} from './outline';
-import {shareOut, tipsOf} from './outline';
+import {reachOf, shareOut, tipsOf} from './outline';
 import type {Placed} from './stack';
 import {depthOf} from './stack';
 
@@ -11,9 +11,10 @@ export function overloadsAt(outline: Outline, stack: readonly Placed[], gapMm: n
   if (!longest) return undefined;
   const above = (share: number) =>
     depthOf(stack.filter(leaf => !isOverload(leaf) && leaf.lengthMm >= share * longest.lengthMm));
-  const [from, to] = tipsOf(outline, longest.lengthMm);
+  const reachMm = reachOf(outline, longest.lengthMm, longest.top);
+  const [from, to] = tipsOf(outline, reachMm);
   const drop = (along: number) => {
-    const share = Math.min(1, shareOut(outline, longest.lengthMm, along));
+    const share = Math.min(1, shareOut(outline, reachMm, along));
     const hanging = (above(1) + gapMm - longest.top) * share * share;
     return Math.max(above(share) - longest.top, hanging);
   };

@@ -1,4 +1,4 @@
-import type {VehicleType} from '../../../../types/records';
+import type {VehicleType} from '../../../../types/field';
 import {callout, closeUp, diagram, length, lengthAlong, part, view} from '../../../drawing/items';
 import {between, dot, minus, plus} from '../../../geometry/plane';
 import {loadView} from '../../load/drawing';
@@ -46,7 +46,7 @@ function archDimensions(values: LeafValues, measured: Outline, now: Outline) {
     part('construction', measured.eyes),
     length('archMm', overPin(measured), measured.at(0), {
       name: 'Arch',
-      datum: values.archAt === 'loaded' ? 'below the eyes, loaded' : 'below the eyes, free',
+      datum: `below the eyes${values.archMm === '' ? '' : `, ${values.archAt}`}`,
     }),
     values.archMm !== '' && [
       length('eyeHeightMm', at(ends[0]), eyes[0], {name: 'Eye', datum: 'above the leaf'}),
@@ -63,7 +63,7 @@ function captionOf({archMm}: LeafValues, {standing}: LeafModel) {
     : 'The leaf spring from the side with no load, and in section.';
 }
 
-export function drawLeafSpring(values: LeafValues, model: LeafModel, vehicleType?: VehicleType) {
+export function drawLeafSpring(values: LeafValues, model: LeafModel, vehicleType: VehicleType) {
   const {packs, supports, standing} = model;
   const stack = stackOf(values, model);
   const isArched = values.archMm !== '';

@@ -1,13 +1,12 @@
 // Frictionless leaves of one width, with freely pivoting eyes.
-import {DEGREES_PER_RADIAN} from '../../../geometry/plane';
 import {GRAVITY} from '../../../units/units';
 import type {WheelLoad} from '../../load/formula';
 import {naturalFrequencyHz} from '../../oscillation';
 import type {Failure, Packs, Supports} from './packs';
 import {packsOf} from './packs';
-import type {Pose} from './pose';
 import {fits} from './pose';
-import type {Hangers, Leaf, LeafSpring} from './spring';
+import {hangerFor, shackleAngleDeg} from './shackle';
+import type {Leaf, LeafSpring} from './spring';
 import type {Standing} from './support';
 
 /** A key that is left out does not apply. `null` applies, but the spring has no such position. */
@@ -29,6 +28,12 @@ interface LeafResults {
   addedSagMm?: number | null;
   addedSagLowMm?: number | null;
   rideHeightChangeMm?: number | null;
+  unloadedLiftMm?: number | null;
+  netLiftMm?: number | null;
+  overloadAddedLoadKg?: number | null;
+  springRatingKg?: number;
+  hangerSpanNeededMm?: number | null;
+  hangerLiftMm?: number | null;
   frequencyHz?: number;
   frequencyHighHz?: number;
   stressMpa?: number;
@@ -36,7 +41,7 @@ interface LeafResults {
   loadedArchMm?: number;
   eyeSpanMm?: number;
   rideHeightMm?: number;
-  shackleAngleDeg?: number | null;
+  shackleAngleDeg?: number;
   droopShackleAngleDeg?: number | null;
 }
 
@@ -49,12 +54,6 @@ export interface LeafModel {
   readonly standing?: Standing;
   /** Why it has no position. The results are then only those that need none. */
   readonly failure?: Failure;
-}
-
-/** From vertical, and positive when the spring's eye is beyond the frame bolt. */
-function shackleAngleDeg({spanMm, tilt}: Pose, {hangerSpanMm, shackleLengthMm}: Hangers): number {
-  const sine = (spanMm * Math.cos(tilt) - hangerSpanMm) / shackleLengthMm;
-  return Math.asin(Math.max(-1, Math.min(1, sine))) * DEGREES_PER_RADIAN;
 }
 
 function flatResults(spring: LeafSpring, packs: Packs): LeafResults {
@@ -88,11 +87,9 @@ function solver(spring: LeafSpring, rows: readonly Leaf[]) {
   const flat = flatResults(spring, packs);
 
   return (load: WheelLoad | undefined): LeafModel => {
-    // Adding keys to a spread's copy would cost a sweep a third of its time.
+    // Unlike a spread's copy, this one takes further keys quickly.
     const results: LeafResults = Object.assign({}, flat);
     if (load) results.cornerMassKg = load.fullKg;
-    // It stays listed, so that Solve can look for hangers that fit.
-    if (load && spring.mount === 'shackle') results.shackleAngleDeg = null;
     const supports = packs.supports((load?.presentKg ?? NaN) * GRAVITY);
     if (typeof supports === 'string') return {results, rows, packs, failure: supports};
 
@@ -112,9 +109,14 @@ function solver(spring: LeafSpring, rows: readonly Leaf[]) {
     results.sagMm = freeHeightMm === undefined ? null : freeHeightMm - heightMm;
     results.frequencyHz = naturalFrequencyHz(rateNPerMm, load.fullKg);
     results.stressMpa = packs.asItWillBe.stressMpa(firstStageN, bendN - firstStageN);
-    if (load.hasAdded) results.addedSagMm = heightOver(unladen(load.presentKg * GRAVITY), standing);
+    const empty = load.hasAdded ? unladen(load.presentKg * GRAVITY) : undefined;
+    if (empty) results.addedSagMm = heightOver(empty.asItWillBe, standing);
     if (asItIs !== asItWillBe) {
       results.rideHeightChangeMm = heightOver(standing, asItIs.under(load.fullKg * GRAVITY));
+      if (empty) {
+        results.unloadedLiftMm = heightOver(empty.asItWillBe, empty.asItIs);
+        results.netLiftMm = heightOver(standing, empty.asItIs);
+      }
     }
     if (arched && pose) {
       results.installedRateNPerMm = rateNPerMm;
@@ -131,17 +133,26 @@ function solver(spring: LeafSpring, rows: readonly Leaf[]) {
   };
 }
 
+/** Today's hangers need not fit, since the target may be how to mend that. */
+function addHanger({results, supports, standing}: LeafModel, angleDeg: number, loadN: number) {
+  const today = supports?.asItWillBe.arched?.hung;
+  const hanger = today && hangerFor(today, angleDeg, loadN);
+  results.hangerSpanNeededMm = hanger?.spanMm ?? null;
+  results.hangerLiftMm = hanger && standing ? hanger.heightMm - standing.heightMm : null;
+}
+
 /** Prepares the spring once, and returns its model as a function of the load. */
 export function prepareLeafSpring(spring: LeafSpring, rows: readonly Leaf[]) {
   const solve = solver(spring, rows);
   // A known rate leaves nothing for the quick formula to misjudge.
-  if (spring.method !== 'quick' || spring.knownRateNPerMm !== '') return solve;
-
+  const hasRange = spring.method === 'quick' && spring.knownRateNPerMm === '';
   // The stiff end of Quick's range has every leaf full length: a parabolic pack with no taper.
   let solveStiffest: typeof solve | undefined;
   return (load: WheelLoad | undefined): LeafModel => {
     const model = solve(load);
-    if (!model.standing) return model;
+    const angleDeg = spring.targetShackleAngleDeg;
+    if (load && angleDeg !== '') addHanger(model, angleDeg, load.fullKg * GRAVITY);
+    if (!hasRange || !model.standing) return model;
     solveStiffest ??= solver(
       {...spring, method: 'parabolic', tipThicknessMm: spring.thicknessMm},
       rows,

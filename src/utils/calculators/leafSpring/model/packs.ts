@@ -8,7 +8,7 @@ import type {Pose} from './pose';
 import type {Leaf, LeafSpring, Stage} from './spring';
 import {isChange, mainLengthOf} from './spring';
 import type {Limit} from './stableRange';
-import type {Support} from './support';
+import type {Standing, Support} from './support';
 import {archedSupport, flatSupport} from './support';
 
 /** Why a spring has no position: a limit of its mounts, or an arch that it cannot have. */
@@ -19,8 +19,8 @@ export interface Supports {
   readonly asItWillBe: Support;
   /** The pack as it is, when its arch was measured. */
   readonly asMeasured: Pose | undefined;
-  /** Where the pack as it will be stands before a load is added. */
-  readonly unladen: Support['under'];
+  /** Where each pack stands before a load is added. */
+  readonly unladen: (presentN: number) => Record<'asItIs' | 'asItWillBe', Standing | Limit>;
 }
 
 export interface Packs {
@@ -110,7 +110,12 @@ function supportsOf(spring: LeafSpring, hasOverload: boolean, before: Mounter, a
     // The overload stays where it is, so the new pack meets it at the same shape.
     const travelMm = Math.max(0, asItIs.contactN / before.firstRate + addedArchMm(curvature));
     const asItWillBe = after?.support(travelMm * after.firstRate, curvature) ?? asItIs;
-    return {asItIs, asItWillBe, asMeasured, unladen: keepingLast(asItWillBe.under)};
+    const today = asItIs;
+    const unladen = keepingLast(loadN => {
+      const standing = today.under(loadN);
+      return {asItIs: standing, asItWillBe: after ? asItWillBe.under(loadN) : standing};
+    });
+    return {asItIs, asItWillBe, asMeasured, unladen};
   };
 }
 

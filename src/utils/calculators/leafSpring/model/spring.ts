@@ -33,6 +33,7 @@ export interface LeafSpring extends Mounting, Hangers {
   readonly eyeHeightMm: number;
   readonly elasticModulusMpa: number;
   readonly knownRateNPerMm: number | '';
+  readonly targetShackleAngleDeg: number | '';
 }
 
 /** The pack as it is lacks the `added` leaves, and as it will be it lacks the `pulled` ones. */
@@ -59,6 +60,15 @@ export function curveLengthOf(straightMm: number, archMm: number, eyeHeightMm: n
   const halfTurn = 2 * Math.atan((2 * rise) / straightMm);
   const radius = ((straightMm * straightMm) / 4 + rise * rise) / (2 * rise);
   return Number.isFinite(radius) ? 2 * (radius + eyeHeightMm) * halfTurn : straightMm;
+}
+
+/** The same turned round. Each round leaves under a third of the last one's error. */
+export function straightLengthOf(curveMm: number, archMm: number, eyeHeightMm: number): number {
+  let straightMm = curveMm;
+  for (let round = 0; round < 20; round++) {
+    straightMm += curveMm - curveLengthOf(straightMm, archMm, eyeHeightMm);
+  }
+  return straightMm;
 }
 
 /** L, along the curve of the longest main leaf. It is 0 for a pack that has none. */

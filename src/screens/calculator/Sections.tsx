@@ -1,0 +1,111 @@
+import {View} from 'react-native';
+import {Banner} from '../../component/controls/Banner';
+import {Button} from '../../component/controls/Button';
+import {Stack} from '../../component/controls/layout';
+import {useLatest} from '../../component/controls/useLatest';
+import {Fields} from '../../component/form/Fields';
+import {FocusChain} from '../../component/form/FocusChain';
+import {RowList} from '../../component/form/RowList';
+import {SectionHeader} from '../../component/form/SectionHeader';
+import {SPACE} from '../../component/theme/tokens';
+import type {Section} from '../../types/calculator';
+import type {Offer} from '../../types/field';
+import {END_KEY} from '../../utils/engine/fields';
+import {isRowCell} from '../../utils/engine/rows';
+import {MORE} from '../../utils/engine/sections';
+import {boxNameOf, boxStates, focusOrder, sectionMark} from '../../utils/form/boxStates';
+import {sectionText} from '../../utils/form/valueText';
+import type {Workbench} from './useWorkbench';
+
+interface Props {
+  readonly bench: Workbench;
+  readonly canTake: (offer: Offer) => boolean;
+  /** Save has been refused, so even an unfinished number is marked. */
+  readonly isInsisting: boolean;
+}
+
+function OpenSection({bench, section, canTake, isInsisting}: Props & {section: Section}) {
+  const {calculator, sheet, answer, held, reader, actions, configuration, place, goTo} = bench;
+  const {rowSet, end} = calculator;
+  const {list, need} = section;
+  // A configuration has its end above its sections.
+  const isAbove = (key: string) => configuration && typeof end === 'object' && key === END_KEY;
+  const states = boxStates(
+    section.fields.filter(({key}) => !isAbove(key)),
+    {sheet, answer, held, isSaved: configuration !== undefined, canTake},
+    reader,
+  ).map(state => (isInsisting ? {...state, isUnfinished: false} : state));
+  const boxes = states.filter(({field}) => !isRowCell(rowSet, field.key));
+  const at = list?.at ?? boxes.length;
+
+  const name = place.request && boxNameOf(calculator, states, place.request.key);
+  const isElsewhere = need?.key !== undefined && !section.keys.includes(need.key);
+  return (
+    <FocusChain order={focusOrder(states)} request={place.request} requested={name}>
+      <Stack style={{gap: SPACE.small, paddingBottom: SPACE.medium}}>
+        {need && isElsewhere && (
+          <Banner
+            testID={`need-${section.id}`}
+            action={
+              <Button
+                kind="bare"
+                label="Go there"
+                testID="go-to-need"
+                onPress={() => goTo(need.key)}
+              />
+            }
+          >
+            {need.message}
+          </Banner>
+        )}
+        <Fields states={boxes.slice(0, at)} actions={actions} />
+        {rowSet && list && (
+          <RowList
+            set={rowSet}
+            section={section.id}
+            {...{list, states, actions}}
+            values={sheet.values}
+          />
+        )}
+        <Fields states={boxes.slice(at)} actions={actions} />
+      </Stack>
+    </FocusChain>
+  );
+}
+
+/** The form: a stack of sections, with one open. */
+export function Sections(props: Props) {
+  const {sheet, answer, held, reader, actions, place, show} = props.bench;
+  const {sections} = sheet;
+  const open = sections.find(({id}) => id === place.section) ?? sections[0];
+  const onOpen = useLatest((section: string) => {
+    show(section);
+    actions.dispatch({type: 'open', section});
+  });
+  const onClear = useLatest((section: string) => {
+    // With its choice unset, such a section has nothing to show.
+    if (open.opens) show(sections[0].id);
+    actions.dispatch({type: 'clear', section});
+  });
+  return (
+    <View>
+      {sections.map(section => (
+        <View key={section.id}>
+          <SectionHeader
+            id={section.id}
+            title={section.title}
+            testID={section.id === MORE ? MORE : `section-${section.id}`}
+            isOpen={section === open}
+            onOpen={onOpen}
+            onClear={section === sections[0] ? undefined : onClear}
+            {...(section !== open && {
+              line: sectionText(sheet, section, reader),
+              ...sectionMark(sheet, section, held ?? answer, reader),
+            })}
+          />
+          {section === open && <OpenSection {...props} section={section} />}
+        </View>
+      ))}
+    </View>
+  );
+}
