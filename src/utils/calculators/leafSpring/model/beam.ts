@@ -80,12 +80,25 @@ export function beamOf({cantilever, stretches, taper}: Arm, modulusMpa: number):
 
 const stationsOf = ({slices}: Beam) => slices.flatMap(({stations}) => stations);
 
-function addTurn(sum: Turn, turn: Turn, share: number) {
-  sum.following += share * turn.following;
-  sum.own += share * turn.own;
-  sum.first += share * turn.first;
-  sum.second += share * turn.second;
+/** A link that has turned as far as `start`, and by each station's turn times its share. */
+function linkFrom(
+  start: Turn,
+  lengthMm: number,
+  stations: readonly Station[],
+  shareAt: (x: number) => number,
+): Link {
+  let {following, own, first, second} = start;
+  for (let at = 0, station = stations[0]; station; station = stations[++at]) {
+    const share = shareAt(station.x);
+    following += share * station.following;
+    own += share * station.own;
+    first += share * station.first;
+    second += share * station.second;
+  }
+  return {lengthMm, following, own, first, second};
 }
+
+const whole = () => 1;
 
 /**
  * The arm as a chain, whose last link runs square from the leaf's end to the eye's center.
@@ -96,18 +109,15 @@ function addTurn(sum: Turn, turn: Turn, share: number) {
  */
 export function chainOf({slices}: Beam, eyeHeightMm: number): Link[] {
   const links: Link[] = [];
-  const end = {lengthMm: 0, following: 0, own: 0, first: 0, second: 0};
+  let end: Turn = {following: 0, own: 0, first: 0, second: 0};
   for (const {from, to, stations} of slices) {
-    end.lengthMm = (to - from) / 2;
-    const inner = {...end};
-    const outer = {...end};
-    for (const station of stations) {
-      const t = (station.x - from) / (to - from);
-      addTurn(inner, station, (1 - t) * (1 - ROOT_3 * t));
-      addTurn(outer, station, (1 - t) * (1 + ROOT_3 * t));
-      addTurn(end, station, 1);
-    }
-    links.push(inner, outer);
+    const lifted = (lean: number) =>
+      linkFrom(end, (to - from) / 2, stations, x => {
+        const t = (x - from) / (to - from);
+        return (1 - t) * (1 + lean * t);
+      });
+    links.push(lifted(-ROOT_3), lifted(ROOT_3));
+    end = linkFrom(end, 0, stations, whole);
   }
   links.push({...end, lengthMm: eyeHeightMm, own: end.own + Math.PI / 2});
   return links;

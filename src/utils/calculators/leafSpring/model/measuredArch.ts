@@ -8,19 +8,26 @@ type Uncurved = Omit<Hung, 'curvature'>;
 /** An arch is reproduced to this share of the leaf's length. */
 const CLOSE = 1e-12;
 
-/** Gives κ₀ for any F, starting each search from the last. A flat leaf's arch grows by a·b/2 per κ₀. */
+/**
+ * Gives κ₀ for any F, starting each search from the last. A flat leaf's arch grows by a·b/2 for each
+ * unit of κ₀, and falls by F/k.
+ */
 function curvatureFinder(pack: Uncurved, archMm: number) {
   const [a = 0, b = 0] = [pack.chains.fixed, pack.chains.free].map(
     links => links.at(-1)?.following,
   );
+  const slope = (a * b) / 2;
   const hung = {...pack, curvature: 0};
+  let lastN = 0;
   return (bendN: number, isOnOverload: boolean): Hung => {
-    const start = hung.curvature || 0;
+    const rate = isOnOverload ? pack.secondRate : pack.firstRate;
+    const start = (hung.curvature || archMm / slope) + (bendN - lastN) / rate / slope;
     const miss = (curvature: number) => {
       hung.curvature = curvature;
       return poseOf(hung, bendN, isOnOverload).archMm - archMm;
     };
-    hung.curvature = rootNear(miss, start, (a * b) / 2, CLOSE * (a + b));
+    hung.curvature = rootNear(miss, start, slope, CLOSE * (a + b));
+    lastN = hung.curvature ? bendN : 0;
     return hung;
   };
 }

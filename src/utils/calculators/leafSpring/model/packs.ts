@@ -53,9 +53,14 @@ function keepingLast<Answer>(answerTo: (loadN: number) => Answer) {
 function mounter(spring: LeafSpring, stack: Stack, modulusMpa: number) {
   const firstRate = modulusMpa * stack.rate;
   const secondRate = modulusMpa * (stack.overload ?? stack).rate;
-  const beamsOf = () => stack.arms().map(arm => beamOf(arm, modulusMpa));
+  /** Makes something of each arm: only once, where the two are alike. */
+  const eachArm = <From, Made>(arms: readonly From[], make: (arm: From) => Made) => {
+    const made = (spring.pinOffsetMm === 0 ? arms.slice(0, 1) : arms).map(make);
+    return made.length < arms.length ? [...made, ...made] : made;
+  };
+  const beamsOf = () => eachArm(stack.arms(), arm => beamOf(arm, modulusMpa));
   const beams = spring.archMm === '' ? [] : beamsOf();
-  const [fixed, free] = beams.map(beam => chainOf(beam, spring.eyeHeightMm));
+  const [fixed, free] = eachArm(beams, beam => chainOf(beam, spring.eyeHeightMm));
   const bent = fixed && free && {chains: {fixed, free}, hangers: spring, firstRate, secondRate};
   return {
     firstRate,

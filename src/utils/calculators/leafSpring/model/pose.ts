@@ -4,7 +4,7 @@
 import type {Link} from './beam';
 import type {Hangers} from './spring';
 
-/** The links from the pin to each eye. */
+/** The links from the pin to each eye. With the pin in the middle they are the same list. */
 interface Chains {
   readonly fixed: readonly Link[];
   readonly free: readonly Link[];
@@ -50,6 +50,7 @@ export function linkAngle(link: Link, hung: Hung, {bendN, isOnOverload}: Pose): 
 /** From the pin to an eye, outward and up from the tangent at the pin. */
 function eyeOf(links: readonly Link[], hung: Hung, bendN: number, isOnOverload: boolean) {
   const {curvature} = hung;
+  const {cos, sin} = Math;
   const firstN = isOnOverload ? hung.contactN : bendN;
   const secondN = bendN - firstN;
   let x = 0;
@@ -58,11 +59,13 @@ function eyeOf(links: readonly Link[], hung: Hung, bendN: number, isOnOverload: 
   let y1 = 0;
   let x2 = 0;
   let y2 = 0;
-  for (const {lengthMm, following, own, first, second} of links) {
+  // An interpreter, such as a phone's, makes an object for each turn of a for-of loop.
+  for (let at = 0, link = links[0]; link; link = links[++at]) {
+    const {lengthMm, following, own, first, second} = link;
     const angle = curvature * following + own - firstN * first - secondN * second;
     const flex = isOnOverload ? second : first;
-    const along = lengthMm * Math.cos(angle);
-    const up = lengthMm * Math.sin(angle);
+    const along = lengthMm * cos(angle);
+    const up = lengthMm * sin(angle);
     x += along;
     y += up;
     x1 += flex * up;
@@ -102,8 +105,9 @@ function tiltOf(hangers: Hangers, span: number, span1: number, span2: number) {
  * Either stage carries on smoothly past the contact, if it is asked for there.
  */
 export function poseOf(hung: Hung, bendN: number, isOnOverload: boolean): Pose {
-  const fixed = eyeOf(hung.chains.fixed, hung, bendN, isOnOverload);
-  const free = eyeOf(hung.chains.free, hung, bendN, isOnOverload);
+  const {chains} = hung;
+  const fixed = eyeOf(chains.fixed, hung, bendN, isOnOverload);
+  const free = chains.free === chains.fixed ? fixed : eyeOf(chains.free, hung, bendN, isOnOverload);
 
   // The line from eye to eye, before the leaf turns.
   const x = free.x + fixed.x;
