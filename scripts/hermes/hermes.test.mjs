@@ -28,6 +28,7 @@ describe('on Hermes', {concurrency: true}, () => {
   for (const platform of ['android', 'ios']) {
     describe(platform, {concurrency: false}, () => {
       test('the shell', context => follow(context, platform, 'shell'));
+      test('editing', context => follow(context, platform, 'editing'));
       test('every calculator', context => follow(context, platform, 'calculators', REFERENCES));
 
       test('saving', async context => {

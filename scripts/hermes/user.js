@@ -1,6 +1,7 @@
 // What a person does with the app, as the native events that it causes.
 import {ok} from './check';
 import {now, wait} from './phone/clock';
+import {emit} from './phone/modules';
 import {complaints} from './phone/runtime';
 import {allViews, boxOf, focus, INSETS, send, viewOf, WINDOW, within} from './phone/views';
 import {faultsOf} from './rules';
@@ -46,18 +47,12 @@ export function find(id) {
   return view;
 }
 
-/** What follows `prefix` in each test id that starts with it. */
-export const idsAfter = prefix =>
-  inSight()
-    .map(({props}) => props.testID ?? '')
-    .filter(id => id.startsWith(prefix))
-    .map(id => id.slice(prefix.length));
-
 export const textIn = view =>
   view.name === 'RCTRawText' ? view.props.text : view.children.map(textIn).join('');
 export const text = id => textIn(find(id));
 export const boxText = key => boxOf(find(`input-${key}`)).text;
 
+/** A tap takes the focus from no box. */
 export function touch(view) {
   const finger = {identifier: 0, target: view.tag, pageX: 100, pageY: 100, timestamp: now()};
   send(view, 'topTouchStart', {...finger, touches: [finger], changedTouches: [finger]});
@@ -70,21 +65,36 @@ export const tap = (...ids) => ids.forEach(id => touch(find(id)));
 /** Taps a box and presses keys, with no pause after the last. Each replaces what is selected. */
 export function press(key, keys) {
   const {tag} = find(`input-${key}`);
-  focus(undefined);
   focus(viewOf(tag));
   for (const character of keys) {
     wait(KEY_MS);
-    const view = viewOf(tag);
-    ok(view, `The box of ${key} was replaced while it was typed in`);
-    const box = boxOf(view);
+    ok(viewOf(tag), `The box of ${key} was replaced while it was typed in`);
+    const box = boxOf(viewOf(tag));
     const [start, end] = box.selection;
     const typed = box.text.slice(0, start) + character + box.text.slice(end);
+    const isSame = typed === box.text;
     box.selection = [start + character.length, start + character.length];
-    send(view, 'topChange', {text: typed, eventCount: ++box.eventCount});
+    send(viewOf(tag), 'topKeyPress', {key: character});
+    // Android's text watcher drops a change that leaves the text as it was.
+    if (isSame && SETUP.platform === 'android') continue;
+    send(viewOf(tag), 'topChange', {text: typed, eventCount: ++box.eventCount});
   }
 }
 
+/** Android's Back hides the keyboard, and leaves the box its focus. */
+export function hideKeyboard() {
+  emit('keyboardDidHide', {});
+  settle();
+}
+
+export function next(key) {
+  send(find(`input-${key}`), 'topSubmitEditing');
+  settle();
+}
+
+/** Types a whole number afresh, as after a tap on another box and back. */
 export function type(key, keys) {
+  focus(undefined);
   press(key, keys);
   settle();
 }

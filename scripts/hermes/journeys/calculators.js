@@ -4,38 +4,30 @@ import {perform} from '../gesture';
 import {asked, PNG} from '../phone/modules';
 import {shipped} from '../phone/runtime';
 import {within} from '../phone/views';
-import {
-  back,
-  boxText,
-  figure,
-  has,
-  idsAfter,
-  launch,
-  pathsIn,
-  quickCalc,
-  tap,
-  text,
-  type,
-} from '../user';
+import {back, boxText, figure, has, launch, pathsIn, quickCalc, tap, text, type} from '../user';
 
 /** Results show two decimals. */
 const ROUNDING = 0.0051;
+const BACKSPACE = '';
 
+/** A new form's starting choices may differ from the defaults, so every choice is made. */
 function enter(calculator, inputs) {
-  const {fields, values} = calculator.form(inputs);
-  for (const {key, kind, fold} of fields) {
-    const keys = String(values[key]);
-    const id = kind === 'choice' ? `option-${key}-${keys}` : `input-${key}`;
-    const foldId = fold?.toLowerCase().replace(/ /g, '-');
-    if (!has(id) && foldId && has(foldId)) tap(foldId);
-    if (!has(id)) continue;
-    if (kind === 'choice') {
-      tap(id);
-    } else if (keys !== '') {
-      type(key, keys);
-      equal(boxText(key), keys, key);
+  const form = calculator.form(inputs);
+  for (const {id, fields, opens = {}} of calculator.sections(form, 'car')) {
+    const isWanted = Object.entries(opens).every(([key, value]) => form.values[key] === value);
+    if (!isWanted) continue;
+    tap(id === 'more' ? id : `section-${id}`);
+    for (const {key, kind} of fields) {
+      const keys = String(form.values[key]);
+      if (kind === 'choice') {
+        if (has(`option-${key}-${keys}`)) tap(`option-${key}-${keys}`);
+      } else if (has(`input-${key}`) && (keys !== '' || boxText(key) !== '')) {
+        type(key, keys || [BACKSPACE]);
+        equal(boxText(key), keys, key);
+      }
     }
   }
+  tap('section-part');
 }
 
 function exportsPicture(name, drawingId) {
@@ -56,8 +48,13 @@ function use(calculator) {
     title,
     results: [headline],
   } = calculator;
+  const firstLength = ({inputs}) => {
+    const form = calculator.form(inputs);
+    const [{fields}] = calculator.sections(form, 'car');
+    return fields.find(({key, quantity}) => quantity === 'length' && form.values[key] > 0);
+  };
   const reference = SETUP.cases.find(
-    ({calculator: other, results}) => other === id && Math.abs(results?.[headline.key]) > 1,
+    it => it.calculator === id && Math.abs(it.results?.[headline.key]) > 1 && firstLength(it),
   );
   const expected = reference.results[headline.key];
 
@@ -74,10 +71,7 @@ function use(calculator) {
   });
 
   check(`${id}: the drawing shows a length as it is typed`, () => {
-    const boxes = idsAfter('input-');
-    const {key} = calculator.fields.find(
-      field => field.quantity === 'length' && boxes.includes(field.key) && boxText(field.key) > 0,
-    );
+    const {key} = firstLength(reference);
     const before = boxText(key);
     type(key, before);
     const paths = pathsIn('sketch');
@@ -90,7 +84,7 @@ function use(calculator) {
 
   check(`${id}: Solve reaches a target`, () => {
     const target = (1.05 * expected).toFixed(2);
-    tap('open-solve');
+    tap('open-solve', 'solve-result', `choose-${headline.key}`);
     type('target', target);
     tap('apply');
     near(figure(headline.key), Number(target), ROUNDING);

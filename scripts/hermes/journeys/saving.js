@@ -1,7 +1,8 @@
 // Two launches. All that passes between them is what MMKV's JavaScript wrote.
 import {check, equal, match, near, ok, report} from '../check';
-import {disk} from '../phone/mmkv';
+import {disk, room} from '../phone/mmkv';
 import {emit} from '../phone/modules';
+import {focus} from '../phone/views';
 import {
   boxText,
   figure,
@@ -27,13 +28,22 @@ export function saving() {
   check('a Quick calc is saved to a new vehicle', () => {
     launch();
     quickCalc('coilSpring');
-    tap('accept-examples');
     type('wireDiameterMm', '1/2”');
-    tap('pin-springIndex', 'save-as');
+    tap('pin-springIndex', 'save-as', 'option-axle-front');
     type('vehicleName', NAME);
     tap('save');
     ok(text('configuration-name').includes(NAME), text('configuration-name'));
-    match(text('headline'), /Saved/);
+    equal(text('saved-state'), 'Saved');
+  });
+
+  check('a write that MMKV drops is reported, and is not shown as saved', () => {
+    type('activeCoils', '7');
+    room.isFull = true;
+    tap('save');
+    room.isFull = false;
+    match(text('error-save'), /^Not saved/);
+    equal(text('saved-state'), 'Unsaved changes');
+    tap('revert');
   });
 
   check('typing over a value from the vehicle keeps every digit', () => {
@@ -47,6 +57,7 @@ export function saving() {
   });
 
   check('the app is left straight after a keystroke', () => {
+    focus(undefined);
     press('cgHeightMm', '535');
     emit('appStateDidChange', {app_state: 'background'});
   });

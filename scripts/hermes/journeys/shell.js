@@ -2,8 +2,8 @@
 import {check, equal, match, ok} from '../check';
 import {asked} from '../phone/modules';
 import {complaints} from '../phone/runtime';
-import {boxOf, send, within} from '../phone/views';
-import {find, fromHome, has, inSight, launch, quickCalc, settle, tap, text, type} from '../user';
+import {boxOf, within} from '../phone/views';
+import {find, fromHome, has, inSight, launch, next, quickCalc, tap, text, type} from '../user';
 
 const NOT_FOR_HOME = /Gesture|Reanimated|Worklets|ViewShot|Share/;
 
@@ -60,12 +60,9 @@ export function shell() {
       match(text('examples-left'), /3/);
       tap('examples-left');
       ok(has('focused-wireDiameterMm'), 'The first example has no focus');
-      send(find('input-wireDiameterMm'), 'topSubmitEditing');
-      settle();
+      next('wireDiameterMm');
       match(text('examples-left'), /2/);
-      equal(boxOf(find('input-coilDiameterMm')).selection, [0, '100'.length]);
-      tap('accept-examples');
-      ok(!has('examples-left'), 'Examples are left');
+      equal(boxOf(find('input-coilDiameterMm-outside')).selection, [0, '112'.length]);
     },
   );
 

@@ -14,8 +14,11 @@ const inFile =
     return file && act(file, ...args);
   };
 
+/** While it is full, a write does nothing, and still answers true. */
+export const room = {isFull: false};
+
 const set = inFile((file, key, value) => {
-  file[key] = value;
+  if (!room.isFull) file[key] = value;
   return true;
 });
 

@@ -27,7 +27,17 @@ const installer = (name, api) =>
   nativeModule({installTurboModule: () => Boolean((globalThis[name] = api))});
 
 const screen = {...WINDOW, scale: 3, fontScale: 1};
-const announcer = nativeModule({announceForAccessibility: text => asked.announcements.push(text)});
+const announcer = nativeModule({
+  // On iOS this cuts off whatever is being said.
+  announceForAccessibility(text) {
+    if (SETUP.platform === 'ios') asked.announcements.pop();
+    asked.announcements.push(text);
+  },
+  announceForAccessibilityWithOptions(text, {queue}) {
+    if (!queue) asked.announcements.pop();
+    asked.announcements.push(text);
+  },
+});
 const linking = nativeModule({getInitialURL: () => Promise.resolve(null)});
 
 const MODULES = {
