@@ -1,4 +1,4 @@
-import {memo, useCallback, useMemo} from 'react';
+import {memo, useCallback, useDeferredValue, useMemo} from 'react';
 import {View} from 'react-native';
 import {Banner} from '../../component/controls/Banner';
 import {Sketch} from '../../component/drawing/Sketch';
@@ -33,8 +33,10 @@ function measuredAs(answer: Answer, box: BoxState | undefined): Outcome | undefi
 }
 
 /** The part as it is typed, and over it the reason why it cannot be assembled. */
-export const Drawing = memo(function Drawing({answer, reader, focused, goTo, room}: Props) {
+export const Drawing = memo(function Drawing({reader, focused, goTo, room, ...props}: Props) {
   const styles = useStyles();
+  // The readout is drawn first.
+  const answer = useDeferredValue(props.answer);
   const measured = useMemo(() => measuredAs(answer, focused), [answer, focused]);
   const outcome = measured ?? answer;
   const focusedKey = measured && focused?.field.key;

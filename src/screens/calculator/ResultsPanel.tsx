@@ -1,4 +1,4 @@
-import {memo, useDeferredValue, useMemo} from 'react';
+import {memo, useDeferredValue} from 'react';
 import {View} from 'react-native';
 import {Heading, Hint} from '../../component/controls/layout';
 import {ResultList} from '../../component/results/ResultList';
@@ -16,32 +16,22 @@ import type {Workbench} from './useWorkbench';
 type Props = Pick<Workbench, 'answer' | 'reader' | 'actions'> &
   Pick<ShownResults, 'listed' | 'line' | 'pinned' | 'baseline' | 'onPin'>;
 
-/** Every result that the readout does not give. */
-export const ResultsPanel = memo(function ResultsPanel(props: Props) {
+/** Every result that the readout does not give. Finding the examples takes two solves for each. */
+const Panel = memo(function Panel(props: Props) {
   const {answer, reader, actions, listed, line, pinned, baseline, onPin} = props;
-  // The form is drawn first. Finding the examples takes two solves for each, and so waits too.
-  const earlier = useDeferredValue<Props['answer'] | null>(answer, null);
-  const restingOnExamples = useMemo(
-    () =>
-      earlier?.listed.filter(
-        ({key}) =>
-          earlier.results[key] !== undefined && examplesBehind(earlier.sheet, [key]).length > 0,
-      ),
-    [earlier],
-  );
-  const rows = restingOnExamples ? panelResults(listed, answer, line) : [];
-  const equivalents = equivalentsOf(answer, reader);
+  const equivalents = line.testID !== 'equivalents' && equivalentsOf(answer, reader);
+  const rests = (key: string) =>
+    answer.results[key] !== undefined && examplesBehind(answer.sheet, [key]).length > 0;
   return (
-    <View testID="results">
-      <Heading>Results</Heading>
-      {equivalents && line.testID !== 'equivalents' && (
+    <>
+      {equivalents && (
         <Hint testID="equivalents">{`${answer.figures[0]?.label}: ${equivalents}`}</Hint>
       )}
       <ResultList
         {...{actions, onPin}}
-        rows={rows.map(result => ({
+        rows={panelResults(listed, answer, line).map(result => ({
           ...shownResult(answer, result, reader, baseline),
-          isExample: restingOnExamples?.some(({key}) => key === result.key),
+          isExample: rests(result.key),
         }))}
         pinned={pinned.map(({result}) => result.key)}
         advice={resultAdvice(answer, reader)}
@@ -49,6 +39,17 @@ export const ResultsPanel = memo(function ResultsPanel(props: Props) {
       {answer.cautions.map(caution => (
         <Hint key={caution}>{localizeFigures(caution, reader.notation)}</Hint>
       ))}
+    </>
+  );
+});
+
+/** It is under the form, so the readout and the boxes are drawn first. */
+export const ResultsPanel = memo(function ResultsPanel(props: Props) {
+  const later = useDeferredValue<Props | null>(props, null);
+  return (
+    <View testID="results">
+      <Heading>Results</Heading>
+      {later && <Panel {...later} />}
     </View>
   );
 });

@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import {View} from 'react-native';
 import {Banner} from '../../component/controls/Banner';
 import {Button} from '../../component/controls/Button';
@@ -24,14 +25,18 @@ interface Props {
   readonly isInsisting: boolean;
 }
 
-function OpenSection({bench, section, canTake, isInsisting}: Props & {section: Section}) {
+/** About as many boxes as a phone shows under the drawing. */
+const FIRST_BOXES = 4;
+
+function OpenSection(props: Props & {section: Section; isWhole: boolean}) {
+  const {bench, section, canTake, isInsisting, isWhole} = props;
   const {calculator, sheet, answer, held, reader, actions, configuration, place, goTo} = bench;
   const {rowSet, end} = calculator;
   const {list, need} = section;
   // A configuration has its end above its sections.
   const isAbove = (key: string) => configuration && typeof end === 'object' && key === END_KEY;
   const states = boxStates(
-    section.fields.filter(({key}) => !isAbove(key)),
+    section.fields.filter(({key}) => !isAbove(key)).slice(0, isWhole ? undefined : FIRST_BOXES),
     {sheet, answer, held, isSaved: configuration !== undefined, canTake},
     reader,
   ).map(state => (isInsisting ? {...state, isUnfinished: false} : state));
@@ -59,7 +64,7 @@ function OpenSection({bench, section, canTake, isInsisting}: Props & {section: S
           </Banner>
         )}
         <Fields states={boxes.slice(0, at)} actions={actions} />
-        {rowSet && list && (
+        {rowSet && list && isWhole && (
           <RowList
             set={rowSet}
             section={section.id}
@@ -78,6 +83,9 @@ export function Sections(props: Props) {
   const {sheet, answer, held, reader, actions, place, show} = props.bench;
   const {sections} = sheet;
   const open = sections.find(({id}) => id === place.section) ?? sections[0];
+  // A form opens on its top, and what is below that is drawn in the next frame.
+  const isWhole = useDeferredValue(true, false);
+  const drawn = isWhole ? sections : sections.slice(0, sections.indexOf(open) + 1);
   const onOpen = useLatest((section: string) => {
     show(section);
     actions.dispatch({type: 'open', section});
@@ -89,7 +97,7 @@ export function Sections(props: Props) {
   });
   return (
     <View>
-      {sections.map(section => (
+      {drawn.map(section => (
         <View key={section.id}>
           <SectionHeader
             id={section.id}
@@ -103,7 +111,7 @@ export function Sections(props: Props) {
               ...sectionMark(sheet, section, held ?? answer, reader),
             })}
           />
-          {section === open && <OpenSection {...props} section={section} />}
+          {section === open && <OpenSection {...props} {...{section, isWhole}} />}
         </View>
       ))}
     </View>

@@ -1,3 +1,4 @@
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {useCallback, useMemo} from 'react';
 import {useAppSelector} from '../../store/hooks';
 import {
@@ -41,13 +42,11 @@ export function useForm(surroundings: Surroundings, start: () => Entries) {
       change(now => reduce(surroundings, now, action), action.type === 'type'),
     [change, surroundings],
   );
-  const sheet = useMemo(
-    () => worksheetOf(surroundings, live.entries),
-    [surroundings, live.entries],
+  const sheetOf = useMemo(
+    () => weakMapMemoize((entries: Entries) => worksheetOf(surroundings, entries)),
+    [surroundings],
   );
-  const answer = useMemo(
-    () => answerOf(worksheetOf(surroundings, settled.entries)),
-    [surroundings, settled.entries],
-  );
+  const sheet = sheetOf(live.entries);
+  const answer = useMemo(() => answerOf(sheetOf(settled.entries)), [sheetOf, settled.entries]);
   return {sheet, answer, undo: live.undo, dispatch};
 }

@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useDeferredValue, useEffect, useRef, useState} from 'react';
 
 /** A result is on screen this long after the last keystroke, give or take a frame. */
 const DEBOUNCE_MS = 150;
@@ -19,6 +19,8 @@ export function useSettling<State>(initial: State | (() => State)) {
   const pace = useRef<{costMs: number; dueAt?: number}>({costMs: 0, dueAt: openedAt});
 
   useEffect(() => () => clearTimeout(timer.current), []);
+  // Settling is over once the parts that wait for the readout are drawn too.
+  const drawn = useDeferredValue(settled);
   useEffect(() => {
     const {costMs, dueAt} = pace.current;
     if (dueAt === undefined) return;
@@ -28,7 +30,7 @@ export function useSettling<State>(initial: State | (() => State)) {
       pace.current = {costMs: Math.max(tookMs, (costMs + tookMs) / 2)};
     });
     return () => cancelAnimationFrame(frame);
-  }, [settled]);
+  }, [drawn]);
 
   const change = useCallback((update: (state: State) => State, isTyping: boolean) => {
     const pauseMs = Math.max(SHORTEST_PAUSE_MS, DEBOUNCE_MS - pace.current.costMs);

@@ -1,11 +1,10 @@
 import type {Worksheet} from '../../types/form';
 import type {Entries} from '../../types/records';
 
-const textOf = (map: object = {}) => JSON.stringify(Object.entries(map).sort());
-
 /** The user's numbers and choices are the same, whatever the examples under them. */
 export const hasSameInputs = (a: Entries, b: Entries) =>
-  textOf(a.inputs) === textOf(b.inputs) && a.vehicleType === b.vehicleType;
+  a.vehicleType === b.vehicleType &&
+  [a, b].every(({inputs}) => Object.keys(inputs).every(key => a.inputs[key] === b.inputs[key]));
 
 /**
  * Saving one in place of the other would change no number. Accepting an example is a change, and so
