@@ -183,3 +183,20 @@ scenario('a box takes the last Quick calc’s number once, and it can be undone'
   await app.tap('undo');
   await app.holds('springRateNPerMm', '50');
 });
+
+scenario(
+  'a question leads to the choice that it needs, and the last box’s highlight goes',
+  async app => {
+    await app.quickCalc('leafSpring');
+    await app.type({thicknessMm: '9'});
+    await app.tap('section-change');
+    await app.counts(/^focused-/, 0);
+    await app.tap('go-to-need');
+    await eventually(async () => {
+      const [sketch, choice] = await Promise.all(
+        ['sketch', 'option-method-pack'].map(id => app.find(id).boundingBox()),
+      );
+      assert.ok(choice.y >= sketch.y + sketch.height && choice.y < 600, `${choice.y}`);
+    });
+  },
+);

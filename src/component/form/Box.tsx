@@ -17,8 +17,8 @@ interface Props extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'onSubmitEdi
   readonly look?: 'example' | 'standard' | 'derived';
   /** It follows from an example. */
   readonly isDashed?: boolean;
-  /** It shares a row, so its text is smaller and its frame alone marks an example. */
-  readonly isCell?: boolean;
+  /** It shares a row or is nearly full, so its text is smaller and its frame alone marks an example. */
+  readonly isTight?: boolean;
   /** Typing replaces the text. */
   readonly selectsAll?: boolean;
   readonly end?: ReactNode;
@@ -27,8 +27,8 @@ interface Props extends Omit<TextInputProps, 'onFocus' | 'onBlur' | 'onSubmitEdi
 }
 
 const MARK_WIDTH = 26;
-/** Larger text would not fit a box that shares its row. */
-const MOST_CELL_SCALE = 1.6;
+/** Larger text would not fit a tight box. */
+const MOST_TIGHT_SCALE = 1.6;
 
 /** The frame and text of any box that is typed in. */
 export function Box(props: Props) {
@@ -38,7 +38,7 @@ export function Box(props: Props) {
     isInvalid,
     look,
     isDashed,
-    isCell,
+    isTight,
     selectsAll,
     end,
     onFocusChange,
@@ -49,7 +49,7 @@ export function Box(props: Props) {
   const {ref, focusNext, report} = useChainLink(name);
   const {value, onChangeText} = props;
   const isExample = look === 'example';
-  const hasMark = isExample && !isCell;
+  const hasMark = isExample && !isTight;
   // A key's event can come after its change, and before that is drawn.
   const latest = useRef(value);
   useLayoutEffect(() => {
@@ -90,7 +90,7 @@ export function Box(props: Props) {
         spellCheck={false}
         disableFullscreenUI
         keyboardAppearance={useTheme().isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={isCell ? MOST_CELL_SCALE : undefined}
+        maxFontSizeMultiplier={isTight ? MOST_TIGHT_SCALE : undefined}
         returnKeyType="next"
         submitBehavior="submit"
         {...rest}
@@ -109,7 +109,7 @@ export function Box(props: Props) {
         style={[
           styles.text,
           props.style,
-          isCell && styles.cell,
+          isTight && styles.tight,
           look && styles[look],
           hasMark && styles.marked,
         ]}
@@ -146,7 +146,7 @@ const useStyles = themed(({colors, fontScale, layoutScale}) => {
       outlineStyle: 'solid',
       outlineWidth: 0,
     },
-    cell: {fontSize: 18 * Math.min(fontScale, MOST_CELL_SCALE), paddingRight: SPACE.tight + 2},
+    tight: {fontSize: 18 * Math.min(fontScale, MOST_TIGHT_SCALE), paddingRight: SPACE.tight + 2},
     marked: {paddingLeft: SPACE.small + MARK_WIDTH * layoutScale},
     example: {fontFamily: FONTS.regular, color: colors.muted},
     derived: {fontFamily: FONTS.regular, color: colors.muted},

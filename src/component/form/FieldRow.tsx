@@ -9,13 +9,16 @@ import {Hint, Row, Spread} from '../controls/layout';
 import {Segments} from '../controls/Segments';
 import {Text} from '../controls/Text';
 import {themed, useNotation} from '../theme';
-import {SPACE} from '../theme/tokens';
+import {SPACE, TOUCH_SIZE} from '../theme/tokens';
 import {Advice} from './Advice';
 import type {RowProps} from './steadyRow';
 import {steadyRow} from './steadyRow';
 import {Under} from './Under';
 import {UnitTag} from './UnitTag';
 import {useBoxes} from './useBoxes';
+
+/** A unit of more characters than this needs a wider box. */
+const LONG_UNIT = 5;
 
 interface Props<Field> {
   readonly field: Field;
@@ -76,7 +79,11 @@ function NumberRow(props: Props<NumberField>) {
             <Text>{label}</Text>
           </Spread>
         </View>
-        {isPlain && <View style={styles.box}>{cells[0]?.draw(unit)}</View>}
+        {isPlain && (
+          <View style={[styles.box, state.unit.symbol.length > LONG_UNIT && styles.wide]}>
+            {cells[0]?.draw(unit)}
+          </View>
+        )}
       </Row>
       {!isPlain && (
         <Row style={styles.ways}>
@@ -139,10 +146,16 @@ export const FieldRow = steadyRow(function FieldRow({states: [state], actions}: 
 const useStyles = themed(({layoutScale}) => ({
   field: {gap: 2},
   line: {columnGap: 0, rowGap: SPACE.tight},
-  label: {flexGrow: 100, flexShrink: 1, flexBasis: 160 * layoutScale},
+  label: {flexGrow: 100, flexShrink: 1, flexBasis: 146 * layoutScale},
   // Its buttons are taller than their icons, and may reach into the gaps around them.
-  heading: {marginTop: -SPACE.tight, marginBottom: -SPACE.medium},
+  heading: {
+    minHeight: TOUCH_SIZE,
+    justifyContent: 'center',
+    marginTop: -SPACE.tight,
+    marginBottom: -SPACE.medium,
+  },
   box: {flexGrow: 1, flexShrink: 1, flexBasis: 160 * layoutScale},
+  wide: {flexBasis: 180 * layoutScale},
   ways: {alignItems: 'flex-end'},
   way: {flexGrow: 1, flexShrink: 1, flexBasis: 90 * layoutScale},
 }));

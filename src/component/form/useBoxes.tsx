@@ -10,6 +10,7 @@ import {boxContext} from '../../utils/form/fieldState';
 import {echoOf, inputValueOf} from '../../utils/typedNumber';
 import {formatInput, formatRounded} from '../../utils/units/format';
 import {useSight} from '../controls/Page';
+import {useLatest} from '../controls/useLatest';
 import {useNotation} from '../theme';
 import {SPACE} from '../theme/tokens';
 import {Box} from './Box';
@@ -20,6 +21,9 @@ const KEYBOARD = Platform.select({
   ios: 'numbers-and-punctuation',
   android: 'visible-password',
 } as const);
+
+/** The most characters of a number and its unit that a box shows at full size. */
+const ROOMY_LENGTH = 11;
 
 interface Typed {
   readonly name: string;
@@ -47,6 +51,9 @@ export function useBoxes(states: readonly FieldState[], actions: FieldActions) {
     typeIn(rowRef.current);
     return () => typeIn(null);
   }, [focused, typeIn]);
+  // A box that goes with its section reports no blur.
+  const onGone = useLatest(() => void (focused && actions.focus?.(undefined)));
+  useEffect(() => onGone, [onGone]);
   const boxes = states.flatMap(state => {
     // What was typed stays only while it stands for the value and unit shown. Formatted text is
     // never parsed back, so switching units cannot change a value.
@@ -85,7 +92,7 @@ export function useBoxes(states: readonly FieldState[], actions: FieldActions) {
           .join(', ')}
         look={look}
         isDashed={state.origin === 'example' && text !== ''}
-        isCell={boxes.length > 1 || end === undefined}
+        isTight={boxes.length > 1 || !end || text.length + unit.symbol.length > ROOMY_LENGTH}
         value={text}
         isFocused={focused === name}
         isInvalid={error !== undefined}

@@ -2,6 +2,7 @@ import {Fragment, memo} from 'react';
 import {View} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import type {FieldActions, FieldState, ShownResult} from '../../types/form';
+import {NO_CHANGE} from '../../utils/units/resultText';
 import {IconButton} from '../controls/Button';
 import {HelpButton} from '../controls/HelpButton';
 import {Hint, Row} from '../controls/layout';
@@ -40,7 +41,7 @@ const ResultRow = memo(
           </Row>
           <Hint>{text.why}</Hint>
           {aside(text.word, 'word')}
-          {aside(difference, 'difference')}
+          {difference !== NO_CHANGE && aside(difference, 'difference')}
         </View>
         <IconButton
           icon="pin"

@@ -1,8 +1,9 @@
-import {useDeferredValue} from 'react';
+import {useDeferredValue, useEffect, useRef} from 'react';
 import {View} from 'react-native';
 import {Banner} from '../../component/controls/Banner';
 import {Button} from '../../component/controls/Button';
 import {Stack} from '../../component/controls/layout';
+import {useSight} from '../../component/controls/Page';
 import {useLatest} from '../../component/controls/useLatest';
 import {Fields} from '../../component/form/Fields';
 import {FocusChain} from '../../component/form/FocusChain';
@@ -43,11 +44,17 @@ function OpenSection(props: Props & {section: Section; isWhole: boolean}) {
   const boxes = states.filter(({field}) => !isRowCell(rowSet, field.key));
   const at = list?.at ?? boxes.length;
 
-  const name = place.request && boxNameOf(calculator, states, place.request.key);
+  const {request} = place;
+  const name = request?.key && boxNameOf(calculator, states, request.key);
+  // What is asked for may be a choice or a button, which takes no focus.
+  const {toTop} = useSight();
+  const body = useRef<View>(null);
+  const showBody = useLatest(() => void (!name && toTop(body.current)));
+  useEffect(() => request && showBody(), [request, showBody]);
   const isElsewhere = need?.key !== undefined && !section.keys.includes(need.key);
   return (
-    <FocusChain order={focusOrder(states)} request={place.request} requested={name}>
-      <Stack style={{gap: SPACE.small, paddingBottom: SPACE.medium}}>
+    <FocusChain order={focusOrder(states)} request={request} requested={name}>
+      <Stack ref={body} collapsable={false} style={{gap: SPACE.small, paddingBottom: SPACE.medium}}>
         {need && isElsewhere && (
           <Banner
             testID={`need-${section.id}`}

@@ -42,7 +42,7 @@ export function useResults({calculator, sheet, answer, saved, isDirty, reader}: 
     const behind = (keys: readonly string[]) => examplesBehind(answer.sheet, keys);
     const figures = answer.figures.map(result => ({
       ...shownResult(answer, result, reader, baseline),
-      isExample: behind([result.key]).length > 0,
+      isExample: result.key in answer.results && behind([result.key]).length > 0,
     }));
     const line = smallLine(answer, figures, reader, kept ? 'From baseline' : 'From saved');
     const said = [...answer.figures, line.bound?.result];

@@ -12,7 +12,7 @@ import {useSession} from './useSession';
 /** The section that is open, and the box to go to in it. Each request is a new object. */
 interface Place {
   readonly section: string;
-  readonly request?: {readonly key: string};
+  readonly request?: {readonly key?: string};
 }
 
 /** All that the parts of the calculator screen share. */
@@ -42,7 +42,7 @@ export function useWorkbench(address: FormAddress) {
     const ways = calculator.either.flatMap(either => either.ways);
     const own = ways.find(({drawnAs}) => key && drawnAs === key)?.key ?? key;
     const section = sheet.sections.find(({fields}) => fields.some(field => field.key === own));
-    if (key === undefined) setPlace({section: sheet.question.id});
+    if (key === undefined) setPlace({section: sheet.question.id, request: {}});
     else if (section) setPlace({section: section.id, request: {key}});
   });
   const show = useCallback((section: string) => setPlace({section}), []);

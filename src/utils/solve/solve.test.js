@@ -138,6 +138,15 @@ describe('the input that Solve picks', () => {
     expect(missed).toEqual([]);
   });
 
+  test('for a lift is the added leaf’s thickness', () => {
+    const lifted = formOf('leafSpring')
+      .choose({method: 'pack'})
+      .type({loadKg: 380, addedLoadKg: 100})
+      .open('change')
+      .after({type: 'addRow', section: 'change'});
+    expect(likelyVariables(lifted, lifted.figures[0])[0].key).toBe('leaves.5.thicknessMm');
+  });
+
   test('gives way to another if it cannot reach the target', () => {
     // A sixteenth of the rate takes 128 coils, which is over the limit, or half the wire.
     const {sheet, fields} = formOf('coilSpring');

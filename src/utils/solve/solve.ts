@@ -59,7 +59,8 @@ export function solve(
 export function likelyVariables(answer: Answer, result: ResultField): NumberField[] {
   const {sheet} = answer;
   const variables = solvableBy(sheet, result);
-  const graphed = answer.graphs(sheet.question.id).filter(graph => graph.result === result.key);
+  const graphs = answer.graphs(sheet.question.id);
+  const graphed = [...graphs.filter(graph => graph.result === result.key), ...graphs];
   const named = [...(result.solveBy ?? []), ...graphed.map(({variable}) => variable)];
   const ranked = new Set([
     ...named.flatMap(name => variables.filter(({key}) => key === name)),

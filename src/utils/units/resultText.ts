@@ -5,6 +5,8 @@ import {formatResult, unitSuffix} from './format';
 import type {Reader} from './messages';
 import {QUANTITIES, UNITS} from './units';
 
+export const NO_CHANGE = 'No change';
+
 export const NO_RESULT = '—';
 const NO_VALUE = 'It cannot be worked out from these inputs';
 const OUT_OF_RANGE = 'These inputs give a number too large to work with';
@@ -70,13 +72,13 @@ export function differenceText(
   notation: Notation,
 ): string | undefined {
   if (value === undefined || baseline === undefined) return undefined;
-  if (value === baseline) return 'No change';
+  if (value === baseline) return NO_CHANGE;
   if (typeof value !== 'number' || typeof baseline !== 'number') {
     return `Was ${resultLine(result, baseline, unit, notation)}`;
   }
   const change = value - baseline;
   const noise = crossesZero(result) ? NOISE : Math.abs(baseline) * 1e-12;
-  if (Math.abs(change) < noise) return 'No change';
+  if (Math.abs(change) < noise) return NO_CHANGE;
 
   const sign = change < 0 ? '−' : '+';
   const {figure, suffix} = resultText(result, Math.abs(change), unit, notation);
