@@ -4,6 +4,7 @@ import IN_USE from './fixtures/version-1-in-use.json';
 import VERSION_1 from './fixtures/version-1.json';
 import IN_USE_2 from './fixtures/version-2-in-use.json';
 import VERSION_2 from './fixtures/version-2.json';
+import VERSION_3 from './fixtures/version-3.json';
 import {changeVehicle, renameConfiguration, saveConfiguration} from './garageActions';
 import {selectFinding, selectHasUnwritten, selectSettings} from './selectors';
 import {setPin} from './settingsActions';
@@ -37,6 +38,29 @@ test.each([
   });
   expect(app.select(selectFinding)).toBeUndefined();
   expect(app.select(selectHasUnwritten)).toBe(false);
+});
+
+test('the frozen version 3 fixture opens whole, with no write', async () => {
+  const app = await launch({...holding(VERSION_3), set: refuse, delete: refuse});
+  const [bar, pack] = ['Front bar', 'Pack'].map(name => app.named(name).id);
+  expect(app.form(bar)).toMatchObject({
+    // 80 N/mm × (1.5 m)² ÷ 2, for each degree.
+    values: {frontSpringRollNmPerDeg: near(90_000 * (Math.PI / 180)), construction: 'bent'},
+    origins: {frontSpringRollNmPerDeg: 'followed', otherBarNmPerDeg: 'typed'},
+    sheet: {question: {id: 'balance'}, shares: {bushSpacingMm: {of: 'lengthMm'}}},
+  });
+  expect(app.form(bar, app.select(selectDraft, bar)).origins.otherBarNmPerDeg).toBe('example');
+  expect(app.form(pack)).toMatchObject({
+    results: {springRatingKg: near(675)},
+    origins: {'leaves.0.lengthMm': 'typed', 'leaves.1.lengthMm': 'example'},
+    entries: {otherCount: 2},
+  });
+  expect(app.select(selectRestorable, 'quick:coilSpring')).toMatchObject(
+    [5, 4].map(activeCoils => ({inputs: {activeCoils}, vehicleType: 'truck'})),
+  );
+  expect(app.all('sweeps')).toMatchObject([{id: pack, steps: 21, question: 'load'}]);
+  expect(app.select(selectSettings).vehicleType).toBe('truck');
+  expect(app.select(selectFinding)).toBeUndefined();
 });
 
 test('version 2 keeps examples, fallbacks and a Quick calc’s earlier entries apart', async () => {
