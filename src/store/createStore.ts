@@ -6,6 +6,7 @@ import type {Configuration, Draft, Vehicle} from '../types/records';
 import {health} from './health';
 import type {RecordRules} from './recordRules';
 import {configurationRules, draftRules, settingsRules, sweepRules, vehicleRules} from './schemas';
+import {selectConfigurations} from './selectors';
 import type {TableState} from './tables';
 import {configurations, drafts, settings, sweeps, vehicles} from './tables';
 import {tableStorage} from './tableStorage';
@@ -61,9 +62,7 @@ function persisted<Item extends {readonly id: string}>(
 /** Configurations stay reachable when their vehicle's record is lost. */
 function recoveredVehicles(state: State, mayBeStored: (id: string) => boolean): Vehicle[] {
   const recovered = new Map<string, Vehicle>();
-  for (const {vehicleId: id, createdAt, updatedAt, fallbacks} of Object.values(
-    state.configurations.records,
-  )) {
+  for (const {vehicleId: id, createdAt, updatedAt, fallbacks} of selectConfigurations(state)) {
     if (id in state.vehicles.records || mayBeStored(id)) continue;
     // The type decides a supplied value, so it must stay what the configurations last saw.
     const isBike = fallbacks.wheelsOnAxle === 1 || recovered.get(id)?.type === 'motorcycle';

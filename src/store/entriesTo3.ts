@@ -90,5 +90,5 @@ export function entriesTo3(record: Stored, calculator: unknown, isSaved: boolean
   const otherCount = calculator === 'leafSpring' ? takeParkedCount(maps) : undefined;
   settleEnd(maps, calculator, isSaved);
   const marks = Object.keys(maps.marks).length > 0 ? maps.marks : undefined;
-  return {...record, ...maps, marks, otherCount};
+  return Object.assign({}, record, maps, {marks, otherCount});
 }

@@ -14,7 +14,12 @@ export interface RecordRules<Item> {
   readonly isForeign: (stored: unknown) => boolean;
 }
 
-const versioned = v.looseObject({version: v.pipe(v.number(), v.integer(), v.minValue(1))});
+const isVersioned = (stored: unknown): stored is Stored & {readonly version: number} =>
+  typeof stored === 'object' &&
+  stored !== null &&
+  'version' in stored &&
+  Number.isInteger(stored.version) &&
+  Number(stored.version) >= 1;
 
 /** The first of `upgrades` leads from version 1 to 2, the next to 3, and so on. */
 export function recordRules<Item>(
@@ -26,13 +31,12 @@ export function recordRules<Item>(
   return {
     version,
     load(stored) {
-      if (!v.is(versioned, stored) || stored.version > version) return undefined;
+      if (!isVersioned(stored) || stored.version > version) return undefined;
       const record: unknown = upgrades
         .slice(stored.version - 1)
         .reduce<Stored>((older, upgrade) => upgrade(older), stored);
       return v.is(schema, record) ? record : undefined;
     },
-    isForeign: stored =>
-      (v.is(versioned, stored) && stored.version > version) || v.is(foreign, stored),
+    isForeign: stored => (isVersioned(stored) && stored.version > version) || v.is(foreign, stored),
   };
 }

@@ -26,12 +26,18 @@ export const selectNotation = createSelector(
 
 const ascending = (a: string, b: string) => (a < b ? -1 : Number(a > b));
 
+/** Listing thousands of records is slow, so it is done once. */
+export const selectConfigurations = createSelector(
+  [(state: State) => state.configurations.records],
+  records => Object.values(records),
+);
+
 /** The most recently edited first. Saving one of its configurations counts as an edit. */
 export const selectVehicles = createSelector(
-  [(state: State) => state.vehicles.records, (state: State) => state.configurations.records],
+  [(state: State) => state.vehicles.records, selectConfigurations],
   (vehicles, configurations) => {
     const shown = {...vehicles};
-    for (const {vehicleId, updatedAt} of Object.values(configurations)) {
+    for (const {vehicleId, updatedAt} of configurations) {
       const vehicle = shown[vehicleId];
       if (vehicle && updatedAt > vehicle.updatedAt) shown[vehicleId] = {...vehicle, updatedAt};
     }
@@ -41,9 +47,9 @@ export const selectVehicles = createSelector(
 
 /** The oldest first. */
 export const selectConfigurationsOf = createSelector(
-  [(state: State) => state.configurations.records, (_: State, vehicleId: string) => vehicleId],
-  (records, vehicleId) =>
-    Object.values(records)
+  [selectConfigurations, (_: State, vehicleId: string) => vehicleId],
+  (configurations, vehicleId) =>
+    configurations
       .filter(configuration => configuration.vehicleId === vehicleId)
       .sort((a, b) => ascending(a.createdAt, b.createdAt)),
 );

@@ -56,9 +56,6 @@ export function tableStorage<Item extends {readonly id: string}>(
     return {slots, isWhole};
   }
 
-  const itemsOf = (slots: typeof seen.slots): Records<Item> =>
-    Object.fromEntries([...slots].flatMap(([id, {item}]) => (item ? [[id, item]] : [])));
-
   /** Another window of the browser build may have written since. Its changes are kept. */
   function presentSlots() {
     if (!isWritable) throw new Error(`"${key}" was not read, so it cannot be written`);
@@ -104,16 +101,22 @@ export function tableStorage<Item extends {readonly id: string}>(
     try {
       const text = storage.get(key);
       const {slots, isWhole} = parse(text);
-      const kept = [...slots].filter(([, {item, stored}]) => item ?? rules.isForeign(stored));
-      seen = {text, slots: new Map(kept)};
-      base = itemsOf(slots);
+      const records: Record<string, Item> = {};
+      const found = slots.size;
+      let hasForeign = false;
+      slots.forEach(({item, stored}, id) => {
+        if (item) records[id] = item;
+        else if (rules.isForeign(stored)) hasForeign = true;
+        else slots.delete(id);
+      });
+      seen = {text, slots};
+      base = records;
 
       // Once it is backed up, a damaged table is written again without what could not be read.
-      const isDamaged = !isWhole || kept.length < slots.size;
+      const isDamaged = !isWhole || slots.size < found;
       if (isDamaged) await backUp(storage, key, text ?? '');
       needsRepair = isDamaged;
       isWritable = true;
-      const hasForeign = kept.some(([, {item}]) => !item);
       return {records: base, finding: isDamaged ? 'damaged' : hasForeign ? 'foreign' : undefined};
     } catch {
       return {records: base, finding: 'unreadable'};

@@ -74,7 +74,8 @@ export function VehicleDetailScreen({navigation, route}: ScreenProps<'VehicleDet
         sections={sections}
         stickySectionHeadersEnabled={false}
         // Each row is solved as it is drawn, so few are drawn out of sight.
-        windowSize={11}
+        initialNumToRender={6}
+        windowSize={5}
         ListHeaderComponent={
           <Stack style={{marginBottom: SPACE.small}}>
             <Text role="heading" aria-level={2} variant="title">
