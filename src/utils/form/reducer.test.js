@@ -116,6 +116,12 @@ describe('a question', () => {
     expect(asked(bar.open('balance').open('part').open('more'))).toBe('balance');
   });
 
+  test('stays under a known rate, unless it was left unanswered', () => {
+    const bind = formOf('coilSpring').open('bind');
+    expect(asked(bind.open('known'))).toBe('part');
+    expect(asked(bind.type({freeLengthMm: 300}).open('known'))).toBe('bind');
+  });
+
   test.each([
     ['coilSpring', {}, 'part'],
     ['coilSpring', {freeLengthMm: 300}, 'bind'],

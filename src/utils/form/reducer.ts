@@ -3,6 +3,7 @@ import type {Inputs} from '../../types/field';
 import type {FormAction, FormState, Loan, Surroundings, Worksheet} from '../../types/form';
 import type {Entries} from '../../types/records';
 import {END_KEY} from '../engine/fields';
+import {MORE} from '../engine/sections';
 import {changed, entriesOf, withInputs, without} from './entries';
 import {withExamples, writtenDown} from './examples';
 import {withMeaningsNoted, withMeaningsTidied} from './meanings';
@@ -71,9 +72,13 @@ function sectionEdit(sheet: Worksheet, entries: Entries, type: string, id: strin
     return {entries: withRowAdded(rowSet, sheet, entries, list), message: `${rowSet.noun} added`};
   }
   if (type === 'open') {
+    if (section === sheet.sections[0] || id === MORE) return undefined;
+    // A known rate serves the question that was asked, unless that was left unanswered.
+    if (section.readout.length === 0) {
+      return sheet.question.need && {entries: {...entries, question: sheet.sections[0].id}};
+    }
     const isSet = Object.keys(opens).every(key => sheet.values[key] === opens[key]);
-    const isQuestion = section.readout.length > 0 && section !== sheet.sections[0];
-    if (!isQuestion || (isSet && sheet.question === section)) return undefined;
+    if (isSet && sheet.question === section) return undefined;
     return {entries: {...withInputs(entries, opens), question: id}};
   }
   const keys = section.keys.filter(key => key !== END_KEY);

@@ -177,6 +177,13 @@ describe('the summary', () => {
     expect(points[2].results).toEqual(truck.type({addedLoadKg: 300}).results);
   });
 
+  test('counts those of the other curve too', () => {
+    const measured = {linkage: 'measured', outerAngleDeg: -25, innerAngleDeg: 29};
+    expect(
+      plot('steering', measured, 'actualInnerAngleDeg', 'outerAngleDeg', -35, -1).summary,
+    ).toMatch(/one point\. It uses 2 example values/);
+  });
+
   test('counts only the points that are drawn', () => {
     expect(plot('antiDive', {}, 'antiPct', 'instantCenterXMm', -4000, 4000).summary).toMatch(
       /40 points\. 1 other gave no value/,

@@ -43,10 +43,9 @@ export function summaryOf(reading: GraphReading, plot: Plot, reader: Reader) {
   });
   // At the line's far end, where the most of a part is at work.
   const x = plot.curves[0]?.flat().at(-1)?.x;
+  const shown = [result.key, result.plotWith ?? [], sheet.calculator.graphReadout].flat();
   const examples =
-    x === undefined
-      ? 0
-      : examplesBehind(worksheetWith(sheet, variable.key, x), [result.key]).length;
+    x === undefined ? 0 : examplesBehind(worksheetWith(sheet, variable.key, x), shown).length;
   return [
     held.length > 0 && `Held at: ${held.join('; ')}.`,
     plot.isMeasured && `“${result.label}” rests on a measurement at ${now}, so it is one point.`,
