@@ -7,6 +7,7 @@ import {keysOf} from '../../utils/form/answer';
 import type {Baseline} from '../../utils/form/baseline';
 import {baselineOf} from '../../utils/form/baseline';
 import {examplesBehind} from '../../utils/form/reliance';
+import {isSameWork} from '../../utils/form/sameWork';
 import {shownResult, smallLine} from '../../utils/form/shownResults';
 import type {Workbench} from './useWorkbench';
 
@@ -16,12 +17,13 @@ const NOT_COMPARED: SmallLine = {
 };
 
 /** The results as they are shown: what they are compared with, and which are pinned. */
-export function useResults({calculator, sheet, answer, saved, isDirty, reader}: Workbench) {
+export function useResults({calculator, sheet, answer, saved, reader}: Workbench) {
   // A baseline that the user set comes first; failing that, a draft is compared with what is saved.
   const [kept, setKept] = useState<Baseline>();
+  const hasChanged = useMemo(() => saved && !isSameWork(answer.sheet, saved), [answer, saved]);
   const lastSaved = useMemo(
-    () => (saved && isDirty ? baselineOf(saved) : undefined),
-    [saved, isDirty],
+    () => (saved && hasChanged ? baselineOf(saved) : undefined),
+    [saved, hasChanged],
   );
   const baseline = kept ?? lastSaved;
 
