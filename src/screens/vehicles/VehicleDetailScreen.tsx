@@ -75,7 +75,7 @@ export function VehicleDetailScreen({navigation, route}: ScreenProps<'VehicleDet
         stickySectionHeadersEnabled={false}
         // Each row is solved as it is drawn, so few are drawn out of sight.
         initialNumToRender={6}
-        windowSize={5}
+        windowSize={11}
         ListHeaderComponent={
           <Stack style={{marginBottom: SPACE.small}}>
             <Text role="heading" aria-level={2} variant="title">
