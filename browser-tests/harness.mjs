@@ -10,14 +10,14 @@ function keepFocusOnTaps() {
   addEventListener('mousedown', event => event.target.matches('input') || event.preventDefault());
 }
 
-export async function startBrowser(outDir = 'dist') {
+export async function startBrowser({args} = {}) {
   const server = await preview({
     base: '/any/folder/',
-    build: {outDir},
     logLevel: 'silent',
     preview: {host: '127.0.0.1', port: 0},
   });
-  const browser = await chromium.launch({executablePath: execSync(CHROMIUM).toString().trim()});
+  const executablePath = execSync(CHROMIUM).toString().trim();
+  const browser = await chromium.launch({executablePath, args});
   const url = `http://127.0.0.1:${server.httpServer.address().port}/any/folder/`;
   return {
     open: options => openApp(browser, url, options),

@@ -3,7 +3,8 @@ import {after, test} from 'node:test';
 import {setTimeout as pause} from 'node:timers/promises';
 import {startBrowser} from './harness.mjs';
 
-const browser = await startBrowser();
+// Chromium can lose a frame, and hang the page, when V8's compilers take the threads that draw it.
+const browser = await startBrowser({args: ['--js-flags=--single-threaded']});
 after(browser.close);
 
 /** Tries `check` until it passes, since results follow typing after a pause. */
