@@ -75,3 +75,12 @@ test('held text is read again once its box is the one that the text names', () =
     {key: 'coilDiameterMm', value: 63.5},
   ]);
 });
+
+test('a moved point is not offered where it leaves next to nothing', () => {
+  expect(stateOf('strut', 'rollDeg', 23)).toMatchObject({
+    note: expect.stringMatching(/^Far above/),
+    fixes: undefined,
+  });
+  expect(offersOf('strut', 'travelMm', 40 * 25.4, 'english')).toEqual(['Use 40 mm', 'Use 40 cm']);
+  expect(offersOf('strut', 'travelMm', 375 * 25.4, 'english')).toContain('Use 0.375 in');
+});

@@ -5,6 +5,8 @@ import {QUANTITIES} from './units';
 
 /** How many times beyond its usual range a value may lie without a note. */
 const LEEWAY = 1.5;
+/** A range with 0 in it holds a thousandth of any number, so a reading must reach this share of it. */
+const LEAST_SHARE = 0.01;
 
 export const isUsual = ([low, high]: Usual, value: number) => value >= low && value <= high;
 
@@ -19,10 +21,11 @@ export function farSide([low, high]: Usual, value: number): 'below' | 'above' | 
 export function likelyMeant({quantity, usual}: NumberField, value: number, shown: Unit) {
   const {offered} = QUANTITIES[quantity];
   const isShare = quantity === 'percent' || quantity === 'ratio' || quantity === 'number';
+  const least = isUsual(usual, 0) ? LEAST_SHARE * Math.max(-usual[0], usual[1]) : 0;
   const readings = [
     ...offered.map(unit => ({value: (value / shown.factor) * unit.factor, unit})),
     ...(isShare ? [100, 0.01] : [1e3, 1e-3, 1e6]).map(by => ({value: value * by, unit: shown})),
-  ].filter(reading => isUsual(usual, reading.value));
+  ].filter(reading => isUsual(usual, reading.value) && Math.abs(reading.value) >= least);
   return readings.filter(
     (reading, index) =>
       readings.findIndex(other => Math.abs(other.value / reading.value - 1) < 1e-9) === index,
