@@ -1,12 +1,10 @@
 // A result rests on an example only if changing that example changes it.
-import type {Results, ResultValue} from '../../types/calculator';
+import type {Results} from '../../types/calculator';
 import type {Inputs, NumberField} from '../../types/field';
 import type {Worksheet} from '../../types/form';
 import {numberFields} from '../engine/form';
+import {differs} from '../units/differs';
 import {changed} from './entries';
-
-/** Smaller differences than this, outright or as a share, are a solver's rounding. */
-const NOISE = 1e-7;
 
 /** The inputs with one box changed, and with the examples that are a share of it. */
 function inputsWith({inputs, shares}: Worksheet, key: string, x: number): Inputs {
@@ -46,11 +44,6 @@ export function nudges({whole}: NumberField, value: number) {
   const step = whole ? Math.max(1, Math.round(by)) : by;
   return [value + step, value - step];
 }
-
-export const differs = (a: ResultValue | undefined, b: ResultValue | undefined) =>
-  typeof a === 'number' && typeof b === 'number'
-    ? Math.abs(a - b) > NOISE * Math.max(1, Math.abs(a))
-    : a !== b;
 
 function once<Value>(make: () => Value) {
   let made: {value: Value} | undefined;

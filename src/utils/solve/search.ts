@@ -1,5 +1,6 @@
 // Finds where a curve meets zero: it marches outward, and closes in on a crossing or an edge.
 import type {Limits, NumberField} from '../../types/field';
+import {differs} from '../units/differs';
 
 /** The result less the target, as a share of the target, and NaN where there is no result. */
 type MissAt = (x: number) => number;
@@ -83,7 +84,7 @@ function stridesOf({min, max, aboveMin, usual}: NumberField, start: number): num
 const nearestFirst = (xs: number[], start: number) =>
   xs.sort((a, b) => Math.abs(a - start) - Math.abs(b - start));
 
-/** The answer nearest to `start` that a stride brackets. */
+/** The answer nearest to `start` that a stride brackets. One that is 0 but for rounding is 0. */
 export function search(field: NumberField, start: number, missAt: MissAt): Sample | undefined {
   const sample = (x: number) => ({x, miss: missAt(x)});
   const distance = ({x}: Sample) => Math.abs(x - start);
@@ -99,7 +100,8 @@ export function search(field: NumberField, start: number, missAt: MissAt): Sampl
     const answer = answerBetween(sample, near, reached[side]);
     if (answer && (!best || distance(answer) < distance(best))) best = answer;
   }
-  return best;
+  const zero = best && !differs(0, best.x) && sample(0);
+  return zero && Math.abs(zero.miss) <= TOLERANCE ? zero : best;
 }
 
 /** The better whole value beside the nearest crossing. */

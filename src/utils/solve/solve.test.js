@@ -54,6 +54,11 @@ test('a pole is not an answer: anti-dive changes sign at X = 0 without passing t
   expect(solved('antiDive', {}, 'antiPct', 0, 'instantCenterXMm')).toEqual({status: 'outOfReach'});
 });
 
+test.each([3, 5.2, 7.7])('no anti-lift needs a level arm, exactly, from %d°', armAngleDeg => {
+  const inputs = {geometry: 'angle', armAngleDeg};
+  expect(solved('antiLift', inputs, 'antiPct', 0, 'armAngleDeg').value).toBe(0);
+});
+
 test('of two answers, the nearer is taken', () => {
   const from = outerAngleDeg =>
     solved('steering', {outerAngleDeg}, 'turningCircleMm', 10_400, 'outerAngleDeg');

@@ -4,7 +4,8 @@ import type {NumberField} from '../../types/field';
 import type {Worksheet} from '../../types/form';
 import {numberFields} from '../engine/form';
 import type {Answer} from '../form/answer';
-import {differs, nudges, varied} from '../form/reliance';
+import {nudges, varied} from '../form/reliance';
+import {differs} from '../units/differs';
 import {search, searchWhole} from './search';
 
 /** Each try at a target is a whole search. */

@@ -1,6 +1,7 @@
 import type {RawResult, ResultField, ResultValue} from '../../types/calculator';
 import type {ResultText} from '../../types/form';
 import type {Notation, Quantity, Unit} from '../../types/units';
+import {differs} from './differs';
 import {formatResult, unitSuffix} from './format';
 import type {Reader} from './messages';
 import {QUANTITIES, UNITS} from './units';
@@ -10,9 +11,6 @@ export const NO_CHANGE = 'No change';
 export const NO_RESULT = '—';
 const NO_VALUE = 'It cannot be worked out from these inputs';
 const OUT_OF_RANGE = 'These inputs give a number too large to work with';
-
-/** Where a result can cross zero, anything under this is the rounding of the arithmetic. */
-const NOISE = 1e-8;
 
 /** Differences in these are already relative, so a percentage of one would mislead. */
 const RELATIVE: readonly Quantity[] = ['angle', 'percent', 'camberGain'];
@@ -34,7 +32,8 @@ export function resultText(
   if (!Number.isFinite(value / unit.factor)) {
     return dash(Number.isNaN(value) ? NO_VALUE : OUT_OF_RANGE);
   }
-  const clean = crossesZero(result) && Math.abs(value) < NOISE ? 0 : value;
+  const canBeZero = crossesZero(result) || result.quantity === 'length';
+  const clean = canBeZero && !differs(0, value) ? 0 : value;
   return {
     figure: formatResult(clean, unit, notation, result.usual),
     suffix: unitSuffix(unit),
@@ -72,14 +71,11 @@ export function differenceText(
   notation: Notation,
 ): string | undefined {
   if (value === undefined || baseline === undefined) return undefined;
-  if (value === baseline) return NO_CHANGE;
+  if (!differs(baseline, value)) return NO_CHANGE;
   if (typeof value !== 'number' || typeof baseline !== 'number') {
     return `Was ${resultLine(result, baseline, unit, notation)}`;
   }
   const change = value - baseline;
-  const noise = crossesZero(result) ? NOISE : Math.abs(baseline) * 1e-12;
-  if (Math.abs(change) < noise) return NO_CHANGE;
-
   const sign = change < 0 ? '−' : '+';
   const {figure, suffix} = resultText(result, Math.abs(change), unit, notation);
   // From 20 % to 25 % is 5 points, and not 5 %.

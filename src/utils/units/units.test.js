@@ -74,6 +74,14 @@ test('a change has a percentage only where that means something', () => {
   expect(change(rate, 50, 50)).toBe('No change');
 });
 
+test('a solver’s rounding is no change, and no length', () => {
+  const stress = {quantity: 'stress'};
+  const change = value => differenceText(stress, {value, baseline: 280}, UNITS.mpa, two);
+  expect(change(280 - 1e-8)).toBe('No change');
+  expect(change(280.001)).toBe('+0.001 MPa (+0.00036 %)');
+  expect(resultText({quantity: 'length'}, 1e-14, UNITS.mm, two).figure).toBe('0.00');
+});
+
 test('a comma that would be read back as a decimal gives way to a space', () => {
   expect(formatInput(12_000, UNITS.mm, two, [3, 40])).toBe('12\u00a0000');
   expect(formatInput(29_000 * UNITS.ksi.factor, UNITS.ksi, two, [1e5, 3e5])).toBe('29,000');
